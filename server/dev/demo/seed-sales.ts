@@ -1,0 +1,55 @@
+import moment from 'moment-timezone';
+import {sumBy} from '../../src/domain/money.js';
+import {calculateLineTotal} from '../../src/domain/pricing.js';
+import type {SaleLineInput} from '../../src/sales/sales.schemas.js';
+import {SalesService} from '../../src/sales/sales.service.js';
+import type {DemoContext} from './demo-context.js';
+
+const DAY_COUNT = 28;
+/** From Sunday to Saturday. */
+const SALE_COUNT_BY_WEEKDAY = [17, 12, 14, 13, 17, 20, 30];
+const OPENING_HOUR = 9;
+const OPEN_MINUTES = 510;
+
+function pickLines({random, titles}: DemoContext): SaleLineInput[] {
+  const pickedTitles = Array.from({length: random.pickItem([1, 1, 1, 2, 2, 3])}, () => random.pickItem(titles, 1.8));
+  if (random.nextFraction() < 0.2) pickedTitles.push(random.pickItem(titles.filter(title => title.quickKey)));
+
+  const sellableTitles = [...new Set(pickedTitles)].filter(title => !title.trackStock || title.onHand > 0);
+  for (const title of sellableTitles) title.onHand -= 1;
+  return sellableTitles.map(title => ({
+    titleId: title.id,
+    qty: 1,
+    unitPrice: title.openPrice ? 350 : title.priceMinor,
+    discountPct: random.nextFraction() < 0.08 ? 10 : 0,
+  }));
+}
+
+async function seedSale(context: DemoContext, createdAt: Date): Promise<void> {
+  const lines = pickLines(context);
+  if (lines.length === 0) return;
+  const amount = sumBy(lines, calculateLineTotal);
+  await context.app.get(SalesService).createSale(context.random.pickItem(context.actors), {
+    clientId: crypto.randomUUID(),
+    createdAt,
+    lines,
+    payments: [{tender: 'cash', amount, tendered: Math.ceil(amount / 500) * 500}],
+  });
+}
+
+export async function seedSales(context: DemoContext): Promise<void> {
+  for (let daysAgo = DAY_COUNT; daysAgo >= 0; daysAgo--) {
+    const openingTime = moment
+      .tz(context.owner.shop.timeZone)
+      .subtract(daysAgo, 'days')
+      .startOf('day')
+      .hour(OPENING_HOUR);
+    const saleCount = (SALE_COUNT_BY_WEEKDAY[openingTime.day()] ?? 0) + context.random.nextInteger(-2, 2);
+    for (let index = 0; index < saleCount; index++) {
+      const saleTime = openingTime
+        .clone()
+        .add(((index + context.random.nextFraction()) * OPEN_MINUTES) / saleCount, 'minutes');
+      if (saleTime.isBefore()) await seedSale(context, saleTime.toDate());
+    }
+  }
+}

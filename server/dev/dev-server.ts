@@ -1,0 +1,52 @@
+import type {NestNodeApplication} from '@nestjs/platform-node';
+import {once} from 'node:events';
+import {createServer, type AddressInfo} from 'node:net';
+import {DataSource} from 'typeorm';
+import {createApp} from '../src/create-app.js';
+import {parseSettings} from '../src/settings/settings.js';
+import {createInboxModule} from './inbox.module.js';
+import {MailCatcher} from './mail-catcher.js';
+
+export interface DevServer {
+  app: NestNodeApplication;
+  url: string;
+  dataSource: DataSource;
+  mailCatcher: MailCatcher;
+  stopServer: () => Promise<void>;
+}
+
+export async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const {port} = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Starts the real application with stand-ins for outside services. `environment` overrides any setting. */
+export async function startDevServer(environment: Record<string, string | undefined>): Promise<DevServer> {
+  const mailCatcher = new MailCatcher();
+  const port = environment.PORT ?? String(await findFreePort());
+  const url = `http://localhost:${port}`;
+  const settings = parseSettings({
+    SMTP_URL: await mailCatcher.startServer(),
+    MAIL_FROM: 'Deckle <deckle@example.com>',
+    PUBLIC_URL: url,
+    LOG_LEVEL: 'warn',
+    ...environment,
+    PORT: port,
+  });
+
+  const app = await createApp(settings, [createInboxModule(mailCatcher)]);
+  // The browser preview is served from another port.
+  app.enableCors({origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/});
+  await app.listen(settings.PORT, settings.HOST);
+
+  async function stopServer(): Promise<void> {
+    const closed = app.close();
+    app.getHttpServer().closeAllConnections();
+    await closed;
+    await mailCatcher.stopServer();
+  }
+  return {app, url, dataSource: app.get(DataSource), mailCatcher, stopServer};
+}

@@ -1,0 +1,24 @@
+import {Shop} from '../src/shops/shop.entity.js';
+import {getDatabaseUrl, migrateDatabase} from './databases.js';
+import {DEMO_STAFF} from './demo/demo-staff.js';
+import {seedDemoShop} from './demo/seed-demo-shop.js';
+import {startDevServer} from './dev-server.js';
+
+const DATABASE_URL = getDatabaseUrl();
+await migrateDatabase(DATABASE_URL);
+const server = await startDevServer({PORT: '3000', ...process.env, DATABASE_URL});
+
+const isDemo = process.env.DECKLE_DEMO !== 'false';
+if (isDemo && !(await server.dataSource.manager.exists(Shop))) {
+  console.log('Seeding the demo shop…');
+  await seedDemoShop(server);
+}
+server.mailCatcher.on('mail', mail => console.log(`Mail to ${mail.to}: ${mail.subject}`));
+
+const logins = DEMO_STAFF.map(staff => staff.email).join(', ');
+console.log(`
+API       ${server.url}
+Inbox     ${server.url}/dev/inbox
+Sign in   ${isDemo ? logins : 'with any e-mail address'}
+          The code appears here and in the inbox.
+`);

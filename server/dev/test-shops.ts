@@ -1,0 +1,50 @@
+import {SessionsService} from '../src/auth/sessions.service.js';
+import {ROLE_LABELS, type Role} from '../src/domain/permissions.js';
+import type {CreateShopBody} from '../src/shops/shops.schemas.js';
+import {insertShop} from '../src/shops/shops.service.js';
+import type {Actor} from '../src/auth/actor.js';
+import type {Shop} from '../src/shops/shop.entity.js';
+import {Staff} from '../src/staff/staff.entity.js';
+import type {DevServer} from './dev-server.js';
+
+export interface TestSession extends Actor {
+  token: string;
+}
+
+function createUniqueSuffix(): string {
+  return crypto.randomUUID().slice(0, 8);
+}
+
+export async function createTestSession({app}: DevServer, {staff, shop}: Actor): Promise<TestSession> {
+  return {staff, shop, token: await app.get(SessionsService).createSession(staff.email, staff.id)};
+}
+
+/** Creates a GBP shop with 20% tax, beside any that exist, and returns its owner's session. */
+export async function createTestShop(server: DevServer, fields: Partial<CreateShopBody> = {}): Promise<TestSession> {
+  const suffix = createUniqueSuffix();
+  const body = {
+    name: `Test Books ${suffix}`,
+    currency: 'GBP',
+    taxRatePct: 20,
+    timeZone: 'Europe/London',
+    ownerName: 'Test Owner',
+    ...fields,
+  };
+  return createTestSession(server, await insertShop(server.dataSource.manager, body, `owner-${suffix}@example.com`));
+}
+
+export async function createTestStaff(server: DevServer, shop: Shop, role: Role): Promise<TestSession> {
+  const {manager} = server.dataSource;
+  const email = `${role}-${createUniqueSuffix()}@example.com`;
+  const staff = await manager.save(
+    manager.create(Staff, {shopId: shop.id, email, name: `Test ${ROLE_LABELS[role]}`, role}),
+  );
+  return createTestSession(server, {staff, shop});
+}
+
+/** Deletes every row except the record of migrations. */
+export async function deleteAllData({dataSource}: DevServer): Promise<void> {
+  await dataSource.query(
+    `TRUNCATE ${dataSource.entityMetadatas.map(entity => `"${entity.tableName}"`).join(', ')} CASCADE`,
+  );
+}

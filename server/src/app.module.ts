@@ -1,0 +1,44 @@
+import {Module, type DynamicModule, type Type} from '@nestjs/common';
+import {ScheduleModule} from '@nestjs/schedule';
+import {LoggerModule} from 'nestjs-pino';
+import {AuthModule} from './auth/auth.module.js';
+import {CommonModule} from './common/common.module.js';
+import {createLoggerOptions} from './common/logger-options.js';
+import {CustomersModule} from './customers/customers.module.js';
+import {DatabaseModule} from './database/database.module.js';
+import {HealthModule} from './health/health.module.js';
+import {LiveUpdatesModule} from './live-updates/live-updates.module.js';
+import {SalesModule} from './sales/sales.module.js';
+import type {Settings} from './settings/settings.js';
+import {SettingsModule} from './settings/settings.module.js';
+import {ShopsModule} from './shops/shops.module.js';
+import {StaffModule} from './staff/staff.module.js';
+import {StockModule} from './stock/stock.module.js';
+import {SuppliersModule} from './suppliers/suppliers.module.js';
+import {TitlesModule} from './titles/titles.module.js';
+
+@Module({
+  imports: [
+    AuthModule,
+    CommonModule,
+    CustomersModule,
+    DatabaseModule,
+    HealthModule,
+    LiveUpdatesModule,
+    SalesModule,
+    ScheduleModule.forRoot(),
+    ShopsModule,
+    StaffModule,
+    StockModule,
+    SuppliersModule,
+    TitlesModule,
+  ],
+})
+export class AppModule {
+  static forRoot(settings: Settings, extraModules: Type[] = []): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [SettingsModule.forRoot(settings), LoggerModule.forRoot(createLoggerOptions(settings)), ...extraModules],
+    };
+  }
+}

@@ -1,0 +1,83 @@
+import {formatMoney, sumBy} from './money.ts';
+import {calculateTotals} from './pricing.ts';
+import {getProvisionalReference, getReceiptCode, TENDER_LABELS, type PaymentStatus, type Tender} from './sales.ts';
+
+export interface ReceiptPayment {
+  tender: Tender;
+  amount: number;
+  tendered: number | null;
+  status: PaymentStatus;
+}
+
+/** The part of a sale that a receipt shows. A queued sale has it before the server does. */
+export interface ReceiptSale {
+  clientId: string;
+  receiptNo: number | null;
+  createdAt: string;
+  lines: {title: string; qty: number; discountPct: number; taxRatePct: number; lineTotal: number}[];
+  payments: ReceiptPayment[];
+}
+
+export interface ReceiptShop {
+  name: string;
+  currency: string;
+  address: string;
+  phone: string;
+  taxNumber: string;
+  receiptFooter: string;
+}
+
+export interface ReceiptRow {
+  label: string;
+  note?: string;
+  amount: string;
+}
+
+/** A receipt as text, laid out alike on screen, in a PDF, on a printer and in an e-mail. */
+export interface Receipt {
+  shopName: string;
+  shopDetails: string[];
+  heading: string;
+  /** The text of the barcode. */
+  code: string;
+  itemRows: ReceiptRow[];
+  /** Null on a receipt without prices. */
+  totalRow: ReceiptRow | null;
+  detailRows: ReceiptRow[];
+  footer: string;
+}
+
+export function calculateChange(payments: ReceiptPayment[]): number {
+  return sumBy(payments, ({tendered, amount}) => (tendered ?? amount) - amount);
+}
+
+export function getTaxLabel(taxRatePct: number): string {
+  return `Includes tax (${taxRatePct}%)`;
+}
+
+/** `formattedTime` is the sale's time in the shop's time zone. */
+export function buildReceipt(sale: ReceiptSale, shop: ReceiptShop, formattedTime: string): Receipt {
+  const createRow = (label: string, amount: number) => ({label, amount: formatMoney(amount, shop.currency)});
+  const {total, taxBands} = calculateTotals(sale.lines);
+  const payments = sale.payments.filter(payment => payment.status === 'succeeded');
+  const change = calculateChange(payments);
+  return {
+    shopName: shop.name,
+    shopDetails: [...shop.address.split('\n'), shop.phone, shop.taxNumber && `Tax no. ${shop.taxNumber}`].filter(
+      Boolean,
+    ),
+    heading: `Receipt ${sale.receiptNo ?? getProvisionalReference(sale.clientId)} · ${formattedTime}`,
+    code: getReceiptCode(sale),
+    itemRows: sale.lines.map(line => ({
+      ...createRow(`${line.qty} × ${line.title}`, line.lineTotal),
+      note: line.discountPct > 0 ? `${line.discountPct}% off` : undefined,
+    })),
+    totalRow: createRow('Total', total),
+    detailRows: [
+      ...taxBands.map(band => createRow(getTaxLabel(band.taxRatePct), band.tax)),
+      ...payments.map(payment => createRow(TENDER_LABELS[payment.tender], payment.tendered ?? payment.amount)),
+      ...(change > 0 ? [createRow('Change', change)] : []),
+    ],
+    footer: shop.receiptFooter,
+  };
+}

@@ -1,0 +1,28 @@
+export const TITLE_FORMATS = ['hardback', 'paperback', 'other'] as const;
+export type TitleFormat = (typeof TITLE_FORMATS)[number];
+
+export const FORMAT_LABELS: Record<TitleFormat, string> = {
+  hardback: 'Hardback',
+  paperback: 'Paperback',
+  other: 'Other',
+};
+
+export const MOVEMENT_REASONS = [
+  'opening',
+  'sale',
+  'void',
+  'return',
+  'receive',
+  'adjust',
+  'supplierReturn',
+  'stocktake',
+  'webReserve',
+  'webRelease',
+  'specialOrderReserve',
+  'specialOrderRelease',
+] as const;
+export type MovementReason = (typeof MOVEMENT_REASONS)[number];
+
+export function getAvailableStock({onHand, reserved}: {onHand: number; reserved: number}): number {
+  return onHand - reserved;
+}
