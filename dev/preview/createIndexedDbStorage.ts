@@ -1,0 +1,28 @@
+import type {KeyValueStorage} from '../../src/platform/KeyValueStorage';
+
+const STORE_NAME = 'entries';
+
+/** localStorage holds about 5 MB, less than a large catalogue. */
+export function createIndexedDbStorage(): KeyValueStorage {
+  const databasePromise = new Promise<IDBDatabase>((resolve, reject) => {
+    const request = indexedDB.open('deckle');
+    request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME);
+    request.onsuccess = () => resolve(request.result);
+    request.onerror = () => reject(request.error);
+  });
+
+  async function runRequest<Result>(createRequest: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
+    const transaction = (await databasePromise).transaction(STORE_NAME, 'readwrite');
+    const request = createRequest(transaction.objectStore(STORE_NAME));
+    return new Promise((resolve, reject) => {
+      transaction.oncomplete = () => resolve(request.result);
+      transaction.onabort = () => reject(transaction.error);
+    });
+  }
+
+  return {
+    getItem: async key => (await runRequest<string | undefined>(store => store.get(key))) ?? null,
+    setItem: async (key, value) => void (await runRequest(store => store.put(value, key))),
+    removeItem: key => runRequest(store => store.delete(key)),
+  };
+}

@@ -1,0 +1,10 @@
+import type {KeyValueStorage} from '../../src/platform/KeyValueStorage';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const entries = new Map<string, string>();
+  return {
+    getItem: async key => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async key => void entries.delete(key),
+  };
+}

@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const SERVER_URL: string | undefined;
+}

@@ -1,0 +1,14 @@
+import {View} from 'react-native';
+import {TONES, type Tone} from '../theme/tones';
+import {Text} from './Text';
+
+export function Badge({label, tone = 'neutral'}: {label: string; tone?: Tone}) {
+  const {backgroundClass, color} = TONES[tone];
+  return (
+    <View className={`rounded-badge px-2.5 py-1 ${backgroundClass}`}>
+      <Text variant="caption" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import {Pressable, ScrollView, View} from 'react-native';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+interface ChipProps {
+  label: string;
+  icon?: IconName;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({label, icon, isSelected = false, onPress}: ChipProps) {
+  const color = isSelected ? 'background' : 'text';
+  return (
+    <Pressable
+      role="button"
+      aria-selected={isSelected}
+      onPress={onPress}
+      className={`min-h-11 flex-row items-center gap-2 rounded-full border px-4 active:opacity-70 ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'}`}>
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text variant="bodyMedium" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface ChipGroupProps<Value> {
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A single choice, such as a list's filter, in one row that scrolls sideways. */
+export function ChipGroup<Value>({options, value, onChange}: ChipGroupProps<Value>) {
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2">
+        {options.map(option => (
+          <Chip
+            key={String(option.value)}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

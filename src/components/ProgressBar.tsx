@@ -1,0 +1,17 @@
+import {View} from 'react-native';
+
+/** `fraction` is from 0 to 1. */
+export function ProgressBar({label, fraction}: {label: string; fraction: number}) {
+  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 overflow-hidden rounded-full bg-border">
+      <View className="h-full rounded-full bg-accent" style={{width: `${percent}%`}} />
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import type {ReactNode} from 'react';
+import {ErrorState} from './ErrorState';
+import {Skeleton} from './Skeleton';
+
+interface QueryViewProps<Data> {
+  query: {currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown};
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, its skeleton, or its error with a retry. */
+export function QueryView<Data>({query, children}: QueryViewProps<Data>) {
+  if (query.currentData !== undefined) return children(query.currentData);
+  if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  return <Skeleton rowCount={4} />;
+}

@@ -1,0 +1,26 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Button} from '../Button';
+import {Text} from '../Text';
+
+interface HeaderProps {
+  title: string;
+  onBack?: () => void;
+  children?: ReactNode;
+}
+
+export function Header({title, onBack, children}: HeaderProps) {
+  return (
+    <View className="min-h-12 flex-row items-center gap-2.5">
+      {onBack ? (
+        <Button variant="ghost" className="-ml-3 -mr-2" isIconOnly icon="chevron-left" label="Back" onPress={onBack} />
+      ) : (
+        <View className="h-5 w-1 rounded-full bg-focus" />
+      )}
+      <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} className="flex-1">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

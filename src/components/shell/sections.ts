@@ -1,0 +1,44 @@
+import {CommonActions, useNavigation, useNavigationState} from '@react-navigation/native';
+import type {Permission} from '#domain/permissions';
+import {usePermissionCheck} from '../../hooks/useSession';
+import type {RouteName} from '../../navigation/types';
+import type {IconName} from '../Icon';
+
+export interface Section {
+  route: RouteName;
+  label: string;
+  icon: IconName;
+  permission: Permission;
+}
+
+const SECTIONS: Section[] = [
+  {route: 'Till', label: 'Till', icon: 'cash-register', permission: 'sales:write'},
+  {route: 'Sales', label: 'Sales', icon: 'receipt-text-outline', permission: 'sales:write'},
+  {route: 'Inventory', label: 'Inventory', icon: 'bookshelf', permission: 'shop:read'},
+  {route: 'Ordering', label: 'Ordering', icon: 'truck-outline', permission: 'ordering:write'},
+  {route: 'Returns', label: 'Returns', icon: 'keyboard-return', permission: 'returns:write'},
+  {route: 'Customers', label: 'Customers', icon: 'account-multiple-outline', permission: 'customers:write'},
+  {route: 'Online', label: 'Online', icon: 'web', permission: 'webOrders:write'},
+  {route: 'Reports', label: 'Reports', icon: 'chart-bar', permission: 'reports:read'},
+  {route: 'Settings', label: 'Settings', icon: 'cog-outline', permission: 'shop:read'},
+];
+
+/** The sections that the current role may open. The Till is the stack's root, and any other section lies directly on it. */
+export function useSections() {
+  const navigation = useNavigation();
+  const isPermitted = usePermissionCheck();
+  const secondRoute = useNavigationState(state => state.routes[1]?.name);
+
+  function openSection(route: RouteName) {
+    navigation.dispatch(state => {
+      const routes = [...state.routes.slice(0, 1), ...(route === 'Till' ? [] : [{name: route}])];
+      return CommonActions.reset({...state, index: routes.length - 1, routes});
+    });
+  }
+
+  return {
+    sections: SECTIONS.filter(section => isPermitted(section.permission)),
+    activeRoute: SECTIONS.find(section => section.route === secondRoute)?.route ?? 'Till',
+    openSection,
+  };
+}

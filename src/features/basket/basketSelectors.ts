@@ -1,0 +1,19 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {sumBy} from '#domain/money';
+import {calculateLineTotal, calculateTotals} from '#domain/pricing';
+import type {RootState} from '../../store';
+
+/** The basket's lines with their effective tax rate and total. */
+export const selectPricedLines = createSelector(
+  [(state: RootState) => state.basket.lines, (state: RootState) => state.session.shop?.taxRatePct ?? 0],
+  (lines, shopTaxRatePct) =>
+    lines.map(line => ({...line, taxRatePct: line.taxRatePct ?? shopTaxRatePct, lineTotal: calculateLineTotal(line)})),
+);
+
+export type PricedBasketLine = ReturnType<typeof selectPricedLines>[number];
+
+export const selectBasketTotals = createSelector([selectPricedLines], calculateTotals);
+
+export function selectItemCount(state: RootState): number {
+  return sumBy(state.basket.lines, line => line.qty);
+}

@@ -1,0 +1,52 @@
+import {LIMITS} from '#domain/limits';
+import {sumBy} from '#domain/money';
+import {getAvailableStock} from '#domain/stock';
+import type {CatalogueTitle} from '../../services/api';
+import type {AppThunk} from '../../store';
+import {countQueuedCopies} from '../../sync/queuedStock';
+import type {SaleQueue} from '../../sync/SaleQueue';
+import {toastShown} from '../toast/toastSlice';
+import {promptOpened, type BasketChange} from './basketPromptSlice';
+import {basketCleared, lineChanged, titleAdded} from './basketSlice';
+
+export function applyBasketChange({title, unitPrice, lineChange}: BasketChange): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(lineChange ? lineChanged(lineChange) : titleAdded(title, unitPrice, getState().session.shop?.id ?? null));
+  };
+}
+
+/** Applies `change`, or opens the stock warning if it is the first to take the title past its available stock. */
+export function requestBasketChange(change: BasketChange, saleQueue: SaleQueue): AppThunk {
+  return (dispatch, getState) => {
+    const {title, lineChange} = change;
+    const {lines} = getState().basket;
+    const titleLines = lines.filter(line => line.titleId === title.id);
+    const currentQty = sumBy(titleLines, line => line.qty);
+    const newQty = lineChange
+      ? sumBy(titleLines, line => (line.id === lineChange.id ? lineChange : line).qty)
+      : currentQty + 1;
+    if (newQty > LIMITS.qty || (!lineChange && lines.length >= LIMITS.saleLineCount)) {
+      dispatch(toastShown({message: 'This basket is full. Take payment, then start another.', tone: 'warning'}));
+      return;
+    }
+
+    const queuedQty = countQueuedCopies(saleQueue.getSnapshot().entries).get(title.id) ?? 0;
+    const availableQty = Math.max(getAvailableStock(title) - queuedQty, 0);
+    const needsWarning = title.trackStock && newQty > availableQty && currentQty <= availableQty;
+    dispatch(needsWarning ? promptOpened({kind: 'stockWarning', change, availableQty}) : applyBasketChange(change));
+  };
+}
+
+export function requestTitle(title: CatalogueTitle, saleQueue: SaleQueue): AppThunk {
+  return dispatch => {
+    if (title.openPrice) dispatch(promptOpened({kind: 'openPrice', title}));
+    else dispatch(requestBasketChange({title, unitPrice: title.priceMinor}, saleQueue));
+  };
+}
+
+/** Clears a basket whose sale reached the queue just before the app stopped. */
+export function discardRecordedBasket(saleQueue: SaleQueue): AppThunk {
+  return (dispatch, getState) => {
+    if (saleQueue.hasSale(getState().basket.clientId)) dispatch(basketCleared());
+  };
+}

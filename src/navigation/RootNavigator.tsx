@@ -1,0 +1,50 @@
+import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useAppSelector} from '../hooks/useStore';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {ShopSetupScreen} from '../screens/settings/ShopSetupScreen';
+import {useTheme} from '../theme/ThemeScope';
+import {customerScreens} from './customerScreens';
+import {deviceScreens} from './deviceScreens';
+import {importScreens} from './importScreens';
+import {inventoryScreens} from './inventoryScreens';
+import {onlineScreens} from './onlineScreens';
+import {orderingScreens} from './orderingScreens';
+import {reportScreens} from './reportScreens';
+import {saleScreens} from './saleScreens';
+import {settingsScreens} from './settingsScreens';
+import {Stack} from './Stack';
+import {tillScreens} from './tillScreens';
+
+const SCREENS_BY_STAGE = {
+  signedOut: <Stack.Screen name="SignIn" component={SignInScreen} />,
+  needsShop: <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />,
+  trading: (
+    <>
+      {tillScreens}
+      {customerScreens}
+      {deviceScreens}
+      {importScreens}
+      {inventoryScreens}
+      {onlineScreens}
+      {orderingScreens}
+      {reportScreens}
+      {saleScreens}
+      {settingsScreens}
+    </>
+  ),
+};
+
+export function RootNavigator() {
+  const {scheme, colors} = useTheme();
+  const stage = useAppSelector(({session}) => {
+    if (!session.token) return 'signedOut';
+    return session.shop ? 'trading' : 'needsShop';
+  });
+  return (
+    <NavigationContainer key={stage} theme={scheme === 'dark' ? DarkTheme : DefaultTheme}>
+      <Stack.Navigator screenOptions={{headerShown: false, contentStyle: {backgroundColor: colors.background}}}>
+        {SCREENS_BY_STAGE[stage]}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import {InventoryScreen} from '../screens/inventory/InventoryScreen';
+import {AddTitleScreen, EditTitleScreen} from '../screens/inventory/TitleFormScreens';
+import {SECTION_OPTIONS, Stack} from './Stack';
+
+export type InventoryRoutes = {
+  Inventory: {titleId?: string} | undefined;
+  /** `code` is a scanned ISBN or barcode. */
+  AddTitle: {code?: string; addsToBasket?: boolean} | undefined;
+  EditTitle: {titleId: string};
+};
+
+export const inventoryScreens = (
+  <>
+    <Stack.Screen name="Inventory" component={InventoryScreen} options={SECTION_OPTIONS} />
+    <Stack.Screen name="AddTitle" component={AddTitleScreen} />
+    <Stack.Screen name="EditTitle" component={EditTitleScreen} />
+  </>
+);

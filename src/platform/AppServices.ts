@@ -1,0 +1,20 @@
+import type {ComponentType} from 'react';
+import type {Camera} from './Camera';
+import type {DatePickerProps} from './DatePicker';
+import type {Files} from './Files';
+import type {KeyValueStorage} from './KeyValueStorage';
+import type {NetworkMonitor} from './NetworkMonitor';
+
+/** Every device capability that the app uses. An entry point supplies real drivers or stand-ins. */
+export interface AppServices {
+  defaultServerUrl: string;
+  fetch: (input: RequestInfo, init?: RequestInit) => Promise<Response>;
+  storage: KeyValueStorage;
+  /** The platform keystore. */
+  secureStorage: KeyValueStorage;
+  network: NetworkMonitor;
+  camera: Camera;
+  files: Files;
+  DatePicker: ComponentType<DatePickerProps>;
+  openSystemSettings: () => Promise<void>;
+}

@@ -1,0 +1,5 @@
+import {SettingsPage} from '../../components/shell/SettingsPage';
+
+export function DevicesScreen() {
+  return <SettingsPage route="Devices">{null}</SettingsPage>;
+}

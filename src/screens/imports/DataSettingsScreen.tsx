@@ -1,0 +1,5 @@
+import {SettingsPage} from '../../components/shell/SettingsPage';
+
+export function DataSettingsScreen() {
+  return <SettingsPage route="DataSettings">{null}</SettingsPage>;
+}

@@ -1,0 +1,94 @@
+import {useState} from 'react';
+import {Button} from '../../components/Button';
+import {ChipGroup} from '../../components/Chip';
+import {EmptyState} from '../../components/EmptyState';
+import {createOptions} from '../../components/form/SelectField';
+import {PagedList} from '../../components/PagedList';
+import {ScanButton} from '../../components/scanner/ScanButton';
+import {SearchField} from '../../components/SearchField';
+import {ListDetailScreen} from '../../components/shell/ListDetailScreen';
+import {TitleRow} from '../../components/TitleRow';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useLayout} from '../../hooks/useLayout';
+import type {RouteProps} from '../../navigation/types';
+import {api, useCountTitlesQuery, type TitleCounts} from '../../services/api';
+import {createPagedQuery} from '../../services/api/createPagedQuery';
+import {formatNumber} from '../../utils/text';
+import {TitleDetail} from './components/TitleDetail';
+
+type TitleFilter = keyof TitleCounts;
+
+const FILTER_OPTIONS = createOptions<TitleFilter>({
+  all: 'All',
+  lowStock: 'Low stock',
+  outOfStock: 'Out of stock',
+  onWeb: 'On web',
+  flagged: 'Flagged',
+  archived: 'Archived',
+});
+
+const useTitlePages = createPagedQuery(api.endpoints.listTitles, ['Titles']);
+
+export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
+  const {isPhone} = useLayout();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<TitleFilter>('all');
+  const debouncedQuery = useDebouncedValue(query.trim());
+  const titlesQuery = useTitlePages({q: debouncedQuery, filter});
+  const {data: counts} = useCountTitlesQuery();
+  const selectedId = route.params?.titleId;
+  const selectTitle = (titleId?: string) => navigation.setParams({titleId});
+  const openAddTitle = () => navigation.navigate('AddTitle');
+
+  const filterOptions = FILTER_OPTIONS.map(({value, label}) => ({
+    value,
+    label: counts ? `${label} ${formatNumber(counts[value])}` : label,
+  }));
+  const emptyState =
+    debouncedQuery === '' && filter === 'all' ? (
+      <EmptyState
+        icon="bookshelf"
+        title="Add your first book"
+        message="Type in a title or scan its barcode, and it is ready to sell.">
+        <Button icon="plus" label="Add a book" onPress={openAddTitle} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="book-search-outline"
+        tone="neutral"
+        title="No matches"
+        message="Try another search or filter."
+      />
+    );
+
+  return (
+    <ListDetailScreen
+      title="Inventory"
+      actions={<Button icon="plus" label="Add title" isIconOnly={isPhone} onPress={openAddTitle} />}
+      detail={selectedId && <TitleDetail key={selectedId} titleId={selectedId} />}
+      placeholder={
+        <EmptyState
+          icon="book-open-page-variant-outline"
+          tone="neutral"
+          title="Choose a title"
+          message="Its stock and history appear here."
+        />
+      }
+      onCloseDetail={() => selectTitle(undefined)}>
+      <SearchField
+        placeholder="Title, author or ISBN"
+        value={query}
+        onChangeText={setQuery}
+        trailing={<ScanButton onScan={setQuery} />}
+      />
+      <ChipGroup options={filterOptions} value={filter} onChange={setFilter} />
+      <PagedList
+        query={titlesQuery}
+        emptyState={emptyState}
+        renderRow={title => (
+          <TitleRow title={title} isSelected={title.id === selectedId} onPress={() => selectTitle(title.id)} />
+        )}
+      />
+    </ListDetailScreen>
+  );
+}

@@ -1,0 +1,130 @@
+import {useWatch} from 'react-hook-form';
+import {FORMAT_LABELS} from '#domain/stock';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {FormSelectField, FormSwitchField, FormTextField} from '../../../components/form/FormFields';
+import {FieldRow, FormLayout, FormSection} from '../../../components/form/FormLayout';
+import {createOptions} from '../../../components/form/SelectField';
+import {UnsavedChangesGuard} from '../../../components/form/UnsavedChangesGuard';
+import {useAppForm} from '../../../hooks/useAppForm';
+import {useOfflineReason} from '../../../hooks/useOfflineReason';
+import {usePermission, useShop} from '../../../hooks/useSession';
+import {createTitleFormSchema, type TitleFormInput, type TitleFormOutput} from '../titleForm';
+
+const FORMAT_OPTIONS = createOptions(FORMAT_LABELS);
+const MANAGER_ONLY_HINT = 'Only a manager can change this.';
+
+interface TitleFormProps {
+  isNew: boolean;
+  defaultValues: TitleFormInput;
+  onSubmit: (values: TitleFormOutput) => Promise<void>;
+}
+
+export function TitleForm({isNew, defaultValues, onSubmit}: TitleFormProps) {
+  const {currency, taxRatePct} = useShop();
+  const offlineReason = useOfflineReason();
+  const isPriceLocked = !usePermission('prices:write') && !isNew;
+  const isWebLocked = !usePermission('website:write');
+  const {control, submitForm, isSubmitting, hasUnsavedChanges, formError} = useAppForm({
+    schema: createTitleFormSchema(currency),
+    defaultValues,
+    onSubmit,
+  });
+  const trackStock = useWatch({control, name: 'trackStock'});
+  const priceFieldProps = {control, kind: 'decimal', readOnly: isPriceLocked} as const;
+
+  return (
+    <FormLayout
+      footer={
+        <>
+          <Banner message={formError} />
+          <Button label="Save title" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
+        </>
+      }>
+      <FormSection title="The book">
+        <FormTextField control={control} name="title" kind="name" label="Title" />
+        <FieldRow>
+          <FormTextField control={control} name="author" kind="name" label="Author" />
+          <FormTextField
+            control={control}
+            name="isbn"
+            kind="code"
+            keyboardType="numbers-and-punctuation"
+            label="ISBN"
+            hint="Leave blank if it isn’t a book."
+          />
+        </FieldRow>
+        <FieldRow>
+          <FormTextField control={control} name="publisher" kind="name" label="Publisher" />
+          <FormSelectField control={control} name="format" label="Format" options={FORMAT_OPTIONS} />
+        </FieldRow>
+      </FormSection>
+      <FormSection title="Price">
+        <FieldRow>
+          <FormTextField
+            {...priceFieldProps}
+            name="priceMinor"
+            label={`Price (${currency})`}
+            hint={isPriceLocked ? MANAGER_ONLY_HINT : 'Including tax.'}
+          />
+          <FormTextField {...priceFieldProps} name="costMinor" label={`Cost (${currency})`} />
+          <FormTextField
+            {...priceFieldProps}
+            name="taxRatePct"
+            label="Tax rate (%)"
+            hint={`Blank uses the shop’s ${taxRatePct}%.`}
+          />
+        </FieldRow>
+        <FormSwitchField
+          control={control}
+          name="openPrice"
+          label="Type the price at the till"
+          hint="For second-hand books and one-offs."
+          isDisabled={isPriceLocked}
+        />
+      </FormSection>
+      <FormSection title="Stock">
+        <FormSwitchField
+          control={control}
+          name="trackStock"
+          label="Count stock"
+          hint="Turn off for gift wrap and services."
+        />
+        <FieldRow>
+          {trackStock && isNew && (
+            <FormTextField control={control} name="onHand" kind="integer" label="Copies in stock" />
+          )}
+          {trackStock && (
+            <FormTextField
+              control={control}
+              name="reorderLevel"
+              kind="integer"
+              label="Reorder level"
+              hint="Blank never reorders."
+            />
+          )}
+          <FormTextField control={control} name="location" kind="name" label="Location" />
+        </FieldRow>
+      </FormSection>
+      <FormSection title="Till and website">
+        <FormTextField
+          control={control}
+          name="barcode"
+          kind="code"
+          label="Other barcode"
+          hint="For cards, gifts and your own labels."
+        />
+        <FormSwitchField control={control} name="quickKey" label="Quick key" hint="Always one tap away on the till." />
+        <FormSwitchField
+          control={control}
+          name="onWeb"
+          label="Show on website"
+          hint={isWebLocked ? MANAGER_ONLY_HINT : undefined}
+          isDisabled={isWebLocked}
+        />
+        <FormTextField control={control} name="description" kind="multiline" label="Description" />
+      </FormSection>
+      <UnsavedChangesGuard isActive={hasUnsavedChanges} />
+    </FormLayout>
+  );
+}

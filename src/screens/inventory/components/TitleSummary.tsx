@@ -1,0 +1,56 @@
+import ISBN from 'isbn3';
+import {View} from 'react-native';
+import {calculateIncludedTax, calculateMarginPct} from '#domain/pricing';
+import {FORMAT_LABELS} from '#domain/stock';
+import {Badge} from '../../../components/Badge';
+import {BookCover} from '../../../components/BookCover';
+import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useShop} from '../../../hooks/useSession';
+import type {Title} from '../../../services/api';
+import {joinDetails} from '../../../utils/text';
+
+export function TitleSummary({title}: {title: Title}) {
+  const shop = useShop();
+  const {formatMoney} = useFormatters();
+  const taxRatePct = title.taxRatePct ?? shop.taxRatePct;
+  const marginPct = calculateMarginPct(
+    title.priceMinor - calculateIncludedTax(title.priceMinor, taxRatePct),
+    title.costMinor,
+  );
+  const hasCost = title.costMinor > 0;
+  const detailLines = [
+    joinDetails(title.format !== 'other' && FORMAT_LABELS[title.format], title.publisher, title.location),
+    joinDetails(
+      title.isbn && `ISBN ${ISBN.hyphenate(title.isbn) ?? title.isbn}`,
+      title.barcode && `Barcode ${title.barcode}`,
+    ),
+  ];
+  return (
+    <View className="flex-row gap-5">
+      <BookCover book={title} width={120} />
+      <View className="flex-1 gap-1">
+        <Text role="heading" variant="bookHeading" numberOfLines={4}>
+          {title.title}
+        </Text>
+        {title.author ? <Text numberOfLines={2}>{title.author}</Text> : null}
+        <Text selectable variant="footnote" color="textSecondary">
+          {detailLines.filter(Boolean).join('\n')}
+        </Text>
+        <Text variant="title">{title.openPrice ? 'Any price' : formatMoney(title.priceMinor)}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {joinDetails(
+            `Tax ${taxRatePct}%`,
+            hasCost && `cost ${formatMoney(title.costMinor)}`,
+            hasCost && marginPct !== null && `margin ${marginPct}%`,
+          )}
+        </Text>
+        <View className="mt-1 flex-row flex-wrap gap-2">
+          {title.archived && <Badge label="Archived" />}
+          {title.onWeb && !title.archived && <Badge tone="primary" label="On website" />}
+          {title.quickKey && <Badge tone="primary" label="Quick key" />}
+        </View>
+      </View>
+    </View>
+  );
+}

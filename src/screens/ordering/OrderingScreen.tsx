@@ -1,0 +1,5 @@
+import {Screen} from '../../components/shell/Screen';
+
+export function OrderingScreen() {
+  return <Screen title="Ordering">{null}</Screen>;
+}

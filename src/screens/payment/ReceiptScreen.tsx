@@ -1,0 +1,61 @@
+import {ScrollView, View} from 'react-native';
+import {buildReceipt, calculateChange} from '#domain/receipt';
+import {Button} from '../../components/Button';
+import {IconTile} from '../../components/IconTile';
+import {Money} from '../../components/Money';
+import {ReceiptActions} from '../../components/ReceiptActions';
+import {ReceiptCard} from '../../components/ReceiptCard';
+import {SectionLabel} from '../../components/SectionLabel';
+import {Pane} from '../../components/shell/Pane';
+import {Text} from '../../components/Text';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useLayout} from '../../hooks/useLayout';
+import {useSaleQueue} from '../../hooks/useSaleQueue';
+import {useShop} from '../../hooks/useSession';
+import type {RouteProps} from '../../navigation/types';
+
+export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
+  const shop = useShop();
+  const {isWide, isPhone} = useLayout();
+  const {formatDateTime} = useFormatters();
+  const {lastSyncedSale} = useSaleQueue();
+  const sale = lastSyncedSale?.clientId === route.params.sale.clientId ? lastSyncedSale : route.params.sale;
+  const receipt = buildReceipt(sale, shop, formatDateTime(sale.createdAt));
+  const change = calculateChange(sale.payments);
+
+  const outcome = (
+    <View className="items-center gap-1">
+      <View className="mb-2 overflow-hidden rounded-full">
+        <IconTile icon="check" tone="success" size={64} />
+      </View>
+      <SectionLabel label={change > 0 ? 'Change due' : 'No change due'} />
+      {change > 0 ? (
+        <Money amount={change} variant={isPhone ? 'amount' : 'display'} />
+      ) : (
+        <Text variant="amount">Paid</Text>
+      )}
+    </View>
+  );
+  const actions = (
+    <View className="gap-3">
+      <ReceiptActions receipt={receipt} />
+      <Button size="large" label="New sale" onPress={() => navigation.popToTop()} />
+    </View>
+  );
+
+  return (
+    <Pane className="flex-1 bg-background">
+      <View
+        className={`w-full flex-1 self-center px-4 ${isWide ? 'max-w-[940px] flex-row gap-16' : 'max-w-[520px] pb-4'}`}>
+        <ScrollView className="flex-1" contentContainerClassName="grow justify-center gap-4 py-6">
+          {!isWide && outcome}
+          <ReceiptCard receipt={receipt} />
+        </ScrollView>
+        <View className={isWide ? 'flex-1 justify-center gap-10' : 'pt-2'}>
+          {isWide && outcome}
+          {actions}
+        </View>
+      </View>
+    </Pane>
+  );
+}

@@ -1,0 +1,74 @@
+import {useRef, useState} from 'react';
+import {FlatList, View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {EmptyState} from '../../../components/EmptyState';
+import {Text} from '../../../components/Text';
+import {selectItemCount, selectPricedLines, type PricedBasketLine} from '../../../features/basket/basketSelectors';
+import {basketCleared} from '../../../features/basket/basketSlice';
+import {useLayout} from '../../../hooks/useLayout';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {formatCount} from '../../../utils/text';
+import {BasketFooter} from './BasketFooter';
+import {BasketLineRow} from './BasketLineRow';
+
+export function BasketPanel({onBack}: {onBack?: () => void}) {
+  const dispatch = useAppDispatch();
+  const {isWide} = useLayout();
+  const lines = useAppSelector(selectPricedLines);
+  const itemCount = useAppSelector(selectItemCount);
+  const listRef = useRef<FlatList<PricedBasketLine>>(null);
+  const shownLineCountRef = useRef(lines.length);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+
+  function scrollToAddedLine() {
+    if (lines.length > shownLineCountRef.current) listRef.current?.scrollToEnd();
+    shownLineCountRef.current = lines.length;
+  }
+
+  return (
+    <View role="region" aria-label="Basket" className={`flex-1 gap-2 pb-5 pt-4 ${isWide ? 'px-6' : 'px-4'}`}>
+      <View className="min-h-12 flex-row items-center gap-3">
+        {onBack && (
+          <Button variant="ghost" className="-mx-3" isIconOnly icon="chevron-left" label="Back" onPress={onBack} />
+        )}
+        <Text role="heading" variant="heading">
+          Basket
+        </Text>
+        {itemCount > 0 && <Badge tone="primary" label={formatCount(itemCount, 'item')} />}
+        {itemCount > 0 && (
+          <Button variant="ghost" className="-mr-4 ml-auto" label="Clear" onPress={() => setIsConfirmingClear(true)} />
+        )}
+      </View>
+      <FlatList
+        ref={listRef}
+        data={lines}
+        keyExtractor={line => line.id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+        onContentSizeChange={scrollToAddedLine}
+        renderItem={({item}) => <BasketLineRow line={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="basket-outline"
+            tone="neutral"
+            title="The basket is empty"
+            message="Scan a book or tap a title."
+          />
+        }
+      />
+      <BasketFooter />
+      {isConfirmingClear && (
+        <ConfirmSheet
+          isDestructive
+          title="Clear the basket?"
+          message={`This removes ${formatCount(itemCount, 'item')}.`}
+          confirmLabel="Clear basket"
+          onConfirm={() => dispatch(basketCleared())}
+          onClose={() => setIsConfirmingClear(false)}
+        />
+      )}
+    </View>
+  );
+}

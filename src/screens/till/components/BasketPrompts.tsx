@@ -1,0 +1,62 @@
+import {useIsFocused} from '@react-navigation/native';
+import {LIMITS} from '#domain/limits';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {KeypadSheet} from '../../../components/KeypadSheet';
+import {useShopSync} from '../../../context/ShopSyncContext';
+import {promptClosed} from '../../../features/basket/basketPromptSlice';
+import {applyBasketChange, requestBasketChange} from '../../../features/basket/basketThunks';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import type {CatalogueTitle} from '../../../services/api';
+import {formatCount} from '../../../utils/text';
+
+function getStockWarning(title: CatalogueTitle, availableQty: number): string {
+  const stockText =
+    availableQty === 0
+      ? `${title.title} shows no copies to sell.`
+      : `${title.title} shows only ${formatCount(availableQty, 'copy', 'copies')} to sell.`;
+  return title.reserved > 0
+    ? `${stockText} ${formatCount(title.reserved, 'copy is', 'copies are')} reserved for a customer.`
+    : `${stockText} If you sell it anyway, it is flagged for a stock check.`;
+}
+
+/** Shows the oldest unanswered question about a basket change, on the focused screen only. */
+export function BasketPrompts() {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const {saleQueue} = useShopSync();
+  const {formatMoney} = useFormatters();
+  const prompt = useAppSelector(state => state.basketPrompt[0]);
+  const closePrompt = () => dispatch(promptClosed());
+
+  if (!prompt || !isFocused) return null;
+  if (prompt.kind === 'stockWarning') {
+    return (
+      <ConfirmSheet
+        title="Not enough in stock"
+        message={getStockWarning(prompt.change.title, prompt.availableQty)}
+        confirmLabel="Sell anyway"
+        onConfirm={() => dispatch(applyBasketChange(prompt.change))}
+        onClose={closePrompt}
+      />
+    );
+  }
+  const {title} = prompt;
+  function addAtPrice(unitPrice: number) {
+    closePrompt();
+    dispatch(requestBasketChange({title, unitPrice}, saleQueue));
+  }
+  return (
+    <KeypadSheet
+      title="Price"
+      subtitle={title.title}
+      initialValue={title.priceMinor}
+      min={1}
+      max={LIMITS.amount}
+      formatValue={formatMoney}
+      submitLabel="Add to basket"
+      onSubmit={addAtPrice}
+      onClose={closePrompt}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import {memo, useMemo} from 'react';
+import {View} from 'react-native';
+import {CardList} from '../../../components/CardList';
+import {SectionLabel} from '../../../components/SectionLabel';
+import {TitleRow} from '../../../components/TitleRow';
+import {useSaleQueue} from '../../../hooks/useSaleQueue';
+import type {CatalogueTitle} from '../../../services/api';
+import {countQueuedCopies} from '../../../sync/queuedStock';
+import type {useTillTitles} from '../useTillTitles';
+import {CatalogueProgress} from './CatalogueProgress';
+import {NoTitlesState} from './NoTitlesState';
+import {QuickKeys} from './QuickKeys';
+
+interface TitleResultsProps {
+  results: ReturnType<typeof useTillTitles>;
+  onSelect: (title: CatalogueTitle) => void;
+}
+
+export const TitleResults = memo(function TitleResults({results, onSelect}: TitleResultsProps) {
+  const {query, quickKeys, heading, titles} = results;
+  const {entries} = useSaleQueue();
+  const queuedCopies = useMemo(() => countQueuedCopies(entries), [entries]);
+  return (
+    <CardList
+      items={titles}
+      keyboardDismissMode="on-drag"
+      windowSize={5}
+      contentContainerClassName="grow pb-28"
+      ListHeaderComponent={
+        <View className="gap-3 pb-2.5">
+          <CatalogueProgress />
+          {quickKeys.length > 0 && <QuickKeys titles={quickKeys} onSelect={onSelect} />}
+          {titles.length > 0 && <SectionLabel label={heading} />}
+        </View>
+      }
+      ListEmptyComponent={<NoTitlesState query={query} />}
+      renderRow={title => (
+        <TitleRow
+          title={{...title, onHand: title.onHand - (queuedCopies.get(title.id) ?? 0)}}
+          onPress={() => onSelect(title)}
+        />
+      )}
+    />
+  );
+});

@@ -1,0 +1,533 @@
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = ["Shop", "Staff", "Sales", "Titles"] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      startSignIn: build.mutation<StartSignInApiResponse, StartSignInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/start`,
+          method: "POST",
+          body: queryArg.startSignInBody,
+        }),
+        invalidatesTags: [],
+      }),
+      verifySignIn: build.mutation<VerifySignInApiResponse, VerifySignInApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/auth/verify`,
+            method: "POST",
+            body: queryArg.verifySignInBody,
+          }),
+          invalidatesTags: [],
+        },
+      ),
+      getSession: build.query<GetSessionApiResponse, GetSessionApiArg>({
+        query: () => ({ url: `/auth/session` }),
+        providesTags: ["Shop", "Staff"],
+      }),
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: [],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      createSale: build.mutation<CreateSaleApiResponse, CreateSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales`,
+          method: "POST",
+          body: queryArg.createSaleBody,
+        }),
+        invalidatesTags: ["Sales", "Titles"],
+      }),
+      getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
+        query: (queryArg) => ({ url: `/sales/${queryArg.id}` }),
+        providesTags: ["Sales"],
+      }),
+      listMovements: build.query<ListMovementsApiResponse, ListMovementsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/titles/${queryArg.id}/movements`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Titles"],
+        },
+      ),
+      adjustStock: build.mutation<AdjustStockApiResponse, AdjustStockApiArg>({
+        query: (queryArg) => ({
+          url: `/titles/${queryArg.id}/adjustments`,
+          method: "POST",
+          body: queryArg.adjustStockBody,
+        }),
+        invalidatesTags: ["Titles"],
+      }),
+      getShop: build.query<GetShopApiResponse, GetShopApiArg>({
+        query: () => ({ url: `/shop` }),
+        providesTags: ["Shop"],
+      }),
+      createShop: build.mutation<CreateShopApiResponse, CreateShopApiArg>({
+        query: (queryArg) => ({
+          url: `/shop`,
+          method: "POST",
+          body: queryArg.createShopBody,
+        }),
+        invalidatesTags: ["Shop"],
+      }),
+      updateShop: build.mutation<UpdateShopApiResponse, UpdateShopApiArg>({
+        query: (queryArg) => ({
+          url: `/shop`,
+          method: "PATCH",
+          body: queryArg.updateShopBody,
+        }),
+        invalidatesTags: ["Shop"],
+      }),
+      listTitles: build.query<ListTitlesApiResponse, ListTitlesApiArg>({
+        query: (queryArg) => ({
+          url: `/titles`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            filter: queryArg.filter,
+          },
+        }),
+        providesTags: ["Titles"],
+      }),
+      createTitle: build.mutation<CreateTitleApiResponse, CreateTitleApiArg>({
+        query: (queryArg) => ({
+          url: `/titles`,
+          method: "POST",
+          body: queryArg.createTitleBody,
+        }),
+        invalidatesTags: ["Titles"],
+      }),
+      countTitles: build.query<CountTitlesApiResponse, CountTitlesApiArg>({
+        query: () => ({ url: `/titles/counts` }),
+        providesTags: ["Titles"],
+      }),
+      getTitle: build.query<GetTitleApiResponse, GetTitleApiArg>({
+        query: (queryArg) => ({ url: `/titles/${queryArg.id}` }),
+        providesTags: ["Titles"],
+      }),
+      updateTitle: build.mutation<UpdateTitleApiResponse, UpdateTitleApiArg>({
+        query: (queryArg) => ({
+          url: `/titles/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updateTitleBody,
+        }),
+        invalidatesTags: ["Titles"],
+      }),
+      listCatalogueChanges: build.query<
+        ListCatalogueChangesApiResponse,
+        ListCatalogueChangesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/catalogue/changes`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: [],
+      }),
+      listPopularTitles: build.query<
+        ListPopularTitlesApiResponse,
+        ListPopularTitlesApiArg
+      >({
+        query: () => ({ url: `/catalogue/popular` }),
+        providesTags: [],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type StartSignInApiResponse =
+  /** status 200 Send a sign-in code by e-mail */ Empty;
+export type StartSignInApiArg = {
+  startSignInBody: StartSignInBody;
+};
+export type VerifySignInApiResponse =
+  /** status 200 Exchange a sign-in code for a session token */ SignInResult;
+export type VerifySignInApiArg = {
+  verifySignInBody: VerifySignInBody;
+};
+export type GetSessionApiResponse =
+  /** status 200 Get the staff member and shop, and renew the session */ Identity;
+export type GetSessionApiArg = void;
+export type DeleteSessionApiResponse = /** status 200 Sign out */ Empty;
+export type DeleteSessionApiArg = void;
+export type GetHealthApiResponse =
+  /** status 200 Check that the database answers */ Empty;
+export type GetHealthApiArg = void;
+export type CreateSaleApiResponse =
+  /** status 201 Record a sale, once per clientId */ Sale;
+export type CreateSaleApiArg = {
+  createSaleBody: CreateSaleBody;
+};
+export type GetSaleApiResponse = /** status 200 Get a sale */ Sale;
+export type GetSaleApiArg = {
+  id: string;
+};
+export type ListMovementsApiResponse =
+  /** status 200 List a title's stock movements, newest first */ StockMovementPage;
+export type ListMovementsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type AdjustStockApiResponse =
+  /** status 201 Adjust a title's stock */ StockMovement;
+export type AdjustStockApiArg = {
+  id: string;
+  adjustStockBody: AdjustStockBody;
+};
+export type GetShopApiResponse = /** status 200 Get the shop */ Shop;
+export type GetShopApiArg = void;
+export type CreateShopApiResponse =
+  /** status 201 Create the first shop and become its owner */ Shop;
+export type CreateShopApiArg = {
+  createShopBody: CreateShopBody;
+};
+export type UpdateShopApiResponse =
+  /** status 200 Change the shop settings */ Shop;
+export type UpdateShopApiArg = {
+  updateShopBody: UpdateShopBody;
+};
+export type ListTitlesApiResponse =
+  /** status 200 List or search titles */ TitlePage;
+export type ListTitlesApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+  filter?: "all" | "lowStock" | "outOfStock" | "onWeb" | "flagged" | "archived";
+};
+export type CreateTitleApiResponse =
+  /** status 201 Create a title with its opening stock */ Title;
+export type CreateTitleApiArg = {
+  createTitleBody: CreateTitleBody;
+};
+export type CountTitlesApiResponse =
+  /** status 200 Count the titles under each filter */ TitleCounts;
+export type CountTitlesApiArg = void;
+export type GetTitleApiResponse = /** status 200 Get a title */ Title;
+export type GetTitleApiArg = {
+  id: string;
+};
+export type UpdateTitleApiResponse =
+  /** status 200 Change or archive a title */ Title;
+export type UpdateTitleApiArg = {
+  id: string;
+  updateTitleBody: UpdateTitleBody;
+};
+export type ListCatalogueChangesApiResponse =
+  /** status 200 List the titles changed after a cursor */ CatalogueChanges;
+export type ListCatalogueChangesApiArg = {
+  cursor?: string;
+};
+export type ListPopularTitlesApiResponse =
+  /** status 200 List the bestsellers of the last seven days */ PopularTitles;
+export type ListPopularTitlesApiArg = void;
+export type Empty = {};
+export type StartSignInBody = {
+  email: string;
+};
+export type Staff = {
+  id: string;
+  shopId: string;
+  email: string;
+  name: string;
+  role: "owner" | "manager" | "bookseller";
+  active: boolean;
+};
+export type Shop = {
+  id: string;
+  slug: string;
+  name: string;
+  currency: string;
+  taxRatePct: number;
+  returnsDays: number;
+  managerRefundLimit: number;
+  receiptFooter: string;
+  timeZone: string;
+  address: string;
+  phone: string;
+  taxNumber: string;
+  webPublished: boolean;
+  webBlurb: string;
+  shippingFee: number;
+  createdAt: string;
+};
+export type SignInResult = {
+  staff: Staff | null;
+  shop: Shop | null;
+  token: string;
+};
+export type VerifySignInBody = {
+  email: string;
+  code: string;
+};
+export type Identity = {
+  staff: Staff | null;
+  shop: Shop | null;
+};
+export type SaleLine = {
+  id: string;
+  titleId: string | null;
+  title: string;
+  qty: number;
+  unitPrice: number;
+  listPrice: number;
+  discountPct: number;
+  taxRatePct: number;
+  lineTotal: number;
+  returnedQty: number;
+};
+export type Payment = {
+  id: string;
+  tender: "card" | "cash" | "account" | "voucher";
+  amount: number;
+  tendered: number | null;
+  status: "pending" | "succeeded" | "failed";
+  processorRef: string | null;
+  at: string;
+};
+export type Sale = {
+  id: string;
+  shopId: string;
+  clientId: string;
+  receiptNo: number | null;
+  staffId: string;
+  customerId: string | null;
+  status: "open" | "parked" | "paid" | "voided";
+  subtotal: number;
+  tax: number;
+  total: number;
+  createdAt: string;
+  syncedAt: string;
+  lines: SaleLine[];
+  payments: Payment[];
+};
+export type CreateSaleBody = {
+  clientId: string;
+  lines: {
+    titleId: string;
+    qty: number;
+    unitPrice: number;
+    discountPct?: number;
+    taxRatePct?: number;
+  }[];
+  payments: {
+    tender: "cash";
+    amount: number;
+    tendered?: number;
+  }[];
+  createdAt?: string;
+  staffId?: string;
+  tillId?: string;
+};
+export type StockMovement = {
+  id: string;
+  titleId: string;
+  qty: number;
+  reservedQty: number;
+  reason:
+    | "opening"
+    | "sale"
+    | "void"
+    | "return"
+    | "receive"
+    | "adjust"
+    | "supplierReturn"
+    | "stocktake"
+    | "webReserve"
+    | "webRelease"
+    | "specialOrderReserve"
+    | "specialOrderRelease";
+  refId: string | null;
+  refNumber: number | null;
+  note: string;
+  staffId: string | null;
+  staff: {
+    name: string;
+  } | null;
+  at: string;
+};
+export type StockMovementPage = {
+  items: StockMovement[];
+  nextCursor: string | null;
+};
+export type AdjustStockBody = {
+  clientId: string;
+  qty: number;
+  reason: string;
+};
+export type CreateShopBody = {
+  name: string;
+  currency: string;
+  taxRatePct: number;
+  returnsDays?: number;
+  managerRefundLimit?: number;
+  receiptFooter?: string;
+  timeZone?: string;
+  address?: string;
+  phone?: string;
+  taxNumber?: string;
+  ownerName?: string;
+};
+export type UpdateShopBody = {
+  name?: string;
+  currency?: string;
+  taxRatePct?: number;
+  returnsDays?: number;
+  managerRefundLimit?: number;
+  receiptFooter?: string;
+  timeZone?: string;
+  address?: string;
+  phone?: string;
+  taxNumber?: string;
+};
+export type Title = {
+  id: string;
+  isbn: string | null;
+  barcode: string | null;
+  title: string;
+  author: string;
+  format: "hardback" | "paperback" | "other";
+  priceMinor: number;
+  taxRatePct: number | null;
+  onHand: number;
+  reserved: number;
+  location: string;
+  trackStock: boolean;
+  openPrice: boolean;
+  quickKey: boolean;
+  archived: boolean;
+  shopId: string;
+  publisher: string;
+  costMinor: number;
+  reorderLevel: number | null;
+  supplierId: string | null;
+  description: string;
+  onWeb: boolean;
+  updatedAt: string;
+};
+export type TitlePage = {
+  items: Title[];
+  nextCursor: string | null;
+};
+export type CreateTitleBody = {
+  isbn?: string | null;
+  barcode?: string | null;
+  title: string;
+  author?: string;
+  publisher?: string;
+  format?: "hardback" | "paperback" | "other";
+  priceMinor: number;
+  costMinor?: number;
+  taxRatePct?: number | null;
+  reorderLevel?: number | null;
+  supplierId?: string | null;
+  location?: string;
+  description?: string;
+  onWeb?: boolean;
+  trackStock?: boolean;
+  openPrice?: boolean;
+  quickKey?: boolean;
+  onHand?: number;
+  clientId?: string;
+};
+export type TitleCounts = {
+  all: number;
+  lowStock: number;
+  outOfStock: number;
+  onWeb: number;
+  flagged: number;
+  archived: number;
+};
+export type UpdateTitleBody = {
+  isbn?: string | null;
+  barcode?: string | null;
+  title?: string;
+  author?: string;
+  publisher?: string;
+  format?: "hardback" | "paperback" | "other";
+  priceMinor?: number;
+  costMinor?: number;
+  taxRatePct?: number | null;
+  reorderLevel?: number | null;
+  supplierId?: string | null;
+  location?: string;
+  description?: string;
+  onWeb?: boolean;
+  trackStock?: boolean;
+  openPrice?: boolean;
+  quickKey?: boolean;
+  archived?: boolean;
+};
+export type CatalogueTitle = {
+  id: string;
+  isbn: string | null;
+  barcode: string | null;
+  title: string;
+  author: string;
+  format: "hardback" | "paperback" | "other";
+  priceMinor: number;
+  taxRatePct: number | null;
+  onHand: number;
+  reserved: number;
+  location: string;
+  trackStock: boolean;
+  openPrice: boolean;
+  quickKey: boolean;
+  archived: boolean;
+  sortTitle: string;
+  searchText: string;
+};
+export type CatalogueChanges = {
+  items: CatalogueTitle[];
+  cursor: string;
+  remainingCount: number;
+};
+export type PopularTitles = {
+  titleIds: string[];
+};
+export const {
+  useStartSignInMutation,
+  useVerifySignInMutation,
+  useGetSessionQuery,
+  useLazyGetSessionQuery,
+  useDeleteSessionMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useCreateSaleMutation,
+  useGetSaleQuery,
+  useLazyGetSaleQuery,
+  useListMovementsQuery,
+  useLazyListMovementsQuery,
+  useAdjustStockMutation,
+  useGetShopQuery,
+  useLazyGetShopQuery,
+  useCreateShopMutation,
+  useUpdateShopMutation,
+  useListTitlesQuery,
+  useLazyListTitlesQuery,
+  useCreateTitleMutation,
+  useCountTitlesQuery,
+  useLazyCountTitlesQuery,
+  useGetTitleQuery,
+  useLazyGetTitleQuery,
+  useUpdateTitleMutation,
+  useListCatalogueChangesQuery,
+  useLazyListCatalogueChangesQuery,
+  useListPopularTitlesQuery,
+  useLazyListPopularTitlesQuery,
+} = injectedRtkApi;

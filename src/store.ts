@@ -1,0 +1,42 @@
+import {combineReducers, configureStore, type ThunkAction, type UnknownAction} from '@reduxjs/toolkit';
+import {FLUSH, PAUSE, PERSIST, persistReducer, PURGE, REGISTER, REHYDRATE} from 'redux-persist';
+import {basketPromptSlice} from './features/basket/basketPromptSlice';
+import {basketSlice} from './features/basket/basketSlice';
+import {preferencesSlice} from './features/preferences/preferencesSlice';
+import {sessionSlice} from './features/session/sessionSlice';
+import {toastSlice} from './features/toast/toastSlice';
+import type {AppServices} from './platform/AppServices';
+import {api} from './services/api';
+import {connectivitySlice} from './sync/connectivitySlice';
+
+export function createStore(services: AppServices) {
+  // A change to a persisted slice's shape needs a higher `version` and a `migrate` function.
+  // `timeout: 0` waits for slow storage; redux-persist's default would overwrite it with the initial state.
+  const createPersistConfig = (key: string) => ({key, version: 1, storage: services.storage, timeout: 0});
+
+  return configureStore({
+    reducer: combineReducers({
+      [api.reducerPath]: api.reducer,
+      basket: persistReducer(createPersistConfig('basket'), basketSlice.reducer),
+      basketPrompt: basketPromptSlice.reducer,
+      connectivity: connectivitySlice.reducer,
+      preferences: persistReducer(createPersistConfig('preferences'), preferencesSlice.reducer),
+      session: persistReducer({...createPersistConfig('session'), blacklist: ['token']}, sessionSlice.reducer),
+      toast: toastSlice.reducer,
+    }),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: services},
+        immutableCheck: false,
+        serializableCheck: {
+          ignoredActions: [FLUSH, REHYDRATE, PAUSE, PERSIST, PURGE, REGISTER],
+          ignoredPaths: [api.reducerPath],
+        },
+      }).concat(api.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;
+export type RootState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppServices, UnknownAction>;

@@ -1,0 +1,112 @@
+import type {ReceiptSale} from '#domain/receipt';
+import type {KeyValueStorage} from '../platform/KeyValueStorage';
+import type {CreateSaleBody, Sale} from '../services/api';
+import {isRefusal, parseApiError, type ApiError} from '../services/api/apiError';
+import {coalesceCalls} from '../utils/coalesceCalls';
+import {Observable} from '../utils/Observable';
+
+export const MAX_QUEUED_SALE_COUNT = 200;
+export const QUEUE_WARNING_COUNT = 180;
+const STORAGE_VERSION = 1;
+
+export interface QueuedSale {
+  body: CreateSaleBody;
+  /** The sale as its receipt showed it. */
+  receiptSale: ReceiptSale;
+  /** Set when the server has refused the sale. It is then kept, and skipped until it is retried. */
+  refusal?: ApiError;
+}
+
+interface StoredQueue {
+  version: number;
+  entries: QueuedSale[];
+}
+
+interface SaleQueueSnapshot {
+  entries: QueuedSale[];
+  /** The server's record of the sale sent last, so that its receipt can show the number. */
+  lastSyncedSale: Sale | null;
+}
+
+/** The durable queue of one shop's cash sales. A sale leaves it only after the server has stored it. */
+export class SaleQueue extends Observable<SaleQueueSnapshot> {
+  private readonly storageKey: string;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    shopId: string,
+    private readonly storage: KeyValueStorage,
+    private readonly sendSale: (sale: QueuedSale) => Promise<Sale>,
+  ) {
+    super({entries: [], lastSyncedSale: null});
+    this.storageKey = `saleQueue/${shopId}`;
+  }
+
+  async load(): Promise<void> {
+    const text = await this.storage.getItem(this.storageKey);
+    if (text === null) return;
+    const {version, entries} = JSON.parse(text) as StoredQueue;
+    if (version !== STORAGE_VERSION) throw new Error(`${this.storageKey} has unsupported version ${version}`);
+    this.updateSnapshot({entries});
+  }
+
+  hasSale(clientId: string): boolean {
+    return this.getSnapshot().entries.some(entry => entry.body.clientId === clientId);
+  }
+
+  /** Resolves once `sale` is on disk. */
+  enqueueSale(sale: QueuedSale): Promise<void> {
+    return this.writeEntries(entries => {
+      if (this.hasSale(sale.body.clientId)) return entries;
+      if (entries.length >= MAX_QUEUED_SALE_COUNT) throw new Error(`The queue holds ${MAX_QUEUED_SALE_COUNT} sales`);
+      return [...entries, sale];
+    });
+  }
+
+  async retrySale(clientId: string): Promise<void> {
+    await this.setRefusal(clientId, undefined);
+    await this.flushSales();
+  }
+
+  /** Sends the waiting sales in order. Rejects at the first one that the server did not answer. */
+  readonly flushSales = coalesceCalls(async () => {
+    for (let entry = this.findWaitingEntry(); entry; entry = this.findWaitingEntry()) await this.sendEntry(entry);
+  });
+
+  private findWaitingEntry(): QueuedSale | undefined {
+    return this.getSnapshot().entries.find(entry => !entry.refusal);
+  }
+
+  private async sendEntry(entry: QueuedSale): Promise<void> {
+    const {clientId} = entry.body;
+    try {
+      const lastSyncedSale = await this.sendSale(entry);
+      this.updateSnapshot({lastSyncedSale});
+      await this.writeEntries(entries => entries.filter(({body}) => body.clientId !== clientId));
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      await this.setRefusal(clientId, parseApiError(error));
+    }
+  }
+
+  private setRefusal(clientId: string, refusal: ApiError | undefined): Promise<void> {
+    return this.writeEntries(entries =>
+      entries.map(entry => (entry.body.clientId === clientId ? {...entry, refusal} : entry)),
+    );
+  }
+
+  /** Applies updates one at a time, to storage first and to memory only when that has succeeded. */
+  private writeEntries(updateEntries: (entries: QueuedSale[]) => QueuedSale[]): Promise<void> {
+    const write = this.lastWrite.then(async () => {
+      const entries = updateEntries(this.getSnapshot().entries);
+      await this.storage.setItem(
+        this.storageKey,
+        JSON.stringify({version: STORAGE_VERSION, entries} satisfies StoredQueue),
+      );
+      this.updateSnapshot({entries});
+    });
+    // The caller receives the failure; later writes must still run.
+    this.lastWrite = write.catch(() => undefined);
+    return write;
+  }
+}

@@ -1,0 +1,87 @@
+import {getLookupCodes} from '#domain/barcodes';
+import {getSearchTerms} from '#domain/search';
+import {getAvailableStock} from '#domain/stock';
+import type {CatalogueTitle} from '../services/api';
+
+const MAX_RESULT_COUNT = 100;
+
+export interface SearchResult {
+  /** The best matches, at most 100. */
+  titles: CatalogueTitle[];
+  matchCount: number;
+}
+
+/** Returns 0 for the best match: exact title, then in stock, then titles that start with `phrase`. */
+function getRank(title: CatalogueTitle, phrase: string): number {
+  const isInStock = !title.trackStock || getAvailableStock(title) > 0;
+  if (title.sortTitle === phrase) return isInStock ? 0 : 1;
+  return (isInStock ? 2 : 4) + (title.sortTitle.startsWith(phrase) ? 0 : 1);
+}
+
+function compareTitles(left: CatalogueTitle, right: CatalogueTitle): number {
+  return left.sortTitle < right.sortTitle ? -1 : Number(left.sortTitle > right.sortTitle);
+}
+
+/** A shop's titles in memory. A title keeps its index for good, which decides its storage chunk. */
+export class TitleIndex {
+  readonly titles: CatalogueTitle[] = [];
+  /** Each title's words with a space before each; empty for an archived title. */
+  private readonly searchTexts: string[] = [];
+  private readonly indexById = new Map<string, number>();
+  private readonly indexByCode = new Map<string, number>();
+
+  /** Adds or replaces `title`, and returns its index. */
+  upsertTitle(title: CatalogueTitle): number {
+    const index = this.indexById.get(title.id) ?? this.titles.length;
+    this.titles[index] = title;
+    this.searchTexts[index] = title.archived ? '' : ` ${title.searchText}`;
+    this.indexById.set(title.id, index);
+    if (title.isbn) this.indexByCode.set(title.isbn, index);
+    if (title.barcode) this.indexByCode.set(title.barcode, index);
+    return index;
+  }
+
+  findById(id: string): CatalogueTitle | undefined {
+    return this.titles[this.indexById.get(id) ?? -1];
+  }
+
+  /** Returns the title, archived or not, whose ISBN or barcode is `input` in any spelling. */
+  findByCode(input: string): CatalogueTitle | undefined {
+    for (const code of getLookupCodes(input)) {
+      const title = this.titles[this.indexByCode.get(code) ?? -1];
+      // A code that has been edited away still has its entry.
+      if (title?.isbn === code || title?.barcode === code) return title;
+    }
+    return undefined;
+  }
+
+  searchTitles(query: string): SearchResult {
+    const codeMatch = /\d/.test(query) ? this.findByCode(query) : undefined;
+    if (codeMatch) return {titles: [codeMatch], matchCount: 1};
+    const terms = getSearchTerms(query);
+    if (terms.length === 0) return {titles: [], matchCount: 0};
+
+    const phrase = terms.join(' ');
+    const matches = this.findMatches(terms);
+    const titlesByRank: CatalogueTitle[][] = [];
+    for (const title of matches) {
+      const rankedTitles = (titlesByRank[getRank(title, phrase)] ??= []);
+      if (rankedTitles.length < MAX_RESULT_COUNT) rankedTitles.push(title);
+    }
+    const titles = titlesByRank.flatMap(rankedTitles => rankedTitles.sort(compareTitles));
+    return {titles: titles.slice(0, MAX_RESULT_COUNT), matchCount: matches.length};
+  }
+
+  private findMatches(terms: string[]): CatalogueTitle[] {
+    const {searchTexts, titles} = this;
+    const wordPrefixes = terms.map(term => ` ${term}`).sort((left, right) => right.length - left.length);
+    const [longestPrefix = '', ...otherPrefixes] = wordPrefixes;
+    const matches: CatalogueTitle[] = [];
+    for (let index = 0; index < searchTexts.length; index++) {
+      const text = searchTexts[index]!;
+      if (text.includes(longestPrefix) && otherPrefixes.every(prefix => text.includes(prefix)))
+        matches.push(titles[index]!);
+    }
+    return matches;
+  }
+}
