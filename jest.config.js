@@ -1,0 +1,21 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  roots: ['<rootDir>/test', '<rootDir>/src'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

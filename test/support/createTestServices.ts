@@ -1,0 +1,29 @@
+import {readFile} from 'node:fs/promises';
+import {createFakeCamera} from '../../dev/standIns/createFakeCamera';
+import {createMemoryStorage} from '../../dev/standIns/createMemoryStorage';
+
+/** Nothing listens on this loopback port, so the live-updates socket never connects. */
+export const TEST_SERVER_URL = 'http://127.0.0.1:9';
+
+export function createTestServices(overrides = {}) {
+  return {
+    defaultServerUrl: TEST_SERVER_URL,
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    network: {
+      subscribe(listener) {
+        listener(true);
+        return () => {};
+      },
+    },
+    camera: createFakeCamera('granted'),
+    files: {
+      shareFile: jest.fn(),
+      pickFile: jest.fn(),
+      readFont: async name => new Uint8Array(await readFile(`src/assets/fonts/${name}.ttf`)),
+    },
+    DatePicker: () => null,
+    openSystemSettings: jest.fn(),
+    ...overrides,
+  };
+}

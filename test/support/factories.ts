@@ -1,0 +1,71 @@
+import {v4 as createUuid} from 'uuid';
+import {buildSearchText, normalizeText} from '#domain/search';
+
+export function buildShop(fields = {}) {
+  return {
+    id: 'shop-1',
+    slug: 'test-books',
+    name: 'Test Books',
+    currency: 'GBP',
+    taxRatePct: 20,
+    returnsDays: 30,
+    managerRefundLimit: 5000,
+    receiptFooter: '',
+    timeZone: 'Europe/London',
+    address: '',
+    phone: '',
+    taxNumber: '',
+    webPublished: false,
+    webBlurb: '',
+    shippingFee: 0,
+    createdAt: '2026-01-01T00:00:00.000Z',
+    ...fields,
+  };
+}
+
+export function buildStaff(fields = {}) {
+  return {
+    id: 'staff-1',
+    shopId: 'shop-1',
+    email: 'ada@example.com',
+    name: 'Ada Owner',
+    role: 'owner',
+    active: true,
+    ...fields,
+  };
+}
+
+/** Returns a title that satisfies both the Title and the CatalogueTitle schema. */
+export function buildTitle(fields = {}) {
+  const title = {
+    id: createUuid(),
+    shopId: 'shop-1',
+    isbn: null,
+    barcode: null,
+    title: 'Middlemarch',
+    author: 'George Eliot',
+    publisher: '',
+    format: 'paperback',
+    priceMinor: 1000,
+    costMinor: 0,
+    taxRatePct: null,
+    onHand: 5,
+    reserved: 0,
+    reorderLevel: null,
+    supplierId: null,
+    location: '',
+    description: '',
+    onWeb: false,
+    trackStock: true,
+    openPrice: false,
+    quickKey: false,
+    archived: false,
+    updatedAt: '2026-01-01T00:00:00.000Z',
+    ...fields,
+  };
+  return {...title, sortTitle: normalizeText(title.title), searchText: buildSearchText(title)};
+}
+
+export function buildPage(items) {
+  return {items, nextCursor: null};
+}
