@@ -16,6 +16,8 @@ import {StaffModule} from './staff/staff.module.js';
 import {StockModule} from './stock/stock.module.js';
 import {SuppliersModule} from './suppliers/suppliers.module.js';
 import {TitlesModule} from './titles/titles.module.js';
+import {WebOrdersModule} from './web-orders/web-orders.module.js';
+import {WebsiteModule} from './website/website.module.js';
 
 @Module({
   imports: [
@@ -32,6 +34,8 @@ import {TitlesModule} from './titles/titles.module.js';
     StockModule,
     SuppliersModule,
     TitlesModule,
+    WebOrdersModule,
+    WebsiteModule,
   ],
 })
 export class AppModule {

@@ -27,7 +27,8 @@ export interface MailContent {
 const SERIF = "font-family:Literata,Georgia,'Times New Roman',serif";
 const SANS = "font-family:Inter,-apple-system,'Segoe UI',Helvetica,Arial,sans-serif";
 const TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
-const CELL = 'padding:12px 0;border-top:1px solid #E2E8F0;vertical-align:top{{#if isEmphasized}};font-weight:700{{/if}}';
+const CELL =
+  'padding:12px 0;border-top:1px solid #E2E8F0;vertical-align:top{{#if isEmphasized}};font-weight:700{{/if}}';
 
 const handlebars = hbs.handlebars.create();
 handlebars.registerHelper(
