@@ -2,12 +2,15 @@ import {Module, type DynamicModule, type Type} from '@nestjs/common';
 import {ScheduleModule} from '@nestjs/schedule';
 import {LoggerModule} from 'nestjs-pino';
 import {AuthModule} from './auth/auth.module.js';
+import {CashUpsModule} from './cash-ups/cash-ups.module.js';
 import {CommonModule} from './common/common.module.js';
 import {createLoggerOptions} from './common/logger-options.js';
 import {CustomersModule} from './customers/customers.module.js';
 import {DatabaseModule} from './database/database.module.js';
 import {HealthModule} from './health/health.module.js';
 import {LiveUpdatesModule} from './live-updates/live-updates.module.js';
+import {ReturnsModule} from './returns/returns.module.js';
+import {SalesHistoryModule} from './sales-history/sales-history.module.js';
 import {SalesModule} from './sales/sales.module.js';
 import type {Settings} from './settings/settings.js';
 import {SettingsModule} from './settings/settings.module.js';
@@ -22,11 +25,14 @@ import {WebsiteModule} from './website/website.module.js';
 @Module({
   imports: [
     AuthModule,
+    CashUpsModule,
     CommonModule,
     CustomersModule,
     DatabaseModule,
     HealthModule,
     LiveUpdatesModule,
+    ReturnsModule,
+    SalesHistoryModule,
     SalesModule,
     ScheduleModule.forRoot(),
     ShopsModule,
