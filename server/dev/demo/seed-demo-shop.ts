@@ -5,6 +5,7 @@ import type {DevServer} from '../dev-server.js';
 import {SeededRandom} from '../random.js';
 import type {DemoContext} from './demo-context.js';
 import {DEMO_STAFF} from './demo-staff.js';
+import {seedCustomers} from './seed-customers.js';
 import {seedSales} from './seed-sales.js';
 import {seedTitles} from './seed-titles.js';
 
@@ -28,9 +29,10 @@ export async function seedDemoShop(server: DevServer): Promise<Actor> {
     otherStaff.map(fields => manager.create(Staff, {...fields, shopId: owner.shop.id})),
   );
   const actors = [owner, ...staffList.map(staff => ({staff, shop: owner.shop}))];
-  const context: DemoContext = {...server, random: new SeededRandom(1871), owner, actors, titles: []};
+  const context: DemoContext = {...server, random: new SeededRandom(1871), owner, actors, titles: [], customers: []};
 
   await seedTitles(context);
+  await seedCustomers(context);
   await seedSales(context);
   return owner;
 }

@@ -1,9 +1,9 @@
 import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
-import {CreatedAtColumn, PercentColumn} from '../database/columns.js';
+import {CreatedAtColumn, PercentColumn, TimestampColumn} from '../database/columns.js';
 import {Shop} from '../shops/shop.entity.js';
 
 @Entity()
-@Index(['shopId', 'name', 'id'])
+@Index(['shopId', 'searchText', 'id'])
 @Check('credit_limit_minor >= 0')
 export class Customer {
   @PrimaryGeneratedColumn('uuid')
@@ -23,7 +23,14 @@ export class Customer {
   phone: string;
 
   @Column('text', {default: ''})
+  address: string;
+
+  @Column('text', {default: ''})
   notes: string;
+
+  /** From `buildCustomerSearchText`. It starts with the normalised name, so it is also the sort key. */
+  @Column('text', {default: ''})
+  searchText: string;
 
   @Column('integer', {default: 0})
   creditLimitMinor: number;
@@ -35,6 +42,9 @@ export class Customer {
   /** The standing discount. */
   @PercentColumn({default: 0})
   discountPct: number;
+
+  @TimestampColumn({nullable: true})
+  erasedAt: Date | null;
 
   @CreatedAtColumn()
   createdAt: Date;

@@ -1,3 +1,8 @@
 import type {ErrorMessages} from './types';
 
-export const customerMessages: ErrorMessages = {};
+export const customerMessages: ErrorMessages = {
+  CREDIT_LIMIT_EXCEEDED: ({details, formatAmount}) =>
+    `That’s ${formatAmount(details.excessMinor)} over this customer’s credit limit.`,
+  BALANCE_TOO_LARGE: 'That would make the balance too large. Check the amount.',
+  CUSTOMER_ERASED: 'This customer’s details were erased, so they can’t be changed.',
+};

@@ -1,5 +1,12 @@
 import { baseApi as api } from "../baseApi";
-export const addTagTypes = ["Shop", "Staff", "Sales", "Titles"] as const;
+export const addTagTypes = [
+  "Shop",
+  "Staff",
+  "Customers",
+  "Sales",
+  "SpecialOrders",
+  "Titles",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -34,6 +41,63 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
+      }),
+      listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/customers`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              q: queryArg.q,
+              filter: queryArg.filter,
+            },
+          }),
+          providesTags: ["Customers"],
+        },
+      ),
+      createCustomer: build.mutation<
+        CreateCustomerApiResponse,
+        CreateCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers`,
+          method: "POST",
+          body: queryArg.createCustomerBody,
+        }),
+        invalidatesTags: ["Customers"],
+      }),
+      countCustomers: build.query<
+        CountCustomersApiResponse,
+        CountCustomersApiArg
+      >({
+        query: () => ({ url: `/customers/counts` }),
+        providesTags: ["Customers"],
+      }),
+      getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+        query: (queryArg) => ({ url: `/customers/${queryArg.id}` }),
+        providesTags: ["Customers"],
+      }),
+      updateCustomer: build.mutation<
+        UpdateCustomerApiResponse,
+        UpdateCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updateCustomerBody,
+        }),
+        invalidatesTags: ["Customers"],
+      }),
+      eraseCustomer: build.mutation<
+        EraseCustomerApiResponse,
+        EraseCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${queryArg.id}/erase`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Customers", "Sales", "SpecialOrders"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -165,6 +229,37 @@ export type GetSessionApiResponse =
 export type GetSessionApiArg = void;
 export type DeleteSessionApiResponse = /** status 200 Sign out */ Empty;
 export type DeleteSessionApiArg = void;
+export type ListCustomersApiResponse =
+  /** status 200 List or search customers */ CustomerPage;
+export type ListCustomersApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+  filter?: "all" | "owing" | "inCredit" | "overLimit";
+};
+export type CreateCustomerApiResponse =
+  /** status 201 Create a customer with their opening balance */ Customer;
+export type CreateCustomerApiArg = {
+  createCustomerBody: CreateCustomerBody;
+};
+export type CountCustomersApiResponse =
+  /** status 200 Count the customers under each filter */ CustomerCounts;
+export type CountCustomersApiArg = void;
+export type GetCustomerApiResponse = /** status 200 Get a customer */ Customer;
+export type GetCustomerApiArg = {
+  id: string;
+};
+export type UpdateCustomerApiResponse =
+  /** status 200 Change a customer */ Customer;
+export type UpdateCustomerApiArg = {
+  id: string;
+  updateCustomerBody: UpdateCustomerBody;
+};
+export type EraseCustomerApiResponse =
+  /** status 200 Erase a customer's personal details and keep their figures */ Customer;
+export type EraseCustomerApiArg = {
+  id: string;
+};
 export type GetHealthApiResponse =
   /** status 200 Check that the database answers */ Empty;
 export type GetHealthApiArg = void;
@@ -278,6 +373,51 @@ export type VerifySignInBody = {
 export type Identity = {
   staff: Staff | null;
   shop: Shop | null;
+};
+export type Customer = {
+  id: string;
+  shopId: string;
+  name: string;
+  email: string;
+  phone: string;
+  address: string;
+  notes: string;
+  creditLimitMinor: number;
+  balanceMinor: number;
+  discountPct: number;
+  erasedAt: string | null;
+  createdAt: string;
+};
+export type CustomerPage = {
+  items: Customer[];
+  nextCursor: string | null;
+};
+export type CreateCustomerBody = {
+  name: string;
+  email?: "" | string;
+  phone?: string;
+  address?: string;
+  notes?: string;
+  creditLimitMinor?: number;
+  discountPct?: number;
+  clientId?: string;
+  openingBalanceMinor?: number;
+};
+export type CustomerCounts = {
+  all: number;
+  owing: number;
+  inCredit: number;
+  overLimit: number;
+  totalOwedMinor: number;
+};
+export type UpdateCustomerBody = {
+  name?: string;
+  email?: "" | string;
+  phone?: string;
+  address?: string;
+  notes?: string;
+  creditLimitMinor?: number;
+  discountPct?: number;
 };
 export type SaleLine = {
   id: string;
@@ -506,6 +646,15 @@ export const {
   useGetSessionQuery,
   useLazyGetSessionQuery,
   useDeleteSessionMutation,
+  useListCustomersQuery,
+  useLazyListCustomersQuery,
+  useCreateCustomerMutation,
+  useCountCustomersQuery,
+  useLazyCountCustomersQuery,
+  useGetCustomerQuery,
+  useLazyGetCustomerQuery,
+  useUpdateCustomerMutation,
+  useEraseCustomerMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useCreateSaleMutation,
