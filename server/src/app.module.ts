@@ -11,12 +11,15 @@ import {HealthModule} from './health/health.module.js';
 import {LiveUpdatesModule} from './live-updates/live-updates.module.js';
 import {ReturnsModule} from './returns/returns.module.js';
 import {SalesHistoryModule} from './sales-history/sales-history.module.js';
+import {PurchaseOrdersModule} from './purchase-orders/purchase-orders.module.js';
 import {SalesModule} from './sales/sales.module.js';
 import type {Settings} from './settings/settings.js';
 import {SettingsModule} from './settings/settings.module.js';
 import {ShopsModule} from './shops/shops.module.js';
+import {SpecialOrdersModule} from './special-orders/special-orders.module.js';
 import {StaffModule} from './staff/staff.module.js';
 import {StockModule} from './stock/stock.module.js';
+import {SupplierReturnsModule} from './supplier-returns/supplier-returns.module.js';
 import {SuppliersModule} from './suppliers/suppliers.module.js';
 import {TitlesModule} from './titles/titles.module.js';
 import {WebOrdersModule} from './web-orders/web-orders.module.js';
@@ -33,11 +36,14 @@ import {WebsiteModule} from './website/website.module.js';
     LiveUpdatesModule,
     ReturnsModule,
     SalesHistoryModule,
+    PurchaseOrdersModule,
     SalesModule,
     ScheduleModule.forRoot(),
     ShopsModule,
+    SpecialOrdersModule,
     StaffModule,
     StockModule,
+    SupplierReturnsModule,
     SuppliersModule,
     TitlesModule,
     WebOrdersModule,

@@ -1,0 +1,63 @@
+import {Injectable} from '@nestjs/common';
+import {DataSource} from 'typeorm';
+import {ConflictError, NotFoundError} from '../common/errors.js';
+import {createIdempotently} from '../common/idempotency.js';
+import {Customer} from '../customers/customer.entity.js';
+import type {SpecialOrderSource} from '../domain/ordering.js';
+import {LiveUpdatesGateway} from '../live-updates/live-updates.gateway.js';
+import {Title} from '../titles/title.entity.js';
+import {SpecialOrder} from './special-order.entity.js';
+
+export interface SpecialOrderRequest {
+  clientId: string;
+  shopId: string;
+  titleId: string;
+  qty: number;
+  name: string;
+  email?: string;
+  phone?: string;
+  note?: string;
+  customerId?: string;
+  source: SpecialOrderSource;
+}
+
+@Injectable()
+export class SpecialOrdersService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly liveUpdates: LiveUpdatesGateway,
+  ) {}
+
+  /** Records a request, once per `clientId`, and publishes it to the shop's devices. */
+  async createSpecialOrder(request: SpecialOrderRequest): Promise<SpecialOrder> {
+    const order = await createIdempotently(
+      () => this.insertSpecialOrder(request),
+      () => this.findSpecialOrder(request.shopId, request.clientId),
+    );
+    this.liveUpdates.publishChange(request.shopId, ['SpecialOrders']);
+    return order;
+  }
+
+  async getSpecialOrder(shopId: string, id: string): Promise<SpecialOrder> {
+    const order = await this.findSpecialOrder(shopId, id);
+    if (!order) throw new NotFoundError('SpecialOrder', id);
+    return order;
+  }
+
+  private findSpecialOrder(shopId: string, id: string): Promise<SpecialOrder | null> {
+    return this.dataSource.manager.findOne(SpecialOrder, {where: {id, shopId}, relations: {title: true}});
+  }
+
+  private async insertSpecialOrder({clientId: id, ...fields}: SpecialOrderRequest): Promise<SpecialOrder> {
+    const {manager} = this.dataSource;
+    const {shopId, titleId, customerId} = fields;
+    const title = await manager.findOneBy(Title, {id: titleId, shopId});
+    if (!title) throw new NotFoundError('Title', titleId);
+    if (!title.trackStock) throw new ConflictError('TITLE_UNTRACKED', `Title ${titleId} has trackStock false`);
+    if (customerId && !(await manager.existsBy(Customer, {id: customerId, shopId}))) {
+      throw new NotFoundError('Customer', customerId);
+    }
+    await manager.insert(SpecialOrder, {id, ...fields});
+    return this.getSpecialOrder(shopId, id);
+  }
+}
