@@ -2,6 +2,7 @@ import {combineReducers, configureStore, type ThunkAction, type UnknownAction} f
 import {FLUSH, PAUSE, PERSIST, persistReducer, PURGE, REGISTER, REHYDRATE} from 'redux-persist';
 import {basketPromptSlice} from './features/basket/basketPromptSlice';
 import {basketSlice} from './features/basket/basketSlice';
+import {devicesSlice} from './features/devices/devicesSlice';
 import {preferencesSlice} from './features/preferences/preferencesSlice';
 import {sessionSlice} from './features/session/sessionSlice';
 import {toastSlice} from './features/toast/toastSlice';
@@ -20,6 +21,7 @@ export function createStore(services: AppServices) {
       basket: persistReducer(createPersistConfig('basket'), basketSlice.reducer),
       basketPrompt: basketPromptSlice.reducer,
       connectivity: connectivitySlice.reducer,
+      devices: persistReducer(createPersistConfig('devices'), devicesSlice.reducer),
       preferences: persistReducer(createPersistConfig('preferences'), preferencesSlice.reducer),
       session: persistReducer({...createPersistConfig('session'), blacklist: ['token']}, sessionSlice.reducer),
       toast: toastSlice.reducer,

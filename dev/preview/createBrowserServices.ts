@@ -3,9 +3,12 @@ import type {AppServices} from '../../src/platform/AppServices';
 import type {KeyValueStorage} from '../../src/platform/KeyValueStorage';
 import type {NetworkMonitor} from '../../src/platform/NetworkMonitor';
 import {createFakeCamera} from '../standIns/createFakeCamera';
+import {FakeCardReader} from '../standIns/FakeCardReader';
+import {selectFakeCardReader} from '../standIns/selectFakeCardReader';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {browserFiles} from './browserFiles';
 import {createIndexedDbStorage} from './createIndexedDbStorage';
+import {showReaderControl} from './showReaderControl';
 
 const tokenStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -24,16 +27,26 @@ const network: NetworkMonitor = {
   },
 };
 
-/** The page's query string configures the stand-ins: `server` is the default address; `camera=denied` refuses the camera. */
-export function createBrowserServices(): AppServices {
+/**
+ * The page's query string configures the stand-ins: `server` is the default address; `camera=denied` refuses the camera;
+ * `reader=standalone` starts without the fake card reader.
+ */
+export async function createBrowserServices(): Promise<AppServices> {
   const query = new URLSearchParams(location.search);
+  const storage = createIndexedDbStorage();
+  const fakeCardReader = new FakeCardReader(storage, navigator.webdriver ? 0 : 1500);
+  if (query.get('reader') !== 'standalone') await selectFakeCardReader(storage);
+  if (navigator.webdriver) Object.assign(globalThis, {fakeCardReader});
+  else showReaderControl(fakeCardReader);
+
   return {
     defaultServerUrl: query.get('server') ?? SERVER_URL ?? 'http://localhost:3000',
     fetch: (input, init) => fetch(input, init),
-    storage: createIndexedDbStorage(),
+    storage,
     secureStorage: tokenStorage,
     network,
     camera: createFakeCamera(query.get('camera') === 'denied' ? 'denied' : 'granted'),
+    createCardTerminal: () => fakeCardReader,
     files: browserFiles,
     DatePicker: BrowserDatePicker,
     openSystemSettings: async () => alert('On a device, this opens the Settings app.'),

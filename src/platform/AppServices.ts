@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {CardTerminal, TerminalOptions} from '../services/cardReader/CardReader';
 import type {Camera} from './Camera';
 import type {DatePickerProps} from './DatePicker';
 import type {Files} from './Files';
@@ -14,6 +15,7 @@ export interface AppServices {
   secureStorage: KeyValueStorage;
   network: NetworkMonitor;
   camera: Camera;
+  createCardTerminal: (options: TerminalOptions) => CardTerminal;
   files: Files;
   DatePicker: ComponentType<DatePickerProps>;
   openSystemSettings: () => Promise<void>;

@@ -18,6 +18,9 @@ export function createNativeServices(): AppServices {
     secureStorage: keychainStorage,
     network: {subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false))},
     camera: nativeCamera,
+    createCardTerminal: ({address}) => {
+      throw new Error(`No card terminal driver for address kind ${address.kind}`);
+    },
     files: nativeFiles,
     DatePicker: NativeDatePicker,
     openSystemSettings: () => Linking.openSettings(),
