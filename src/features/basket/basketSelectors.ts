@@ -14,6 +14,11 @@ export type PricedBasketLine = ReturnType<typeof selectPricedLines>[number];
 
 export const selectBasketTotals = createSelector([selectPricedLines], calculateTotals);
 
+/** Returns the fields of a sale request that link it to a customer and to the order that it collects. */
+export function selectSaleLinks({basket}: RootState) {
+  return {customerId: basket.customer?.id, reservation: basket.reservation ?? undefined};
+}
+
 export function selectItemCount(state: RootState): number {
   return sumBy(state.basket.lines, line => line.qty);
 }

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
-import type {CatalogueTitle} from '../../services/api';
+import type {CatalogueTitle, Customer} from '../../services/api';
 import {signedIn} from '../session/sessionSlice';
 
 export interface BasketLine {
@@ -12,17 +12,44 @@ export interface BasketLine {
   discountPct: number;
   /** Null means the shop's rate. */
   taxRatePct: number | null;
+  /** The copies that the basket's reservation already holds. */
+  reservedQty?: number;
 }
+
+export type BasketCustomer = Pick<Customer, 'id' | 'name' | 'discountPct'>;
+
+/** An order whose reserved copies this sale collects. */
+export interface BasketReservation {
+  kind: 'webOrder' | 'specialOrder';
+  id: string;
+}
+
+export type ReservedLine = Pick<BasketLine, 'titleId' | 'title' | 'qty' | 'unitPrice' | 'taxRatePct'>;
 
 export interface BasketState {
   /** The `clientId` of the sale that this basket becomes. */
   clientId: string;
   shopId: string | null;
   lines: BasketLine[];
+  customer: BasketCustomer | null;
+  reservation: BasketReservation | null;
 }
 
 function createEmptyBasket(shopId: string | null): BasketState {
-  return {clientId: createUuid(), shopId, lines: []};
+  return {clientId: createUuid(), shopId, lines: [], customer: null, reservation: null};
+}
+
+function getStandingDiscountPct({customer}: BasketState): number {
+  return customer?.discountPct ?? 0;
+}
+
+/** Replaces the standing discount on every line that has it. A discount typed for one line stays. */
+function replaceCustomer(state: BasketState, customer: BasketCustomer | null): void {
+  const previousDiscountPct = getStandingDiscountPct(state);
+  state.customer = customer;
+  for (const line of state.lines) {
+    if (line.discountPct === previousDiscountPct) line.discountPct = getStandingDiscountPct(state);
+  }
 }
 
 export const basketSlice = createSlice({
@@ -45,7 +72,7 @@ export const basketSlice = createSlice({
             title: title.title,
             qty: 1,
             unitPrice,
-            discountPct: 0,
+            discountPct: getStandingDiscountPct(state),
             taxRatePct: title.taxRatePct,
           });
       },
@@ -53,7 +80,23 @@ export const basketSlice = createSlice({
     lineChanged(state, action: PayloadAction<{id: string} & Partial<Pick<BasketLine, 'qty' | 'discountPct'>>>) {
       const lines = state.lines.map(line => (line.id === action.payload.id ? {...line, ...action.payload} : line));
       state.lines = lines.filter(line => line.qty > 0);
+      if (!state.lines.some(line => line.reservedQty)) state.reservation = null;
     },
+    customerAttached(state, {payload}: PayloadAction<{customer: BasketCustomer; shopId: string}>) {
+      state.shopId = payload.shopId;
+      replaceCustomer(state, payload.customer);
+    },
+    customerDetached: state => replaceCustomer(state, null),
+    reservationAdded: create.preparedReducer(
+      (reservation: BasketReservation, lines: ReservedLine[], shopId: string | null) => ({
+        payload: {reservation, shopId, lines: lines.map(line => ({...line, id: createUuid(), reservedQty: line.qty}))},
+      }),
+      (state, {payload: {reservation, shopId, lines}}) => {
+        state.shopId = shopId;
+        state.reservation = reservation;
+        state.lines.push(...lines.map(line => ({...line, discountPct: getStandingDiscountPct(state)})));
+      },
+    ),
     basketCleared: state => createEmptyBasket(state.shopId),
   }),
   extraReducers: builder =>
@@ -62,4 +105,5 @@ export const basketSlice = createSlice({
     ),
 });
 
-export const {titleAdded, lineChanged, basketCleared} = basketSlice.actions;
+export const {titleAdded, lineChanged, customerAttached, customerDetached, reservationAdded, basketCleared} =
+  basketSlice.actions;

@@ -1,13 +1,21 @@
 import {LIMITS} from '#domain/limits';
 import {sumBy} from '#domain/money';
 import {getAvailableStock} from '#domain/stock';
-import type {CatalogueTitle} from '../../services/api';
+import type {CatalogueTitle, Customer} from '../../services/api';
 import type {AppThunk} from '../../store';
 import {countQueuedCopies} from '../../sync/queuedStock';
 import type {SaleQueue} from '../../sync/SaleQueue';
 import {toastShown} from '../toast/toastSlice';
 import {promptOpened, type BasketChange} from './basketPromptSlice';
-import {basketCleared, lineChanged, titleAdded} from './basketSlice';
+import {
+  basketCleared,
+  customerAttached,
+  lineChanged,
+  reservationAdded,
+  titleAdded,
+  type BasketReservation,
+  type ReservedLine,
+} from './basketSlice';
 
 export function applyBasketChange({title, unitPrice, lineChange}: BasketChange): AppThunk {
   return (dispatch, getState) => {
@@ -31,7 +39,8 @@ export function requestBasketChange(change: BasketChange, saleQueue: SaleQueue):
     }
 
     const queuedQty = countQueuedCopies(saleQueue.getSnapshot().entries).get(title.id) ?? 0;
-    const availableQty = Math.max(getAvailableStock(title) - queuedQty, 0);
+    const ownReservedQty = sumBy(titleLines, line => line.reservedQty ?? 0);
+    const availableQty = Math.max(getAvailableStock(title) - queuedQty, 0) + ownReservedQty;
     const needsWarning = title.trackStock && newQty > availableQty && currentQty <= availableQty;
     dispatch(needsWarning ? promptOpened({kind: 'stockWarning', change, availableQty}) : applyBasketChange(change));
   };
@@ -41,6 +50,26 @@ export function requestTitle(title: CatalogueTitle, saleQueue: SaleQueue): AppTh
   return dispatch => {
     if (title.openPrice) dispatch(promptOpened({kind: 'openPrice', title}));
     else dispatch(requestBasketChange({title, unitPrice: title.priceMinor}, saleQueue));
+  };
+}
+
+export function attachCustomer({id, name, discountPct, shopId}: Customer): AppThunk {
+  return dispatch => {
+    dispatch(customerAttached({customer: {id, name, discountPct}, shopId}));
+  };
+}
+
+/** Adds an order's reserved copies, without a stock warning. Returns false if the basket holds another reservation. */
+export function addReservation(reservation: BasketReservation, lines: ReservedLine[]): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const {basket, session} = getState();
+    if (basket.reservation?.id === reservation.id) return true;
+    if (basket.reservation) {
+      dispatch(toastShown({message: 'The basket holds another order. Take payment for that first.', tone: 'warning'}));
+      return false;
+    }
+    dispatch(reservationAdded(reservation, lines, session.shop?.id ?? null));
+    return true;
   };
 }
 

@@ -1,7 +1,7 @@
 import type {ReceiptSale} from '#domain/receipt';
 import type {AppThunk} from '../../store';
 import type {ShopSync} from '../../sync/ShopSync';
-import {selectBasketTotals, selectPricedLines} from '../basket/basketSelectors';
+import {selectBasketTotals, selectPricedLines, selectSaleLinks} from '../basket/basketSelectors';
 import {basketCleared} from '../basket/basketSlice';
 
 /** Writes the basket to the durable queue as a cash sale, online or not, and starts sending it. */
@@ -26,6 +26,7 @@ export function completeCashSale(tendered: number, shopSync: ShopSync): AppThunk
       body: {
         clientId,
         createdAt,
+        ...selectSaleLinks(state),
         staffId: state.session.staff?.id,
         tillId: state.preferences.tillId,
         lines: lines.map(({titleId, qty, unitPrice, discountPct, taxRatePct}) => ({

@@ -10,6 +10,7 @@ import {basketCleared} from '../../../features/basket/basketSlice';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {formatCount} from '../../../utils/text';
+import {BasketCustomer} from './BasketCustomer';
 import {BasketFooter} from './BasketFooter';
 import {BasketLineRow} from './BasketLineRow';
 
@@ -41,6 +42,7 @@ export function BasketPanel({onBack}: {onBack?: () => void}) {
           <Button variant="ghost" className="-mr-4 ml-auto" label="Clear" onPress={() => setIsConfirmingClear(true)} />
         )}
       </View>
+      <BasketCustomer />
       <FlatList
         ref={listRef}
         data={lines}
