@@ -7,11 +7,14 @@ import {CommonModule} from './common/common.module.js';
 import {createLoggerOptions} from './common/logger-options.js';
 import {CustomersModule} from './customers/customers.module.js';
 import {DatabaseModule} from './database/database.module.js';
+import {ExportsModule} from './exports/exports.module.js';
 import {HealthModule} from './health/health.module.js';
+import {ImportsModule} from './imports/imports.module.js';
 import {LiveUpdatesModule} from './live-updates/live-updates.module.js';
 import {ReturnsModule} from './returns/returns.module.js';
 import {SalesHistoryModule} from './sales-history/sales-history.module.js';
 import {PurchaseOrdersModule} from './purchase-orders/purchase-orders.module.js';
+import {OnixModule} from './onix/onix.module.js';
 import {SalesModule} from './sales/sales.module.js';
 import type {Settings} from './settings/settings.js';
 import {SettingsModule} from './settings/settings.module.js';
@@ -32,11 +35,14 @@ import {WebsiteModule} from './website/website.module.js';
     CommonModule,
     CustomersModule,
     DatabaseModule,
+    ExportsModule,
     HealthModule,
+    ImportsModule,
     LiveUpdatesModule,
     ReturnsModule,
     SalesHistoryModule,
     PurchaseOrdersModule,
+    OnixModule,
     SalesModule,
     ScheduleModule.forRoot(),
     ShopsModule,
