@@ -15,7 +15,7 @@ if (isDemo && !(await server.dataSource.manager.exists(Shop))) {
 }
 server.mailCatcher.on('mail', mail => console.log(`Mail to ${mail.to}: ${mail.subject}`));
 
-const logins = DEMO_STAFF.map(staff => staff.email).join(', ');
+const logins = DEMO_STAFF.map(({email, pin}) => `${email} (PIN ${pin})`).join('\n          ');
 console.log(`
 API       ${server.url}
 Inbox     ${server.url}/dev/inbox

@@ -4,6 +4,7 @@ import type {CreateShopBody} from '../src/shops/shops.schemas.js';
 import {insertShop} from '../src/shops/shops.service.js';
 import type {Actor} from '../src/auth/actor.js';
 import type {Shop} from '../src/shops/shop.entity.js';
+import {PinsService} from '../src/staff/pins.service.js';
 import {Staff} from '../src/staff/staff.entity.js';
 import type {DevServer} from './dev-server.js';
 
@@ -40,6 +41,14 @@ export async function createTestStaff(server: DevServer, shop: Shop, role: Role)
     manager.create(Staff, {shopId: shop.id, email, name: `Test ${ROLE_LABELS[role]}`, role}),
   );
   return createTestSession(server, {staff, shop});
+}
+
+export const TEST_PIN = '246810';
+
+/** Gives `staff` the PIN `TEST_PIN`, and returns the `approval` field or switch body that goes with it. */
+export async function setTestPin({app}: DevServer, staff: Staff): Promise<{staffId: string; pin: string}> {
+  await app.get(PinsService).storePin(staff.id, TEST_PIN);
+  return {staffId: staff.id, pin: TEST_PIN};
 }
 
 /** Deletes every row except the record of migrations. */

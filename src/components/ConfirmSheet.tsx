@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {Banner} from './Banner';
 import {Button} from './Button';
+import {HardwareScanner} from './scanner/HardwareScanner';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 
@@ -14,6 +15,8 @@ interface ConfirmSheetProps {
   /** The sheet closes when it succeeds, and shows the error when it throws. */
   onConfirm: () => unknown;
   onClose: () => void;
+  /** Receives hardware scans while the sheet is open. By default they are discarded. */
+  onScan?: (code: string) => void;
 }
 
 export function ConfirmSheet({
@@ -24,6 +27,7 @@ export function ConfirmSheet({
   isDestructive,
   onConfirm,
   onClose,
+  onScan,
 }: ConfirmSheetProps) {
   const {runAction, isRunning, errorMessage} = useAsyncAction(
     async () => {
@@ -50,6 +54,7 @@ export function ConfirmSheet({
       }>
       <Text color="textSecondary">{message}</Text>
       <Banner message={errorMessage} />
+      <HardwareScanner onScan={onScan} />
     </Sheet>
   );
 }

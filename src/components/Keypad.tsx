@@ -1,5 +1,6 @@
 import {Pressable, View} from 'react-native';
 import {Icon} from './Icon';
+import {HardwareScanner} from './scanner/HardwareScanner';
 import {Text} from './Text';
 
 const DIGIT_ROWS = [
@@ -18,7 +19,7 @@ interface KeypadProps {
   keyHeight?: number;
 }
 
-/** Enters digits without a text field, so that a hardware scanner cannot type into an amount. */
+/** Enters digits without a text field and discards scans, so that a hardware scanner cannot type into an amount. */
 export function Keypad({digits, onChange, maxLength = 9, hasDoubleZero = true, keyHeight = 56}: KeypadProps) {
   const renderKey = (key: string) => (
     <Pressable
@@ -32,6 +33,7 @@ export function Keypad({digits, onChange, maxLength = 9, hasDoubleZero = true, k
   );
   return (
     <View className="gap-2.5">
+      <HardwareScanner />
       {DIGIT_ROWS.map(row => (
         <View key={row[0]} className="flex-row gap-2.5">
           {row.map(renderKey)}

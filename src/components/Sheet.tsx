@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayout} from '../hooks/useLayout';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
 import {Button} from './Button';
+import {SheetLayer} from './scanner/SheetLayer';
 import {Text} from './Text';
 
 interface SheetProps {
@@ -35,44 +36,46 @@ export function Sheet({title, subtitle, onClose, footer, hasList, children}: She
       animationType={animationType}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
-      <ThemeScope scheme={scheme} className="flex-1">
-        <Pressable aria-hidden focusable={false} onPress={onClose} className="absolute inset-0 bg-scrim" />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
-          <View
-            pointerEvents="box-none"
-            className={`flex-1 items-center ${isPhone ? 'justify-end' : 'justify-center pb-6'}`}
-            style={{paddingTop: insets.top + 16}}>
+      <SheetLayer>
+        <ThemeScope scheme={scheme} className="flex-1">
+          <Pressable aria-hidden focusable={false} onPress={onClose} className="absolute inset-0 bg-scrim" />
+          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
             <View
-              className={`w-full max-w-[480px] shrink bg-surface ${isPhone ? 'rounded-t-card' : 'rounded-card'} ${hasList ? 'h-[620px]' : ''}`}
-              style={{paddingBottom: (isPhone ? insets.bottom : 0) + 20}}>
-              <View className="flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
-                <View className="flex-1">
-                  <Text role="heading" variant="heading" numberOfLines={2}>
-                    {title}
-                  </Text>
-                  {subtitle ? (
-                    <Text color="textSecondary" numberOfLines={2}>
-                      {subtitle}
+              pointerEvents="box-none"
+              className={`flex-1 items-center ${isPhone ? 'justify-end' : 'justify-center pb-6'}`}
+              style={{paddingTop: insets.top + 16}}>
+              <View
+                className={`w-full max-w-[480px] shrink bg-surface ${isPhone ? 'rounded-t-card' : 'rounded-card'} ${hasList ? 'h-[620px]' : ''}`}
+                style={{paddingBottom: (isPhone ? insets.bottom : 0) + 20}}>
+                <View className="flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
+                  <View className="flex-1">
+                    <Text role="heading" variant="heading" numberOfLines={2}>
+                      {title}
                     </Text>
-                  ) : null}
+                    {subtitle ? (
+                      <Text color="textSecondary" numberOfLines={2}>
+                        {subtitle}
+                      </Text>
+                    ) : null}
+                  </View>
+                  <Button variant="ghost" isIconOnly icon="close" label="Close" onPress={onClose} />
                 </View>
-                <Button variant="ghost" isIconOnly icon="close" label="Close" onPress={onClose} />
+                {hasList ? (
+                  <View className="flex-1 gap-3 px-5 pt-1">{children}</View>
+                ) : (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    className="grow-0"
+                    contentContainerClassName="gap-4 px-5 pt-1">
+                    {children}
+                  </ScrollView>
+                )}
+                {footer && <View className="gap-2 px-5 pt-5">{footer}</View>}
               </View>
-              {hasList ? (
-                <View className="flex-1 gap-3 px-5 pt-1">{children}</View>
-              ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  className="grow-0"
-                  contentContainerClassName="gap-4 px-5 pt-1">
-                  {children}
-                </ScrollView>
-              )}
-              {footer && <View className="gap-2 px-5 pt-5">{footer}</View>}
             </View>
-          </View>
-        </KeyboardAvoidingView>
-      </ThemeScope>
+          </KeyboardAvoidingView>
+        </ThemeScope>
+      </SheetLayer>
     </Modal>
   );
 }

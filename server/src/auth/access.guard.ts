@@ -25,6 +25,7 @@ export class AccessGuard implements CanActivate {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const session = token ? await this.sessions.findSession(token) : null;
     if (!session) throw new UnauthorizedError('SESSION_INVALID', 'The bearer token is missing, unknown or expired');
+    await this.sessions.deleteReplacedSession(session);
     request.session = session;
     if (rule === 'session') return true;
 

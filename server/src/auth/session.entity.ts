@@ -19,6 +19,10 @@ export class Session {
   @JoinColumn({name: 'staff_id'})
   staff?: Relation<Staff> | null;
 
+  /** The session that a PIN switch replaces. It lasts until this one is first used, in case the response was lost. */
+  @Column('text', {nullable: true})
+  replacedTokenHash: string | null;
+
   @TimestampColumn()
   expiresAt: Date;
 }

@@ -15,12 +15,13 @@ export class SessionsService {
   constructor(private readonly dataSource: DataSource) {}
 
   /** Returns the new session's token. Only its hash is stored. */
-  async createSession(email: string, staffId: string | null): Promise<string> {
+  async createSession(email: string, staffId: string | null, replacedSession?: Session): Promise<string> {
     const token = createToken();
     await this.dataSource.manager.insert(Session, {
       tokenHash: hashToken(token),
       email,
       staffId,
+      replacedTokenHash: replacedSession?.tokenHash ?? null,
       expiresAt: getExpiry(),
     });
     return token;
@@ -35,6 +36,12 @@ export class SessionsService {
       .where('session.tokenHash = :tokenHash', {tokenHash: hashToken(token)})
       .andWhere('session.expiresAt > now() AND staff.active IS NOT FALSE')
       .getOne();
+  }
+
+  async deleteReplacedSession({tokenHash, replacedTokenHash}: Session): Promise<void> {
+    if (replacedTokenHash === null) return;
+    await this.dataSource.manager.delete(Session, {tokenHash: replacedTokenHash});
+    await this.dataSource.manager.update(Session, {tokenHash}, {replacedTokenHash: null});
   }
 
   async renewSession({tokenHash}: Session): Promise<void> {

@@ -155,6 +155,48 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Shop"],
       }),
+      listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/staff`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Staff"],
+      }),
+      createStaff: build.mutation<CreateStaffApiResponse, CreateStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/staff`,
+          method: "POST",
+          body: queryArg.createStaffBody,
+        }),
+        invalidatesTags: ["Staff"],
+      }),
+      updateStaff: build.mutation<UpdateStaffApiResponse, UpdateStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updateStaffBody,
+        }),
+        invalidatesTags: ["Staff"],
+      }),
+      setStaffPin: build.mutation<SetStaffPinApiResponse, SetStaffPinApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/${queryArg.id}/pin`,
+          method: "PUT",
+          body: queryArg.setPinBody,
+        }),
+        invalidatesTags: ["Staff"],
+      }),
+      switchStaff: build.mutation<SwitchStaffApiResponse, SwitchStaffApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/switch`,
+          method: "POST",
+          body: queryArg.pinCredentials,
+        }),
+        invalidatesTags: [],
+      }),
       listTitles: build.query<ListTitlesApiResponse, ListTitlesApiArg>({
         query: (queryArg) => ({
           url: `/titles`,
@@ -296,6 +338,33 @@ export type UpdateShopApiResponse =
   /** status 200 Change the shop settings */ Shop;
 export type UpdateShopApiArg = {
   updateShopBody: UpdateShopBody;
+};
+export type ListStaffApiResponse =
+  /** status 200 List staff by name */ StaffPage;
+export type ListStaffApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateStaffApiResponse = /** status 201 Add a staff member */ Staff;
+export type CreateStaffApiArg = {
+  createStaffBody: CreateStaffBody;
+};
+export type UpdateStaffApiResponse =
+  /** status 200 Rename, deactivate or reactivate a staff member, or change their role */ Staff;
+export type UpdateStaffApiArg = {
+  id: string;
+  updateStaffBody: UpdateStaffBody;
+};
+export type SetStaffPinApiResponse =
+  /** status 200 Set your own PIN, or that of someone you manage */ Empty;
+export type SetStaffPinApiArg = {
+  id: string;
+  setPinBody: SetPinBody;
+};
+export type SwitchStaffApiResponse =
+  /** status 200 Exchange a colleague's PIN for their token, whose first use ends the current session */ SignInResult;
+export type SwitchStaffApiArg = {
+  pinCredentials: PinCredentials;
 };
 export type ListTitlesApiResponse =
   /** status 200 List or search titles */ TitlePage;
@@ -535,6 +604,36 @@ export type UpdateShopBody = {
   phone?: string;
   taxNumber?: string;
 };
+export type StaffListItem = {
+  id: string;
+  shopId: string;
+  email: string;
+  name: string;
+  role: "owner" | "manager" | "bookseller";
+  active: boolean;
+  hasPin: boolean;
+};
+export type StaffPage = {
+  items: StaffListItem[];
+  nextCursor: string | null;
+};
+export type CreateStaffBody = {
+  email: string;
+  name: string;
+  role: "owner" | "manager" | "bookseller";
+};
+export type UpdateStaffBody = {
+  name?: string;
+  role?: "owner" | "manager" | "bookseller";
+  active?: boolean;
+};
+export type SetPinBody = {
+  pin: string;
+};
+export type PinCredentials = {
+  staffId: string;
+  pin: string;
+};
 export type Title = {
   id: string;
   isbn: string | null;
@@ -667,6 +766,12 @@ export const {
   useLazyGetShopQuery,
   useCreateShopMutation,
   useUpdateShopMutation,
+  useListStaffQuery,
+  useLazyListStaffQuery,
+  useCreateStaffMutation,
+  useUpdateStaffMutation,
+  useSetStaffPinMutation,
+  useSwitchStaffMutation,
   useListTitlesQuery,
   useLazyListTitlesQuery,
   useCreateTitleMutation,
