@@ -1,4 +1,11 @@
-export const TENDERS = ['card', 'cash', 'account', 'voucher'] as const;
+import {sumBy} from './money.ts';
+
+/** The tenders that can pay for a sale. */
+export const SALE_TENDERS = ['card', 'cash', 'account', 'voucher'] as const;
+export type SaleTender = (typeof SALE_TENDERS)[number];
+
+/** `transfer` is a bank transfer towards an account balance. */
+export const TENDERS = [...SALE_TENDERS, 'transfer'] as const;
 export type Tender = (typeof TENDERS)[number];
 
 export const TENDER_LABELS: Record<Tender, string> = {
@@ -6,6 +13,7 @@ export const TENDER_LABELS: Record<Tender, string> = {
   cash: 'Cash',
   account: 'Account',
   voucher: 'Voucher',
+  transfer: 'Bank transfer',
 };
 
 export const SALE_STATUSES = ['open', 'parked', 'paid', 'voided'] as const;
@@ -13,6 +21,26 @@ export type SaleStatus = (typeof SALE_STATUSES)[number];
 
 export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+export const RESERVATION_KINDS = ['webOrder', 'specialOrder'] as const;
+export type ReservationKind = (typeof RESERVATION_KINDS)[number];
+
+/** An order whose reserved copies are paid for at the till. */
+export interface Reservation {
+  kind: ReservationKind;
+  id: string;
+}
+
+/** Returns the succeeded payments less the succeeded refunds. */
+export function calculatePaidAmount(payments: readonly {amount: number; status: PaymentStatus}[]): number {
+  return sumBy(payments, payment => (payment.status === 'succeeded' ? payment.amount : 0));
+}
+
+/** Returns "Visa ending 4417", or as much of it as the reader reported. */
+export function describeCard({cardName, cardLastFour}: {cardName?: string | null; cardLastFour?: string | null}): string {
+  const name = cardName || TENDER_LABELS.card;
+  return cardLastFour ? `${name} ending ${cardLastFour}` : name;
+}
 
 /** Returns the reference that identifies a sale on its receipt until the server assigns `receiptNo`. */
 export function getProvisionalReference(clientId: string): string {

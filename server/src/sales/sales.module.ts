@@ -1,16 +1,20 @@
 import {Module} from '@nestjs/common';
 import {TypeOrmModule} from '@nestjs/typeorm';
-import {Payment} from '../payments/payment.entity.js';
+import {PaymentsModule} from '../payments/payments.module.js';
 import {StockModule} from '../stock/stock.module.js';
+import {ReservationsService} from './reservations.service.js';
 import {SaleLine} from './sale-line.entity.js';
+import {SalePaymentsService} from './sale-payments.service.js';
+import {SalePostingService} from './sale-posting.service.js';
 import {Sale} from './sale.entity.js';
 import {SalesController} from './sales.controller.js';
 import {SalesService} from './sales.service.js';
+import {WebOrderSalesService} from './web-order-sales.service.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([Sale, SaleLine, Payment]), StockModule],
+  imports: [TypeOrmModule.forFeature([Sale, SaleLine]), PaymentsModule, StockModule],
   controllers: [SalesController],
-  providers: [SalesService],
-  exports: [SalesService],
+  providers: [ReservationsService, SalePaymentsService, SalePostingService, SalesService, WebOrderSalesService],
+  exports: [ReservationsService, SalesService, WebOrderSalesService],
 })
 export class SalesModule {}

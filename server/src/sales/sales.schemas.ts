@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {
   amountSchema,
+  createTextSchema,
   idSchema,
   inputTimestampSchema,
   percentSchema,
@@ -8,7 +9,10 @@ import {
   timestampSchema,
 } from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
-import {PAYMENT_STATUSES, SALE_STATUSES, TENDERS} from '../domain/sales.js';
+import {RESERVATION_KINDS, SALE_STATUSES, SALE_TENDERS} from '../domain/sales.js';
+import {paymentSchema} from '../payments/payments.schemas.js';
+
+const referenceSchema = createTextSchema(LIMITS.shortTextLength);
 
 const saleLineInputSchema = z.object({
   titleId: idSchema,
@@ -20,23 +24,39 @@ const saleLineInputSchema = z.object({
 export type SaleLineInput = z.infer<typeof saleLineInputSchema>;
 
 const paymentInputSchema = z.object({
-  tender: z.enum(['cash']),
+  clientId: idSchema.optional(),
+  tender: z.enum(SALE_TENDERS),
   amount: amountSchema,
   tendered: amountSchema.optional(),
+  /** A card payment that the reader has not been asked for yet. */
+  isPending: z.boolean().optional(),
+  reference: referenceSchema.optional(),
 });
 export type PaymentInput = z.infer<typeof paymentInputSchema>;
 
-export const createSaleSchema = z
-  .object({
+/** Who takes the payments, for whom, when and on which device. */
+const checkoutSchema = z.object({
+  customerId: idSchema.nullish(),
+  orderReference: referenceSchema.optional(),
+  createdAt: inputTimestampSchema.optional(),
+  staffId: idSchema.optional(),
+  tillId: idSchema.optional(),
+});
+
+export const createSaleSchema = checkoutSchema
+  .extend({
     clientId: idSchema,
     lines: z.array(saleLineInputSchema).min(1).max(LIMITS.saleLineCount),
     payments: z.array(paymentInputSchema).max(20),
-    createdAt: inputTimestampSchema.optional(),
-    staffId: idSchema.optional(),
-    tillId: idSchema.optional(),
+    reservation: z.object({kind: z.enum(RESERVATION_KINDS), id: idSchema}).nullish(),
   })
   .meta({id: 'CreateSaleBody'});
 export type CreateSaleBody = z.infer<typeof createSaleSchema>;
+
+export const addSalePaymentSchema = checkoutSchema
+  .extend({...paymentInputSchema.shape, clientId: idSchema})
+  .meta({id: 'AddSalePaymentBody'});
+export type AddSalePaymentBody = z.infer<typeof addSalePaymentSchema>;
 
 const saleLineSchema = z
   .object({
@@ -53,18 +73,6 @@ const saleLineSchema = z
   })
   .meta({id: 'SaleLine'});
 
-const paymentSchema = z
-  .object({
-    id: z.string(),
-    tender: z.enum(TENDERS),
-    amount: z.int(),
-    tendered: z.int().nullable(),
-    status: z.enum(PAYMENT_STATUSES),
-    processorRef: z.string().nullable(),
-    at: timestampSchema,
-  })
-  .meta({id: 'Payment'});
-
 export const saleSchema = z
   .object({
     id: z.string(),
@@ -72,11 +80,18 @@ export const saleSchema = z
     clientId: z.string(),
     receiptNo: z.int().nullable(),
     staffId: z.string(),
+    staffName: z.string(),
     customerId: z.string().nullable(),
+    customerName: z.string().nullable(),
+    orderReference: z.string(),
+    webOrderId: z.string().nullable(),
     status: z.enum(SALE_STATUSES),
     subtotal: z.int(),
     tax: z.int(),
     total: z.int(),
+    refundDue: z.int(),
+    voidedAt: timestampSchema.nullable(),
+    voidReason: z.string(),
     createdAt: timestampSchema,
     syncedAt: timestampSchema,
     lines: z.array(saleLineSchema),

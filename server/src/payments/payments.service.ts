@@ -1,0 +1,102 @@
+import {Injectable} from '@nestjs/common';
+import {Any, DataSource, MoreThan, Not, type EntityManager} from 'typeorm';
+import {ConflictError, NotFoundError} from '../common/errors.js';
+import {sumBy} from '../domain/money.js';
+import {buildPayment, type PaymentDraft, type PaymentSource} from './build-payment.js';
+import {Payment} from './payment.entity.js';
+import type {SettlePaymentBody} from './payments.schemas.js';
+
+/** The column that links a payment to the record that it belongs to. */
+type OwnerKey = 'saleId' | 'returnId' | 'webOrderId' | 'customerId';
+type PaymentHandler = (manager: EntityManager, payment: Payment) => Promise<void>;
+
+export interface RefundablePayment {
+  payment: Payment;
+  /** The payment's amount less its succeeded and pending refunds. */
+  refundableAmount: number;
+}
+
+/** The only writer of payments. It does not write account entries: the caller posts those. */
+@Injectable()
+export class PaymentsService {
+  private readonly settlementHandlers = new Map<OwnerKey, PaymentHandler>();
+  private onlineRefundHandler: PaymentHandler | undefined;
+
+  constructor(private readonly dataSource: DataSource) {}
+
+  /** `handler` runs once, in the transaction that settles a payment with `ownerKey` set. It locks its own record. */
+  registerSettlementHandler(ownerKey: OwnerKey, handler: PaymentHandler): void {
+    this.settlementHandlers.set(ownerKey, handler);
+  }
+
+  /** `handler` runs in the transaction that records a pending refund of an online payment, and must enqueue it. */
+  registerOnlineRefundHandler(handler: PaymentHandler): void {
+    this.onlineRefundHandler = handler;
+  }
+
+  async recordPayments(manager: EntityManager, source: PaymentSource, drafts: PaymentDraft[]): Promise<Payment[]> {
+    const payments = drafts.map(draft => buildPayment(source, draft));
+    await manager.insert(Payment, payments);
+    for (const payment of payments) {
+      const isOnlineRefund = payment.isOnline && payment.amount < 0 && payment.status === 'pending';
+      if (isOnlineRefund) await this.onlineRefundHandler?.(manager, payment);
+    }
+    return payments;
+  }
+
+  /** Lists the succeeded payments of a sale or a web order, oldest first. The caller must have locked that record. */
+  async listRefundablePayments(
+    manager: EntityManager,
+    owner: {saleId: string} | {webOrderId: string},
+  ): Promise<RefundablePayment[]> {
+    const payments = await manager.find(Payment, {
+      where: {...owner, status: 'succeeded', amount: MoreThan(0)},
+      order: {sequenceNo: 'ASC'},
+    });
+    const refunds = await manager.findBy(Payment, {
+      refundedPaymentId: Any(payments.map(payment => payment.id)),
+      status: Not('failed'),
+    });
+    return payments.map(payment => ({
+      payment,
+      refundableAmount:
+        payment.amount + sumBy(refunds, refund => (refund.refundedPaymentId === payment.id ? refund.amount : 0)),
+    }));
+  }
+
+  /** Stores the outcome that a till reports. Only the gateway settles an online payment. */
+  settleReaderPayment(shopId: string, id: string, outcome: SettlePaymentBody): Promise<Payment> {
+    return this.dataSource.transaction(async manager => {
+      if (!(await manager.existsBy(Payment, {id, shopId, isOnline: false}))) throw new NotFoundError('Payment', id);
+      return this.settlePayment(manager, id, outcome);
+    });
+  }
+
+  /** Settles a pending payment and runs its owner's handler. Repeating an outcome changes nothing. */
+  async settlePayment(manager: EntityManager, id: string, outcome: SettlePaymentBody): Promise<Payment> {
+    const stored = await manager.findOneOrFail(Payment, {where: {id}, lock: {mode: 'for_no_key_update'}});
+    if (stored.status === outcome.status) return stored;
+    if (stored.status !== 'pending') {
+      throw new ConflictError('PAYMENT_SETTLED', `Payment ${id} has status ${stored.status}, not ${outcome.status}`);
+    }
+
+    const changes = {
+      status: outcome.status,
+      processorRef: outcome.processorRef ?? stored.processorRef,
+      cardName: outcome.cardName ?? stored.cardName,
+      cardLastFour: outcome.cardLastFour ?? stored.cardLastFour,
+      message: outcome.message ?? '',
+    };
+    await manager.update(Payment, id, changes);
+    const payment = Object.assign(stored, changes);
+    for (const [ownerKey, handler] of this.settlementHandlers) {
+      if (payment[ownerKey] !== null) await handler(manager, payment);
+    }
+    return payment;
+  }
+
+  /** Links a web order's payments to the sale that fulfils it. Each keeps its time, so it counts on the day paid. */
+  async linkWebOrderPayments(manager: EntityManager, webOrderId: string, saleId: string): Promise<void> {
+    await manager.update(Payment, {webOrderId, status: 'succeeded'}, {saleId});
+  }
+}

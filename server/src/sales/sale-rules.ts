@@ -1,0 +1,44 @@
+import {BadRequestError} from '../common/errors.js';
+import {calculatePaidAmount} from '../domain/sales.js';
+import type {PaymentDraft} from '../payments/build-payment.js';
+import type {Sale} from './sale.entity.js';
+import type {PaymentInput} from './sales.schemas.js';
+
+/** The fields of a new sale that only a customer, an order or a void sets. */
+export const SALE_DEFAULTS = {
+  customerId: null,
+  orderReference: '',
+  webOrderId: null,
+  reservationKind: null,
+  reservationId: null,
+  refundDue: 0,
+  voidedAt: null,
+  voidedBy: null,
+  voidApprovedBy: null,
+  voidReason: '',
+} satisfies Partial<Sale>;
+
+export function convertToDraft({clientId, tender, amount, tendered, isPending, reference}: PaymentInput) {
+  return {
+    clientId,
+    tender,
+    amount,
+    reference,
+    tendered: tender === 'cash' ? Math.max(tendered ?? amount, amount) : null,
+    status: tender === 'card' && isPending ? 'pending' : 'succeeded',
+  } satisfies PaymentDraft;
+}
+
+export function assertNoOverpayment(amount: number, amountDue: number): void {
+  if (amount > amountDue) throw new BadRequestError('OVERPAYMENT', `amount ${amount} exceeds amount due ${amountDue}`);
+}
+
+/** A device's clock may run fast, but nothing is recorded in the future. */
+export function clampToNow(time: Date | undefined): Date {
+  const now = new Date();
+  return time && time < now ? time : now;
+}
+
+export function calculateRefundDue({status, total, payments}: Sale): number {
+  return Math.max(calculatePaidAmount(payments) - (status === 'voided' ? 0 : total), 0);
+}
