@@ -37,7 +37,13 @@ export function calculatePaidAmount(payments: readonly {amount: number; status: 
 }
 
 /** Returns "Visa ending 4417", or as much of it as the reader reported. */
-export function describeCard({cardName, cardLastFour}: {cardName?: string | null; cardLastFour?: string | null}): string {
+export function describeCard({
+  cardName,
+  cardLastFour,
+}: {
+  cardName?: string | null;
+  cardLastFour?: string | null;
+}): string {
   const name = cardName || TENDER_LABELS.card;
   return cardLastFour ? `${name} ending ${cardLastFour}` : name;
 }

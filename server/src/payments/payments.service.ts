@@ -97,6 +97,6 @@ export class PaymentsService {
 
   /** Links a web order's payments to the sale that fulfils it. Each keeps its time, so it counts on the day paid. */
   async linkWebOrderPayments(manager: EntityManager, webOrderId: string, saleId: string): Promise<void> {
-    await manager.update(Payment, {webOrderId, status: 'succeeded'}, {saleId});
+    await manager.update(Payment, {webOrderId, status: 'succeeded', amount: MoreThan(0)}, {saleId});
   }
 }

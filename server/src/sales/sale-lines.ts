@@ -16,7 +16,10 @@ interface SaleLineContext {
   reservedLines: ReservedLine[];
 }
 
-export function buildSaleLines(inputs: SaleLineInput[], {saleId, shop, titles, isQueued, reservedLines}: SaleLineContext): SaleLine[] {
+export function buildSaleLines(
+  inputs: SaleLineInput[],
+  {saleId, shop, titles, isQueued, reservedLines}: SaleLineContext,
+): SaleLine[] {
   return inputs.map((input, lineIndex) => {
     const title = titles.getTitle(input.titleId);
     const isAgreedPrice = reservedLines.some(line => line.titleId === title.id && line.unitPrice === input.unitPrice);

@@ -61,9 +61,27 @@ export class SalePaymentsService implements OnModuleInit {
     const at = clampToNow(isCash ? body.createdAt : undefined);
 
     const source = {shopId, saleId, staffId: seller.id, tillId: body.tillId, at};
-    sale.payments.push(...(await this.payments.recordPayments(manager, source, [convertToDraft(body)])));
+    const customer = body.tender === 'account' ? await this.assignAccountCustomer(manager, sale, body) : null;
+    const payments = await this.payments.recordPayments(manager, source, [convertToDraft(body)]);
+    await this.posting.postAccountEntries(manager, sale, customer, payments);
+    sale.payments.push(...payments);
     await this.applyPayments(manager, sale, at);
     return sale;
+  }
+
+  /** Locks the customer whose account pays, who may be chosen after the sale was opened. A sale has one account. */
+  private async assignAccountCustomer(manager: EntityManager, sale: SaleDetail, body: AddSalePaymentBody) {
+    const customerId = body.customerId ?? sale.customerId;
+    if (customerId !== sale.customerId && sale.payments.some(payment => payment.tender === 'account')) {
+      throw new ConflictError('ACCOUNT_DIFFERS', `Sale ${sale.id} is part-paid by Customer ${sale.customerId}`);
+    }
+    // The lock order puts a reservation before the customer.
+    await this.reservations.lockReservation(manager, sale);
+    const customer = await this.posting.lockCustomer(manager, sale.shopId, customerId);
+    const changes = {customerId, orderReference: body.orderReference ?? sale.orderReference};
+    await manager.update(Sale, sale.id, changes);
+    Object.assign(sale, changes, {customerName: customer?.name ?? null});
+    return customer;
   }
 
   /** Brings a locked sale in step with its payments. */

@@ -1,23 +1,52 @@
 import {Injectable} from '@nestjs/common';
 import type {EntityManager} from 'typeorm';
+import {BadRequestError} from '../common/errors.js';
+import {AccountLedgerService} from '../customers/account-ledger.service.js';
+import type {Customer} from '../customers/customer.entity.js';
+import type {Payment} from '../payments/payment.entity.js';
 import {StockService, type LockedTitles, type StockChange} from '../stock/stock.service.js';
-import type {ReservedLine} from './reservations.service.js';
 import type {Sale} from './sale.entity.js';
 
 function listStockChanges({lines}: Sale, direction: 1 | -1): StockChange[] {
   return lines.flatMap(({titleId, qty}) => (titleId === null ? [] : [{titleId, qty: direction * qty}]));
 }
 
-/** Writes the effects of a sale on stock. */
+/** Writes the effects of a sale on stock and on its customer's account. */
 @Injectable()
 export class SalePostingService {
-  constructor(private readonly stock: StockService) {}
+  constructor(
+    private readonly ledger: AccountLedgerService,
+    private readonly stock: StockService,
+  ) {}
 
-  lockTitles(
+  async lockCustomer(manager: EntityManager, shopId: string, customerId?: string | null): Promise<Customer | null> {
+    return customerId ? this.ledger.lockCustomer(manager, shopId, customerId) : null;
+  }
+
+  /** Posts the account tenders among `payments`. Throws a 409 if they exceed the credit limit. */
+  async postAccountEntries(
     manager: EntityManager,
-    shopId: string,
-    lines: ({titleId: string | null} | ReservedLine)[],
-  ): Promise<LockedTitles> {
+    sale: Sale,
+    customer: Customer | null,
+    payments: Payment[],
+  ): Promise<void> {
+    for (const {amount, staffId, at} of payments.filter(payment => payment.tender === 'account')) {
+      if (!customer) {
+        throw new BadRequestError('CUSTOMER_REQUIRED', 'tender account requires customerId', {field: 'customerId'});
+      }
+      const kind = amount > 0 ? 'sale' : 'void';
+      await this.ledger.postEntry(manager, customer, {
+        kind,
+        amount,
+        staffId,
+        saleId: sale.id,
+        reference: sale.orderReference,
+        at,
+      });
+    }
+  }
+
+  lockTitles(manager: EntityManager, shopId: string, lines: {titleId: string | null}[]): Promise<LockedTitles> {
     return this.stock.lockTitles(
       manager,
       shopId,

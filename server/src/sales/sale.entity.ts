@@ -1,4 +1,16 @@
-import {Check, Column, Entity, ForeignKey, Index, JoinColumn, ManyToOne, OneToMany, PrimaryColumn, Unique, type Relation} from 'typeorm';
+import {
+  Check,
+  Column,
+  Entity,
+  ForeignKey,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  OneToMany,
+  PrimaryColumn,
+  Unique,
+  type Relation,
+} from 'typeorm';
 import {Customer} from '../customers/customer.entity.js';
 import {CheckOneOf, TimestampColumn} from '../database/columns.js';
 import {RESERVATION_KINDS, SALE_STATUSES, type ReservationKind, type SaleStatus} from '../domain/sales.js';

@@ -3,14 +3,23 @@ import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import type {ResourceTag} from '../domain/live-updates.js';
 import {SalePaymentsService} from './sale-payments.service.js';
-import {addSalePaymentSchema, createSaleSchema, saleSchema, type AddSalePaymentBody, type CreateSaleBody} from './sales.schemas.js';
+import {
+  addSalePaymentSchema,
+  createSaleSchema,
+  saleSchema,
+  type AddSalePaymentBody,
+  type CreateSaleBody,
+} from './sales.schemas.js';
 import {SalesService} from './sales.service.js';
 
 const SALE_TAGS: ResourceTag[] = ['Sales', 'Titles'];
 
 @Controller('sales')
 export class SalesController {
-  constructor(private readonly sales: SalesService, private readonly salePayments: SalePaymentsService) {}
+  constructor(
+    private readonly sales: SalesService,
+    private readonly salePayments: SalePaymentsService,
+  ) {}
 
   @Post()
   @Endpoint({

@@ -1,5 +1,6 @@
 import {Module} from '@nestjs/common';
 import {TypeOrmModule} from '@nestjs/typeorm';
+import {CustomersModule} from '../customers/customers.module.js';
 import {PaymentsModule} from '../payments/payments.module.js';
 import {StockModule} from '../stock/stock.module.js';
 import {ReservationsService} from './reservations.service.js';
@@ -12,7 +13,7 @@ import {SalesService} from './sales.service.js';
 import {WebOrderSalesService} from './web-order-sales.service.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([Sale, SaleLine]), PaymentsModule, StockModule],
+  imports: [TypeOrmModule.forFeature([Sale, SaleLine]), CustomersModule, PaymentsModule, StockModule],
   controllers: [SalesController],
   providers: [ReservationsService, SalePaymentsService, SalePostingService, SalesService, WebOrderSalesService],
   exports: [ReservationsService, SalesService, WebOrderSalesService],

@@ -63,6 +63,7 @@ export class SalesService {
     };
 
     const reservedLines = await this.reservations.lockReservation(manager, reservationLink);
+    const customer = await this.posting.lockCustomer(manager, shop.id, body.customerId);
     const titles = await this.posting.lockTitles(manager, shop.id, [...body.lines, ...(reservedLines ?? [])]);
     const lines = buildSaleLines(body.lines, {saleId: id, shop, titles, isQueued, reservedLines: reservedLines ?? []});
     const {subtotal, tax, total} = calculateTotals(lines);
@@ -74,7 +75,8 @@ export class SalesService {
       receiptNo: isPaid ? await incrementCounter(manager, shop.id, 'receiptNo') : null,
       staffId: seller.id,
       staffName: seller.name,
-      customerName: null,
+      customerId: customer?.id ?? null,
+      customerName: customer?.name ?? null,
       orderReference: body.orderReference ?? '',
       status: isPaid ? 'paid' : 'open',
       subtotal,
@@ -93,6 +95,7 @@ export class SalesService {
       {shopId: shop.id, saleId: id, staffId: seller.id, tillId: body.tillId, at: sale.createdAt},
       body.payments.map(convertToDraft),
     );
+    await this.posting.postAccountEntries(manager, sale, customer, sale.payments);
     if (isPaid) await this.posting.removeStock(manager, sale);
     if (isPaid && reservedLines) await this.reservations.completeReservation(manager, sale);
     return sale;

@@ -6,6 +6,7 @@ export const addTagTypes = [
   "Sales",
   "SpecialOrders",
   "Titles",
+  "Returns",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -111,9 +112,31 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Sales", "Titles"],
       }),
+      addSalePayment: build.mutation<
+        AddSalePaymentApiResponse,
+        AddSalePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/payments`,
+          method: "POST",
+          body: queryArg.addSalePaymentBody,
+        }),
+        invalidatesTags: ["Sales", "Titles"],
+      }),
       getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
         query: (queryArg) => ({ url: `/sales/${queryArg.id}` }),
         providesTags: ["Sales"],
+      }),
+      settlePayment: build.mutation<
+        SettlePaymentApiResponse,
+        SettlePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg.id}/settlement`,
+          method: "POST",
+          body: queryArg.settlePaymentBody,
+        }),
+        invalidatesTags: ["Sales", "Titles", "Returns", "Customers"],
       }),
       listMovements: build.query<ListMovementsApiResponse, ListMovementsApiArg>(
         {
@@ -310,9 +333,21 @@ export type CreateSaleApiResponse =
 export type CreateSaleApiArg = {
   createSaleBody: CreateSaleBody;
 };
+export type AddSalePaymentApiResponse =
+  /** status 201 Add a payment to a sale, once per clientId */ Sale;
+export type AddSalePaymentApiArg = {
+  id: string;
+  addSalePaymentBody: AddSalePaymentBody;
+};
 export type GetSaleApiResponse = /** status 200 Get a sale */ Sale;
 export type GetSaleApiArg = {
   id: string;
+};
+export type SettlePaymentApiResponse =
+  /** status 200 Report the reader's outcome for a pending card payment or refund */ Payment;
+export type SettlePaymentApiArg = {
+  id: string;
+  settlePaymentBody: SettlePaymentBody;
 };
 export type ListMovementsApiResponse =
   /** status 200 List a title's stock movements, newest first */ StockMovementPage;
@@ -502,11 +537,22 @@ export type SaleLine = {
 };
 export type Payment = {
   id: string;
-  tender: "card" | "cash" | "account" | "voucher";
+  clientId: string;
+  saleId: string | null;
+  returnId: string | null;
+  customerId: string | null;
+  refundedPaymentId: string | null;
+  tender: "card" | "cash" | "account" | "voucher" | "transfer";
+  isOnline: boolean;
   amount: number;
   tendered: number | null;
   status: "pending" | "succeeded" | "failed";
   processorRef: string | null;
+  cardName: string | null;
+  cardLastFour: string | null;
+  reference: string;
+  message: string;
+  tillId: string | null;
   at: string;
 };
 export type Sale = {
@@ -515,17 +561,29 @@ export type Sale = {
   clientId: string;
   receiptNo: number | null;
   staffId: string;
+  staffName: string;
   customerId: string | null;
+  customerName: string | null;
+  orderReference: string;
+  webOrderId: string | null;
   status: "open" | "parked" | "paid" | "voided";
   subtotal: number;
   tax: number;
   total: number;
+  refundDue: number;
+  voidedAt: string | null;
+  voidReason: string;
   createdAt: string;
   syncedAt: string;
   lines: SaleLine[];
   payments: Payment[];
 };
 export type CreateSaleBody = {
+  customerId?: string | null;
+  orderReference?: string;
+  createdAt?: string;
+  staffId?: string;
+  tillId?: string;
   clientId: string;
   lines: {
     titleId: string;
@@ -535,13 +593,37 @@ export type CreateSaleBody = {
     taxRatePct?: number;
   }[];
   payments: {
-    tender: "cash";
+    clientId?: string;
+    tender: "card" | "cash" | "account" | "voucher";
     amount: number;
     tendered?: number;
+    isPending?: boolean;
+    reference?: string;
   }[];
+  reservation?: {
+    kind: "webOrder" | "specialOrder";
+    id: string;
+  } | null;
+};
+export type AddSalePaymentBody = {
+  customerId?: string | null;
+  orderReference?: string;
   createdAt?: string;
   staffId?: string;
   tillId?: string;
+  clientId: string;
+  tender: "card" | "cash" | "account" | "voucher";
+  amount: number;
+  tendered?: number;
+  isPending?: boolean;
+  reference?: string;
+};
+export type SettlePaymentBody = {
+  status: "succeeded" | "failed";
+  processorRef?: string | null;
+  cardName?: string | null;
+  cardLastFour?: string | null;
+  message?: string;
 };
 export type StockMovement = {
   id: string;
@@ -757,8 +839,10 @@ export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useCreateSaleMutation,
+  useAddSalePaymentMutation,
   useGetSaleQuery,
   useLazyGetSaleQuery,
+  useSettlePaymentMutation,
   useListMovementsQuery,
   useLazyListMovementsQuery,
   useAdjustStockMutation,
