@@ -5,11 +5,13 @@ import {AccountLedgerService} from './account-ledger.service.js';
 import {Customer} from './customer.entity.js';
 import {CustomersController} from './customers.controller.js';
 import {CustomersService} from './customers.service.js';
+import {StatementsController} from './statements.controller.js';
+import {StatementsService} from './statements.service.js';
 
 @Module({
   imports: [TypeOrmModule.forFeature([Customer, AccountEntry])],
-  controllers: [CustomersController],
-  providers: [AccountLedgerService, CustomersService],
+  controllers: [CustomersController, StatementsController],
+  providers: [AccountLedgerService, CustomersService, StatementsService],
   exports: [AccountLedgerService, CustomersService],
 })
 export class CustomersModule {}

@@ -27,8 +27,13 @@ const CONDITIONS_BY_FILTER: Record<CustomerFilter, string> = {
 
 const CREDIT_FIELDS = ['creditLimitMinor', 'discountPct'] as const;
 
+/** Blanks another module's copy of the details of `customer`, which are not yet erased. */
+export type ErasureHandler = (manager: EntityManager, customer: Customer) => Promise<unknown>;
+
 @Injectable()
 export class CustomersService {
+  private readonly erasureHandlers: ErasureHandler[] = [];
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly ledger: AccountLedgerService,
@@ -95,10 +100,15 @@ export class CustomersService {
     });
   }
 
+  registerErasureHandler(handler: ErasureHandler): void {
+    this.erasureHandlers.push(handler);
+  }
+
   /** Removes the personal details and ends the credit terms. The balance, entries and sales remain. */
   eraseCustomer({shop}: Actor, id: string): Promise<Customer> {
     return this.dataSource.transaction(async manager => {
       const customer = await this.ledger.lockCustomer(manager, shop.id, id);
+      for (const eraseCopies of this.erasureHandlers) await eraseCopies(manager, customer);
       const details = {name: 'Erased customer', email: '', phone: '', address: '', notes: ''};
       const changes = {
         ...details,

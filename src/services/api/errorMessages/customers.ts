@@ -5,4 +5,5 @@ export const customerMessages: ErrorMessages = {
     `That’s ${formatAmount(details.excessMinor)} over this customer’s credit limit.`,
   BALANCE_TOO_LARGE: 'That would make the balance too large. Check the amount.',
   CUSTOMER_ERASED: 'This customer’s details were erased, so they can’t be changed.',
+  STATEMENT_TOO_LONG: 'That period has too many transactions for one statement. Choose a shorter one.',
 };

@@ -100,6 +100,29 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Customers", "Sales", "SpecialOrders"],
       }),
+      listAccountEntries: build.query<
+        ListAccountEntriesApiResponse,
+        ListAccountEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${queryArg.id}/entries`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Customers"],
+      }),
+      getStatement: build.query<GetStatementApiResponse, GetStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/customers/${queryArg.id}/statement`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Customers"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
@@ -325,6 +348,20 @@ export type EraseCustomerApiResponse =
 export type EraseCustomerApiArg = {
   id: string;
 };
+export type ListAccountEntriesApiResponse =
+  /** status 200 List a customer's account entries, newest first */ AccountEntryPage;
+export type ListAccountEntriesApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type GetStatementApiResponse =
+  /** status 200 Get a customer's statement for a period */ Statement;
+export type GetStatementApiArg = {
+  id: string;
+  from: string;
+  to: string;
+};
 export type GetHealthApiResponse =
   /** status 200 Check that the database answers */ Empty;
 export type GetHealthApiArg = void;
@@ -522,6 +559,35 @@ export type UpdateCustomerBody = {
   notes?: string;
   creditLimitMinor?: number;
   discountPct?: number;
+};
+export type AccountEntry = {
+  id: string;
+  kind: "sale" | "void" | "return" | "payment" | "opening";
+  amount: number;
+  method: ("cash" | "card" | "bankTransfer" | null) | null;
+  reference: string;
+  sale: {
+    id: string;
+    receiptNo: number | null;
+  } | null;
+  at: string;
+};
+export type AccountEntryPage = {
+  items: AccountEntry[];
+  nextCursor: string | null;
+};
+export type Statement = {
+  customer: Customer;
+  from: string;
+  to: string;
+  openingBalanceMinor: number;
+  closingBalanceMinor: number;
+  entries: AccountEntry[];
+  ageing: {
+    fromDays: number;
+    toDays: number | null;
+    amount: number;
+  }[];
 };
 export type SaleLine = {
   id: string;
@@ -836,6 +902,10 @@ export const {
   useLazyGetCustomerQuery,
   useUpdateCustomerMutation,
   useEraseCustomerMutation,
+  useListAccountEntriesQuery,
+  useLazyListAccountEntriesQuery,
+  useGetStatementQuery,
+  useLazyGetStatementQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useCreateSaleMutation,
