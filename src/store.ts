@@ -9,6 +9,7 @@ import {toastSlice} from './features/toast/toastSlice';
 import type {AppServices} from './platform/AppServices';
 import {api} from './services/api';
 import {connectivitySlice} from './sync/connectivitySlice';
+import {unsentSalesSlice} from './sync/unsentSalesSlice';
 
 export function createStore(services: AppServices) {
   // A change to a persisted slice's shape needs a higher `version` and a `migrate` function.
@@ -23,8 +24,12 @@ export function createStore(services: AppServices) {
       connectivity: connectivitySlice.reducer,
       devices: persistReducer(createPersistConfig('devices'), devicesSlice.reducer),
       preferences: persistReducer(createPersistConfig('preferences'), preferencesSlice.reducer),
-      session: persistReducer({...createPersistConfig('session'), blacklist: ['token']}, sessionSlice.reducer),
+      session: persistReducer(
+        {...createPersistConfig('session'), blacklist: ['token', 'identityRequestId']},
+        sessionSlice.reducer,
+      ),
       toast: toastSlice.reducer,
+      unsentSales: persistReducer(createPersistConfig('unsentSales'), unsentSalesSlice.reducer),
     }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

@@ -30,6 +30,7 @@ export class Catalogue extends Observable<CatalogueSnapshot> {
   private readonly keyPrefix: string;
   private readonly dirtyChunkIndexes = new Set<number>();
   private cursor: string | undefined;
+  private isResetRequested = false;
 
   constructor(
     shopId: string,
@@ -60,14 +61,30 @@ export class Catalogue extends Observable<CatalogueSnapshot> {
   readonly pullChanges = coalesceCalls(async () => {
     let changes: CatalogueChanges;
     do {
-      changes = await this.fetchChanges(this.cursor);
+      const isReset = this.isResetRequested;
+      changes = await this.fetchChanges(isReset ? undefined : this.cursor);
+      if (isReset) await this.discardTitles();
       await this.applyChanges(changes);
     } while (changes.remainingCount > 0);
   });
 
+  /** Starts from nothing, as after a restore of the server's database. The titles stay until the server answers. */
+  downloadAgain(): Promise<void> {
+    this.isResetRequested = true;
+    return this.pullChanges();
+  }
+
   /** The list reaches storage with the next change. */
   setPopularTitleIds(popularTitleIds: string[]): void {
     this.updateSnapshot({popularTitleIds});
+  }
+
+  private async discardTitles(): Promise<void> {
+    // The old manifest must not describe a mix of old and new chunks.
+    await this.storage.removeItem(`${this.keyPrefix}/manifest`);
+    this.isResetRequested = false;
+    this.dirtyChunkIndexes.clear();
+    this.updateSnapshot({index: new TitleIndex(), isComplete: false});
   }
 
   private async applyChanges({items, cursor, remainingCount}: CatalogueChanges): Promise<void> {

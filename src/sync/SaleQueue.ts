@@ -1,19 +1,21 @@
 import type {ReceiptSale} from '#domain/receipt';
 import type {KeyValueStorage} from '../platform/KeyValueStorage';
 import type {CreateSaleBody, Sale} from '../services/api';
-import {isRefusal, parseApiError, type ApiError} from '../services/api/apiError';
+import {isRefusal, isServerFault, parseApiError, type ApiError} from '../services/api/apiError';
 import {coalesceCalls} from '../utils/coalesceCalls';
 import {Observable} from '../utils/Observable';
 
 export const MAX_QUEUED_SALE_COUNT = 200;
 export const QUEUE_WARNING_COUNT = 180;
+/** How often a healthy server may fail on one sale before later sales go ahead of it. */
+const MAX_FAULT_COUNT = 3;
 const STORAGE_VERSION = 1;
 
 export interface QueuedSale {
   body: CreateSaleBody;
   /** The sale as its receipt showed it. */
   receiptSale: ReceiptSale;
-  /** Set when the server has refused the sale. It is then kept, and skipped until it is retried. */
+  /** Set when the server has refused the sale or keeps failing on it. It is then kept, and skipped until it is retried. */
   refusal?: ApiError;
 }
 
@@ -31,12 +33,16 @@ interface SaleQueueSnapshot {
 /** The durable queue of one shop's cash sales. A sale leaves it only after the server has stored it. */
 export class SaleQueue extends Observable<SaleQueueSnapshot> {
   private readonly storageKey: string;
+  private readonly faultCounts = new Map<string, number>();
   private lastWrite: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
 
   constructor(
     shopId: string,
     private readonly storage: KeyValueStorage,
     private readonly sendSale: (sale: QueuedSale) => Promise<Sale>,
+    /** Rejects unless the server can answer other requests. */
+    private readonly assertServerHealthy: () => Promise<unknown>,
   ) {
     super({entries: [], lastSyncedSale: null});
     this.storageKey = `saleQueue/${shopId}`;
@@ -48,6 +54,11 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
     const {version, entries} = JSON.parse(text) as StoredQueue;
     if (version !== STORAGE_VERSION) throw new Error(`${this.storageKey} has unsupported version ${version}`);
     this.updateSnapshot({entries});
+  }
+
+  /** Stops all writes, so that a late response cannot overwrite the queue of the next sign-in. */
+  close(): void {
+    this.isClosed = true;
   }
 
   hasSale(clientId: string): boolean {
@@ -68,6 +79,12 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
     await this.flushSales();
   }
 
+  /** Makes the sales on which the server kept failing wait again, since the fault may have been repaired. */
+  async requeueFaultedSales(): Promise<void> {
+    const faultedEntries = this.getSnapshot().entries.filter(entry => isServerFault(entry.refusal));
+    for (const {body} of faultedEntries) await this.setRefusal(body.clientId, undefined);
+  }
+
   /** Sends the waiting sales in order. Rejects at the first one that the server did not answer. */
   readonly flushSales = coalesceCalls(async () => {
     for (let entry = this.findWaitingEntry(); entry; entry = this.findWaitingEntry()) await this.sendEntry(entry);
@@ -84,9 +101,18 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
       this.updateSnapshot({lastSyncedSale});
       await this.writeEntries(entries => entries.filter(({body}) => body.clientId !== clientId));
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (!isRefusal(error) && !(await this.isPersistentFault(clientId, error))) throw error;
       await this.setRefusal(clientId, parseApiError(error));
     }
+  }
+
+  /** Counts `error` against the sale only if the server is otherwise healthy: an outage must not reorder the queue. */
+  private async isPersistentFault(clientId: string, error: unknown): Promise<boolean> {
+    if (!isServerFault(error)) return false;
+    await this.assertServerHealthy();
+    const faultCount = (this.faultCounts.get(clientId) ?? 0) + 1;
+    this.faultCounts.set(clientId, faultCount);
+    return faultCount >= MAX_FAULT_COUNT;
   }
 
   private setRefusal(clientId: string, refusal: ApiError | undefined): Promise<void> {
@@ -98,6 +124,7 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
   /** Applies updates one at a time, to storage first and to memory only when that has succeeded. */
   private writeEntries(updateEntries: (entries: QueuedSale[]) => QueuedSale[]): Promise<void> {
     const write = this.lastWrite.then(async () => {
+      if (this.isClosed) throw new Error(`${this.storageKey} is closed`);
       const entries = updateEntries(this.getSnapshot().entries);
       await this.storage.setItem(
         this.storageKey,

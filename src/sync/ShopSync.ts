@@ -1,12 +1,15 @@
+import {AppState} from 'react-native';
 import {RESOURCE_TAGS, type ResourceTag} from '#domain/live-updates';
 import type {AppServices} from '../platform/AppServices';
 import {api, type CatalogueChanges, type Sale} from '../services/api';
+import {ALL_STAFF_QUERY} from '../services/api/staffQueries';
 import type {AppStore} from '../store';
 import {coalesceCalls} from '../utils/coalesceCalls';
 import {Catalogue} from './Catalogue';
 import {networkChanged, selectIsOffline} from './connectivitySlice';
 import {connectLiveUpdates, type LiveUpdateSocket} from './connectLiveUpdates';
 import {SaleQueue, type QueuedSale} from './SaleQueue';
+import {unsentSalesCounted} from './unsentSalesSlice';
 
 const RETRY_INTERVAL_MS = 5_000;
 const REFRESH_INTERVAL_MS = 120_000;
@@ -19,6 +22,8 @@ export class ShopSync {
   private socket: LiveUpdateSocket | undefined;
   private cleanups: (() => void)[] = [];
   private isStopped = false;
+  private socketToken: string | null = null;
+  private lastRequeueTime = 0;
   /** 0 while a failure is waiting for its retry. */
   private lastSuccessTime = 0;
 
@@ -27,7 +32,12 @@ export class ShopSync {
     private readonly store: AppStore,
     private readonly services: AppServices,
   ) {
-    this.saleQueue = new SaleQueue(shopId, services.storage, sale => this.sendSale(sale));
+    this.saleQueue = new SaleQueue(
+      shopId,
+      services.storage,
+      sale => this.sendSale(sale),
+      () => this.refreshSession(),
+    );
     this.catalogue = new Catalogue(shopId, services.storage, cursor => this.fetchChanges(cursor));
   }
 
@@ -36,6 +46,7 @@ export class ShopSync {
   }
 
   start(): void {
+    this.socketToken = this.store.getState().session.token;
     this.socket = connectLiveUpdates({
       serverUrl: this.store.getState().session.serverUrl,
       getToken: () => this.store.getState().session.token,
@@ -47,11 +58,22 @@ export class ShopSync {
       this.store.dispatch(networkChanged(isConnected));
       if (isConnected) void this.syncAll();
     });
-    this.cleanups = [() => clearInterval(timer), unsubscribeNetwork];
+    const appStateSubscription = AppState.addEventListener('change', state => {
+      if (state === 'active') this.handleForeground();
+    });
+    this.cleanups = [
+      () => clearInterval(timer),
+      () => appStateSubscription.remove(),
+      unsubscribeNetwork,
+      this.store.subscribe(() => this.followToken()),
+      this.saleQueue.subscribe(() => this.publishQueueLength()),
+    ];
+    this.publishQueueLength();
   }
 
   stop(): void {
     this.isStopped = true;
+    this.saleQueue.close();
     this.socket?.off().disconnect();
     for (const cleanup of this.cleanups) cleanup();
   }
@@ -65,14 +87,12 @@ export class ShopSync {
   /** Like `syncSales`, and also refreshes the session and the week's bestsellers. */
   readonly syncAll = coalesceCalls(async () => {
     this.lastSuccessTime = Date.now();
+    await this.runWithRetry(() => this.requeueFaultedSales());
     await this.syncSales();
-    await this.runWithRetry(async () => {
-      await this.refreshSession();
-      const {titleIds} = await this.store
-        .dispatch(api.endpoints.listPopularTitles.initiate(undefined, UNCACHED))
-        .unwrap();
-      this.catalogue.setPopularTitleIds(titleIds);
-    });
+    await Promise.all([
+      this.runWithRetry(() => this.refreshSessionAndStaff()),
+      this.runWithRetry(() => this.refreshPopularTitles()),
+    ]);
   });
 
   private async runWithRetry(task: () => Promise<unknown>): Promise<void> {
@@ -91,6 +111,34 @@ export class ShopSync {
     if (this.socket && !this.socket.active) this.socket.connect();
   }
 
+  /** The socket of a suspended app is usually dead without having been told. */
+  private handleForeground(): void {
+    this.socket?.disconnect().connect();
+    void this.syncAll();
+  }
+
+  /** The server closes a deactivated person's sockets, so the socket must belong to the current token. */
+  private followToken(): void {
+    const {token} = this.store.getState().session;
+    if (token === null || token === this.socketToken) return;
+    this.socketToken = token;
+    this.socket?.disconnect().connect();
+    void this.syncAll();
+  }
+
+  private publishQueueLength(): void {
+    const {shop} = this.store.getState().session;
+    if (shop?.id !== this.shopId) return;
+    const saleCount = this.saleQueue.getSnapshot().entries.length;
+    this.store.dispatch(unsentSalesCounted({shopId: shop.id, shopName: shop.name, saleCount}));
+  }
+
+  private async requeueFaultedSales(): Promise<void> {
+    if (Date.now() - this.lastRequeueTime < REFRESH_INTERVAL_MS) return;
+    this.lastRequeueTime = Date.now();
+    await this.saleQueue.requeueFaultedSales();
+  }
+
   private handleConnectionChange(): void {
     if (this.socket?.connected) this.store.dispatch(api.util.invalidateTags([...RESOURCE_TAGS]));
     void this.syncAll();
@@ -99,7 +147,21 @@ export class ShopSync {
   private handleRemoteChange(tags: ResourceTag[]): void {
     this.store.dispatch(api.util.invalidateTags(tags));
     if (tags.includes('Titles')) void this.runWithRetry(this.catalogue.pullChanges);
-    if (tags.includes('Shop') || tags.includes('Staff')) void this.runWithRetry(() => this.refreshSession());
+    if (tags.includes('Shop') || tags.includes('Staff')) {
+      void this.runWithRetry(() => this.refreshSessionAndStaff());
+    }
+  }
+
+  private async refreshPopularTitles(): Promise<void> {
+    const {titleIds} = await this.store
+      .dispatch(api.endpoints.listPopularTitles.initiate(undefined, UNCACHED))
+      .unwrap();
+    this.catalogue.setPopularTitleIds(titleIds);
+  }
+
+  private async refreshSessionAndStaff(): Promise<void> {
+    await this.refreshSession();
+    await this.store.dispatch(api.endpoints.listStaff.initiate(ALL_STAFF_QUERY, UNCACHED)).unwrap();
   }
 
   private refreshSession(): Promise<unknown> {

@@ -1,14 +1,11 @@
 import {useState} from 'react';
 import {Pressable} from 'react-native';
-import {signOut} from '../../features/session/sessionThunks';
 import {useStaff} from '../../hooks/useSession';
-import {useAppDispatch} from '../../hooks/useStore';
 import {Avatar} from '../Avatar';
-import {ConfirmSheet} from '../ConfirmSheet';
 import {Text} from '../Text';
+import {SwitchStaffSheet} from './SwitchStaffSheet';
 
 export function CurrentStaffButton() {
-  const dispatch = useAppDispatch();
   const staff = useStaff();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -16,6 +13,7 @@ export function CurrentStaffButton() {
       <Pressable
         role="button"
         aria-label={`Signed in as ${staff.name}`}
+        accessibilityHint="Switch bookseller or sign out"
         onPress={() => setIsOpen(true)}
         className="min-w-11 max-w-20 items-center gap-0.5 active:opacity-70">
         <Avatar name={staff.name} size={32} />
@@ -23,15 +21,7 @@ export function CurrentStaffButton() {
           {staff.name.split(' ')[0]}
         </Text>
       </Pressable>
-      {isOpen && (
-        <ConfirmSheet
-          title="Sign out?"
-          message="Sales that are waiting to be sent stay on this device."
-          confirmLabel="Sign out"
-          onConfirm={() => dispatch(signOut())}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <SwitchStaffSheet onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -14,6 +14,8 @@ export async function restoreStore(store: AppStore, {secureStorage, defaultServe
   const token = await secureStorage.getItem(TOKEN_KEY).catch(() => null);
   store.dispatch(tokenRestored(token));
   if (token && !store.getState().session.shop) {
-    await store.dispatch(api.endpoints.getSession.initiate(undefined, {subscribe: false}));
+    const {error} = await store.dispatch(api.endpoints.getSession.initiate(undefined, {subscribe: false}));
+    // Without an answer the token's shop is unknown, which must not look like a shop to set up.
+    if (error) store.dispatch(tokenRestored(null));
   }
 }

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Logo} from '../../components/Logo';
 import {Pane} from '../../components/shell/Pane';
+import {UnsentSalesNotice} from '../../components/UnsentSalesNotice';
 import {useLayout} from '../../hooks/useLayout';
 import {BrandPanel} from './components/BrandPanel';
 import {CodeForm} from './components/CodeForm';
@@ -28,6 +29,7 @@ export function SignInScreen() {
                 <Logo size={48} />
               </View>
             )}
+            <UnsentSalesNotice />
             {isCodeSent ? (
               <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
             ) : (

@@ -28,3 +28,9 @@ export function isRefusal(error: unknown): boolean {
   const statusCode = parseApiError(error)?.statusCode ?? 0;
   return statusCode >= 400 && statusCode < 500 && ![401, 408, 429].includes(statusCode);
 }
+
+/** Returns whether the server answered, but with a failure of its own or a body that the app cannot read. */
+export function isServerFault(error: unknown): boolean {
+  const apiError = parseApiError(error);
+  return apiError !== undefined && (apiError.statusCode >= 500 || apiError.code === 'INVALID_RESPONSE');
+}

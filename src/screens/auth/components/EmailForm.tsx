@@ -5,7 +5,7 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/form/FormFields';
 import {Text} from '../../../components/Text';
-import {serverUrlChanged} from '../../../features/session/sessionSlice';
+import {changeServerUrl} from '../../../features/session/sessionThunks';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {useStartSignInMutation} from '../../../services/api';
@@ -34,7 +34,7 @@ export function EmailForm({initialEmail, onCodeSent}: EmailFormProps) {
     schema: formSchema,
     defaultValues: {email: initialEmail, serverUrl: storedServerUrl},
     async onSubmit({email, serverUrl}) {
-      dispatch(serverUrlChanged(serverUrl));
+      await dispatch(changeServerUrl(serverUrl));
       await startSignIn({startSignInBody: {email}}).unwrap();
       onCodeSent(email);
     },
