@@ -1,0 +1,103 @@
+import {Injectable} from '@nestjs/common';
+import moment from 'moment-timezone';
+import {Between, DataSource, Not, type SelectQueryBuilder} from 'typeorm';
+import {encodeCursor, loadPage, type Page, type PageQuery} from '../common/pagination.js';
+import {getLookupCodes} from '../domain/barcodes.js';
+import {parseReceiptCode, type ReceiptReference} from '../domain/receipt-search.js';
+import {getSearchTerms} from '../domain/search.js';
+import {Sale} from '../sales/sale.entity.js';
+import type {Shop} from '../shops/shop.entity.js';
+import {buildTextQuery, SEARCH_VECTOR} from '../titles/title-search.service.js';
+import type {ListSalesQuery} from './sales-history.schemas.js';
+
+/** Up to this many matching titles are passed as ids, for which the planner has exact statistics. */
+const MAX_LISTED_TITLE_COUNT = 500;
+const TITLE_CONDITION = `title.shop_id = :shopId AND (${SEARCH_VECTOR} @@ CAST(:textQuery AS tsquery)
+  OR title.isbn = ANY(:codes) OR title.barcode = ANY(:codes))`;
+
+type SaleQuery = SelectQueryBuilder<Sale>;
+
+function loadSalePage(builder: SaleQuery, pageQuery: PageQuery): Promise<Page<Sale>> {
+  return loadPage(builder, pageQuery, {keys: ['createdAt', 'id'], direction: 'DESC'});
+}
+
+/** Merges pages that were loaded with one cursor. An OR of their conditions could use neither's index. */
+function mergePages(pages: Page<Sale>[], limit: number): Page<Sale> {
+  const salesById = new Map(pages.flatMap(page => page.items).map(sale => [sale.id, sale]));
+  const items = [...salesById.values()]
+    .sort((left, right) => right.createdAt.getTime() - left.createdAt.getTime() || (right.id < left.id ? -1 : 1))
+    .slice(0, limit);
+  const lastItem = items.at(-1);
+  const hasMore = lastItem && (salesById.size > limit || pages.some(page => page.nextCursor));
+  return {items, nextCursor: hasMore ? encodeCursor([lastItem.createdAt, lastItem.id]) : null};
+}
+
+function filterByReference(builder: SaleQuery, reference: ReceiptReference): SaleQuery {
+  if ('receiptNo' in reference) return builder.andWhere(reference);
+  const prefix = reference.clientIdPrefix;
+  return builder.andWhere({clientId: Between(prefix.padEnd(32, '0'), prefix.padEnd(32, 'f'))});
+}
+
+@Injectable()
+export class SaleSearchService {
+  constructor(private readonly dataSource: DataSource) {}
+
+  /** Finds sales that have a receipt, newest first. A bare number's receipt precedes the titles that contain it. */
+  async findSales(shop: Shop, {q = '', date, customerId, ...pageQuery}: ListSalesQuery): Promise<Page<Sale>> {
+    const builder = this.dataSource
+      .createQueryBuilder(Sale, 'sale')
+      .where({shopId: shop.id, ...(customerId && {customerId})})
+      .andWhere('sale.receiptNo IS NOT NULL');
+    const reference = parseReceiptCode(q);
+    if (reference) return loadSalePage(filterByReference(builder, reference), pageQuery);
+
+    const numberedSale = /^\d{1,9}$/.test(q)
+      ? await filterByReference(builder.clone(), {receiptNo: Number(q)}).getOne()
+      : null;
+    if (numberedSale) builder.andWhere({id: Not(numberedSale.id)});
+    if (date) {
+      const day = moment.tz(date, shop.timeZone);
+      builder.andWhere({createdAt: Between(day.toDate(), day.clone().endOf('day').toDate())});
+    }
+    if (q === '') return loadSalePage(builder, pageQuery);
+
+    const page = await this.searchWords(builder, shop.id, q, pageQuery);
+    return numberedSale && !pageQuery.cursor ? {...page, items: [numberedSale, ...page.items]} : page;
+  }
+
+  private async searchWords(builder: SaleQuery, shopId: string, q: string, pageQuery: PageQuery): Promise<Page<Sale>> {
+    const terms = getSearchTerms(q);
+    if (terms.length === 0) return {items: [], nextCursor: null};
+    // As a prefix, a receipt number such as 97 would match every ISBN.
+    const textQuery = /^\d{1,9}$/.test(q) ? `'${q}'` : buildTextQuery(terms.map(term => [term]));
+    const parameters = {shopId, textQuery, codes: getLookupCodes(q)};
+
+    const [titleIds, customerIds] = await Promise.all([
+      this.findIds('title', TITLE_CONDITION, parameters),
+      this.findIds('customer', `shop_id = :shopId AND ${SEARCH_VECTOR} @@ CAST(:textQuery AS tsquery)`, parameters),
+    ]);
+    const lineCondition =
+      titleIds.length > MAX_LISTED_TITLE_COUNT
+        ? `EXISTS (SELECT FROM title WHERE title.id = line.title_id AND ${TITLE_CONDITION})`
+        : 'line.title_id = ANY(:titleIds)';
+    const conditions = [
+      titleIds.length > 0 && `EXISTS (SELECT FROM sale_line line WHERE line.sale_id = sale.id AND ${lineCondition})`,
+      customerIds.length > 0 && 'sale.customer_id = ANY(:customerIds)',
+    ].filter(condition => condition !== false);
+    const pages = conditions.map(condition =>
+      loadSalePage(builder.clone().andWhere(condition, {...parameters, titleIds, customerIds}), pageQuery),
+    );
+    return mergePages(await Promise.all(pages), pageQuery.limit);
+  }
+
+  private async findIds(table: 'title' | 'customer', condition: string, parameters: object): Promise<string[]> {
+    const rows = await this.dataSource
+      .createQueryBuilder()
+      .select('id')
+      .from(table, table)
+      .where(condition, parameters)
+      .limit(table === 'title' ? MAX_LISTED_TITLE_COUNT + 1 : undefined)
+      .getRawMany<{id: string}>();
+    return rows.map(row => row.id);
+  }
+}

@@ -1,0 +1,55 @@
+import {z} from 'zod';
+import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
+import {createTextSchema, emailSchema, idSchema, timestampSchema} from '../common/schemas.js';
+import {LIMITS} from '../domain/limits.js';
+import {SALE_STATUSES, TENDERS} from '../domain/sales.js';
+import {saleSchema} from '../sales/sales.schemas.js';
+
+export const listSalesQuerySchema = pageQuerySchema.extend({
+  q: createTextSchema(LIMITS.queryLength).optional(),
+  date: z.iso.date().optional(),
+  customerId: idSchema.optional(),
+});
+export type ListSalesQuery = z.infer<typeof listSalesQuerySchema>;
+
+const saleSummarySchema = z
+  .object({
+    id: z.string(),
+    clientId: z.string(),
+    receiptNo: z.int().nullable(),
+    status: z.enum(SALE_STATUSES),
+    total: z.int(),
+    createdAt: timestampSchema,
+    customerName: z.string().nullable(),
+    firstTitle: z.string(),
+    lineCount: z.int(),
+    itemCount: z.int(),
+    returnedCount: z.int(),
+    tenders: z.array(z.enum(TENDERS)),
+  })
+  .meta({id: 'SaleSummary'});
+export type SaleSummary = z.input<typeof saleSummarySchema>;
+
+export const saleSummaryPageSchema = createPageSchema(saleSummarySchema).meta({id: 'SaleSummaryPage'});
+
+const refundSourceSchema = z
+  .object({paymentId: z.string(), tender: z.enum(TENDERS), refundableAmount: z.int(), isOnline: z.boolean()})
+  .meta({id: 'RefundSource'});
+
+export const saleDetailsSchema = z
+  .object({
+    sale: saleSchema,
+    staffName: z.string(),
+    customer: z.object({id: z.string(), name: z.string(), email: z.string()}).nullable(),
+    /** Local calendar days since the sale. */
+    saleAgeDays: z.int(),
+    refundSources: z.array(refundSourceSchema),
+    returns: z.array(z.object({id: z.string(), number: z.int(), total: z.int(), createdAt: timestampSchema})),
+  })
+  .meta({id: 'SaleDetails'});
+
+/** Names the sale by `clientId`, which the till knows before the server has answered. */
+export const emailReceiptSchema = z
+  .object({saleClientId: idSchema, email: emailSchema, isGift: z.boolean().default(false)})
+  .meta({id: 'EmailReceiptBody'});
+export type EmailReceiptBody = z.infer<typeof emailReceiptSchema>;

@@ -1,0 +1,57 @@
+import {Injectable} from '@nestjs/common';
+import {DataSource} from 'typeorm';
+import type {Actor} from '../auth/actor.js';
+import type {Page} from '../common/pagination.js';
+import {Customer} from '../customers/customer.entity.js';
+import {Return} from '../returns/return.entity.js';
+import {getSaleAgeDays, loadRefundSources} from '../returns/sale-refunds.js';
+import {SalesService} from '../sales/sales.service.js';
+import {Staff} from '../staff/staff.entity.js';
+import {SaleSearchService} from './sale-search.service.js';
+import type {ListSalesQuery, SaleSummary} from './sales-history.schemas.js';
+
+@Injectable()
+export class SalesHistoryService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly sales: SalesService,
+    private readonly search: SaleSearchService,
+  ) {}
+
+  async listSales({shop}: Actor, query: ListSalesQuery): Promise<Page<SaleSummary>> {
+    const {items, nextCursor} = await this.search.findSales(shop, query);
+    return {items: await this.loadSummaries(items.map(sale => sale.id)), nextCursor};
+  }
+
+  async getSaleDetails(actor: Actor, id: string) {
+    const {manager} = this.dataSource;
+    const sale = await this.sales.getSale(actor, id);
+    const [staff, customer, returns, refundSources] = await Promise.all([
+      manager.findOneByOrFail(Staff, {id: sale.staffId}),
+      sale.customerId ? manager.findOneBy(Customer, {id: sale.customerId}) : null,
+      manager.find(Return, {where: {saleId: id}, order: {number: 'ASC'}}),
+      loadRefundSources(manager, id),
+    ]);
+    const saleAgeDays = getSaleAgeDays(sale, actor.shop);
+    return {sale, staffName: staff.name, customer, saleAgeDays, refundSources, returns};
+  }
+
+  private loadSummaries(saleIds: string[]): Promise<SaleSummary[]> {
+    return this.dataSource.query(
+      `SELECT sale.id, sale.client_id AS "clientId", receipt_no AS "receiptNo", sale.status, total,
+              sale.created_at AS "createdAt", customer.name AS "customerName", line.*,
+              ARRAY(SELECT DISTINCT tender FROM payment
+                    WHERE sale_id = sale.id AND status = 'succeeded' AND amount > 0 ORDER BY tender) AS tenders
+       FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, sale_index)
+       JOIN sale USING (id)
+       LEFT JOIN customer ON customer.id = sale.customer_id
+       CROSS JOIN LATERAL (
+         SELECT (array_agg(title ORDER BY line_index))[1] AS "firstTitle", count(*) AS "lineCount",
+                sum(qty) AS "itemCount", sum(returned_qty) AS "returnedCount"
+         FROM sale_line WHERE sale_id = sale.id
+       ) line
+       ORDER BY sale_index`,
+      [saleIds],
+    );
+  }
+}
