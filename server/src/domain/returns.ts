@@ -1,5 +1,6 @@
 import {scaleAmount, sumBy} from './money.ts';
 import {calculateIncludedTax} from './pricing.ts';
+import type {PaymentStatus} from './sales.ts';
 
 export const RETURN_REASONS = ['unwanted', 'damaged', 'wrong item', 'other'] as const;
 export type ReturnReason = (typeof RETURN_REASONS)[number];
@@ -13,6 +14,10 @@ export const RETURN_REASON_LABELS: Record<ReturnReason, string> = {
 
 export const APPROVAL_REASONS = ['pastWindow', 'aboveLimit', 'tenderChanged'] as const;
 export type ApprovalReason = (typeof APPROVAL_REASONS)[number];
+
+/** `pending`: a card refund awaits its outcome. `due`: one has failed and nothing has replaced it. */
+export const REFUND_STATUSES = ['refunded', 'pending', 'due'] as const;
+export type RefundStatus = (typeof REFUND_STATUSES)[number];
 
 export interface ReturnableLine {
   id: string;
@@ -73,6 +78,16 @@ export function calculateLineRefunds<Line extends ReturnableLine>(
     refunds.push({saleLine, qty, amount, tax});
   }
   return refunds;
+}
+
+/** `refunds` are a return's payments, which are negative. */
+export function getRefundState(
+  total: number,
+  refunds: readonly {amount: number; status: PaymentStatus}[],
+): {refundStatus: RefundStatus; amountDue: number} {
+  const amountDue = total + sumBy(refunds, ({amount, status}) => (status === 'failed' ? 0 : amount));
+  if (refunds.some(({status}) => status === 'pending')) return {refundStatus: 'pending', amountDue};
+  return {refundStatus: amountDue > 0 ? 'due' : 'refunded', amountDue};
 }
 
 interface ApprovalInput {

@@ -1,4 +1,4 @@
-import {Check, Column, Entity, ForeignKey, Index, OneToMany, PrimaryColumn, Unique, type Relation} from 'typeorm';
+import {Check, Column, Entity, ForeignKey, Index, JoinColumn, ManyToOne, OneToMany, PrimaryColumn, Unique, type Relation} from 'typeorm';
 import {CheckOneOf, TimestampColumn} from '../database/columns.js';
 import {REFUND_METHODS, type RefundMethod} from '../domain/refund-allocation.js';
 import {RETURN_REASONS, type ReturnReason} from '../domain/returns.js';
@@ -31,17 +31,26 @@ export class Return {
 
   @Index()
   @Column('uuid')
-  @ForeignKey(() => Sale)
   saleId: string;
 
+  @ManyToOne(() => Sale, {nullable: false})
+  @JoinColumn({name: 'sale_id'})
+  sale?: Relation<Sale>;
+
   @Column('uuid')
-  @ForeignKey(() => Staff)
   staffId: string;
+
+  @ManyToOne(() => Staff, {nullable: false})
+  @JoinColumn({name: 'staff_id'})
+  staff?: Relation<Staff>;
 
   /** Null when the return needed no approval. */
   @Column('uuid', {nullable: true})
-  @ForeignKey(() => Staff)
   approvedBy: string | null;
+
+  @ManyToOne(() => Staff)
+  @JoinColumn({name: 'approved_by'})
+  approver?: Relation<Staff> | null;
 
   @Column('text')
   reason: ReturnReason;

@@ -8,8 +8,7 @@ import {buildReceipt, type Receipt, type ReceiptRow} from '../domain/receipt.js'
 import {buildMail, type MailRow} from '../mail/mail-layout.js';
 import {MailService} from '../mail/mail.service.js';
 import {RateLimitsService, type RateLimitRule} from '../rate-limits/rate-limits.service.js';
-import {Sale} from '../sales/sale.entity.js';
-import {SalesService} from '../sales/sales.service.js';
+import {findSale} from '../sales/sale-queries.js';
 import type {EmailReceiptBody} from './sales-history.schemas.js';
 
 const RECEIPT_MAIL_LIMIT: RateLimitRule = {name: 'receiptMail', maxRequestCount: 500, windowMinutes: 60};
@@ -24,7 +23,6 @@ function buildMailRows({itemRows, totalRow, detailRows}: Receipt): MailRow[] {
 export class ReceiptMailService {
   constructor(
     private readonly dataSource: DataSource,
-    private readonly sales: SalesService,
     private readonly mail: MailService,
     private readonly rateLimits: RateLimitsService,
   ) {}
@@ -54,14 +52,12 @@ export class ReceiptMailService {
     return {};
   }
 
-  private async loadReceipt(actor: Actor, clientId: string): Promise<Receipt> {
-    const {shop} = actor;
-    const match = await this.dataSource.manager.findOneBy(Sale, {shopId: shop.id, clientId});
-    if (!match) throw new NotFoundError('Sale', clientId);
-    if (match.status !== 'paid') {
-      throw new ConflictError('RECEIPT_UNAVAILABLE', `Sale ${match.id} has status ${match.status}, not paid`);
+  private async loadReceipt({shop}: Actor, clientId: string): Promise<Receipt> {
+    const sale = await findSale(this.dataSource.manager, {shopId: shop.id, clientId});
+    if (!sale) throw new NotFoundError('Sale', clientId);
+    if (sale.status !== 'paid') {
+      throw new ConflictError('RECEIPT_UNAVAILABLE', `Sale ${sale.id} has status ${sale.status}, not paid`);
     }
-    const sale = await this.sales.getSale(actor, match.id);
     const formattedTime = moment.tz(sale.createdAt, shop.timeZone).format('D MMM YYYY, HH:mm');
     return buildReceipt({...sale, createdAt: sale.createdAt.toISOString()}, shop, formattedTime);
   }

@@ -33,10 +33,10 @@ export class SalesHistoryController {
 
   @Get('sales/:id/details')
   @Endpoint({
-    summary: 'Get a sale with its seller, customer, returns and refundable payments',
+    summary: 'Get a sale with its returns and refundable payments',
     access: 'shop:read',
     response: saleDetailsSchema,
-    tags: ['Sales'],
+    tags: ['Sales', 'Returns'],
   })
   getSaleDetails(@CurrentActor() actor: Actor, @IdParam() id: string) {
     return this.history.getSaleDetails(actor, id);

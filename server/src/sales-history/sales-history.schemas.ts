@@ -3,6 +3,7 @@ import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
 import {createTextSchema, emailSchema, idSchema, timestampSchema} from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
 import {SALE_STATUSES, TENDERS} from '../domain/sales.js';
+import {returnSchema} from '../returns/returns.schemas.js';
 import {saleSchema} from '../sales/sales.schemas.js';
 
 export const listSalesQuerySchema = pageQuerySchema.extend({
@@ -39,12 +40,11 @@ const refundSourceSchema = z
 export const saleDetailsSchema = z
   .object({
     sale: saleSchema,
-    staffName: z.string(),
-    customer: z.object({id: z.string(), name: z.string(), email: z.string()}).nullable(),
+    customerEmail: z.string(),
     /** Local calendar days since the sale. */
     saleAgeDays: z.int(),
     refundSources: z.array(refundSourceSchema),
-    returns: z.array(z.object({id: z.string(), number: z.int(), total: z.int(), createdAt: timestampSchema})),
+    returns: z.array(returnSchema),
   })
   .meta({id: 'SaleDetails'});
 

@@ -2,11 +2,10 @@ import {Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import type {Page} from '../common/pagination.js';
-import {Customer} from '../customers/customer.entity.js';
-import {Return} from '../returns/return.entity.js';
-import {getSaleAgeDays, loadRefundSources} from '../returns/sale-refunds.js';
-import {SalesService} from '../sales/sales.service.js';
-import {Staff} from '../staff/staff.entity.js';
+import {findReturns} from '../returns/return-queries.js';
+import {ReturnRefundsService} from '../returns/return-refunds.service.js';
+import {getSaleAgeDays} from '../returns/return-rules.js';
+import {loadSale} from '../sales/sale-queries.js';
 import {SaleSearchService} from './sale-search.service.js';
 import type {ListSalesQuery, SaleSummary} from './sales-history.schemas.js';
 
@@ -14,7 +13,7 @@ import type {ListSalesQuery, SaleSummary} from './sales-history.schemas.js';
 export class SalesHistoryService {
   constructor(
     private readonly dataSource: DataSource,
-    private readonly sales: SalesService,
+    private readonly refunds: ReturnRefundsService,
     private readonly search: SaleSearchService,
   ) {}
 
@@ -23,17 +22,16 @@ export class SalesHistoryService {
     return {items: await this.loadSummaries(items.map(sale => sale.id)), nextCursor};
   }
 
-  async getSaleDetails(actor: Actor, id: string) {
+  async getSaleDetails({shop}: Actor, id: string) {
     const {manager} = this.dataSource;
-    const sale = await this.sales.getSale(actor, id);
-    const [staff, customer, returns, refundSources] = await Promise.all([
-      manager.findOneByOrFail(Staff, {id: sale.staffId}),
-      sale.customerId ? manager.findOneBy(Customer, {id: sale.customerId}) : null,
-      manager.find(Return, {where: {saleId: id}, order: {number: 'ASC'}}),
-      loadRefundSources(manager, id),
-    ]);
-    const saleAgeDays = getSaleAgeDays(sale, actor.shop);
-    return {sale, staffName: staff.name, customer, saleAgeDays, refundSources, returns};
+    const sale = await loadSale(manager, shop.id, id);
+    return {
+      sale,
+      customerEmail: sale.customer?.email ?? '',
+      saleAgeDays: getSaleAgeDays(sale, shop),
+      refundSources: await this.refunds.listRefundSources(manager, id),
+      returns: await findReturns(manager, {saleId: id}),
+    };
   }
 
   private loadSummaries(saleIds: string[]): Promise<SaleSummary[]> {
