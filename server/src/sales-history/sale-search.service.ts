@@ -15,6 +15,12 @@ const MAX_LISTED_TITLE_COUNT = 500;
 const TITLE_CONDITION = `title.shop_id = :shopId AND (${SEARCH_VECTOR} @@ CAST(:textQuery AS tsquery)
   OR title.isbn = ANY(:codes) OR title.barcode = ANY(:codes))`;
 
+const FILTER_CONDITIONS: Record<ListSalesQuery['filter'], string> = {
+  all: 'sale.receipt_no IS NOT NULL',
+  unfinished: `(sale.status = 'open' OR sale.refund_due > 0)
+    AND EXISTS (SELECT FROM payment WHERE sale_id = sale.id AND payment.status <> 'failed')`,
+};
+
 type SaleQuery = SelectQueryBuilder<Sale>;
 
 function loadSalePage(builder: SaleQuery, pageQuery: PageQuery): Promise<Page<Sale>> {
@@ -42,12 +48,12 @@ function filterByReference(builder: SaleQuery, reference: ReceiptReference): Sal
 export class SaleSearchService {
   constructor(private readonly dataSource: DataSource) {}
 
-  /** Finds sales that have a receipt, newest first. A bare number's receipt precedes the titles that contain it. */
-  async findSales(shop: Shop, {q = '', date, customerId, ...pageQuery}: ListSalesQuery): Promise<Page<Sale>> {
+  /** Finds sales, newest first. A bare number's receipt precedes the titles that contain it. */
+  async findSales(shop: Shop, {q = '', filter, date, customerId, ...pageQuery}: ListSalesQuery): Promise<Page<Sale>> {
     const builder = this.dataSource
       .createQueryBuilder(Sale, 'sale')
       .where({shopId: shop.id, ...(customerId && {customerId})})
-      .andWhere('sale.receiptNo IS NOT NULL');
+      .andWhere(FILTER_CONDITIONS[filter]);
     const reference = parseReceiptCode(q);
     if (reference) return loadSalePage(filterByReference(builder, reference), pageQuery);
 

@@ -8,6 +8,7 @@ import {saleSchema} from '../sales/sales.schemas.js';
 
 export const listSalesQuerySchema = pageQuerySchema.extend({
   q: createTextSchema(LIMITS.queryLength).optional(),
+  filter: z.enum(['all', 'unfinished']).default('all'),
   date: z.iso.date().optional(),
   customerId: idSchema.optional(),
 });
@@ -20,6 +21,7 @@ const saleSummarySchema = z
     receiptNo: z.int().nullable(),
     status: z.enum(SALE_STATUSES),
     total: z.int(),
+    refundDue: z.int(),
     createdAt: timestampSchema,
     customerName: z.string().nullable(),
     firstTitle: z.string(),

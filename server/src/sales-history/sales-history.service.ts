@@ -36,7 +36,7 @@ export class SalesHistoryService {
 
   private loadSummaries(saleIds: string[]): Promise<SaleSummary[]> {
     return this.dataSource.query(
-      `SELECT sale.id, sale.client_id AS "clientId", receipt_no AS "receiptNo", sale.status, total,
+      `SELECT sale.id, sale.client_id AS "clientId", receipt_no AS "receiptNo", sale.status, total, refund_due AS "refundDue",
               sale.created_at AS "createdAt", customer.name AS "customerName", line.*,
               ARRAY(SELECT DISTINCT tender FROM payment
                     WHERE sale_id = sale.id AND status = 'succeeded' AND amount > 0 ORDER BY tender) AS tenders

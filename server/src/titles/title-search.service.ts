@@ -17,11 +17,11 @@ const FILTER_CONDITIONS: Record<TitleFilter, string> = {
 };
 
 /** The expression of `title_search_index`. The cast takes words as they are, whatever the database locale. */
-const SEARCH_VECTOR = "array_to_tsvector(string_to_array(search_text, ' '))";
+export const SEARCH_VECTOR = "array_to_tsvector(string_to_array(search_text, ' '))";
 const MIN_CORRECTABLE_LENGTH = 4;
 
 /** Returns a tsquery that needs one alternative of every term. Terms hold only letters and digits. */
-function buildTextQuery(alternativesByTerm: string[][]): string {
+export function buildTextQuery(alternativesByTerm: string[][]): string {
   return alternativesByTerm.map(alternatives => `(${alternatives.map(word => `'${word}':*`).join(' | ')})`).join(' & ');
 }
 
