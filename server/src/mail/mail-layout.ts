@@ -30,7 +30,7 @@ const TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
 const CELL =
   'padding:12px 0;border-top:1px solid #E2E8F0;vertical-align:top{{#if isEmphasized}};font-weight:700{{/if}}';
 
-const handlebars = hbs.handlebars.create();
+const {handlebars} = hbs.create();
 handlebars.registerHelper(
   'multiline',
   (text: string) => new handlebars.SafeString(hbs.handlebars.escapeExpression(text).replace(/\r?\n/g, '<br>')),

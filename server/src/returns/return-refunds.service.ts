@@ -93,6 +93,11 @@ export class ReturnRefundsService {
       throw new BadRequestError('REFUND_CUSTOMER_REQUIRED', message, {field: 'customerId'});
     }
     const customer = await this.ledger.lockCustomer(manager, shop.id, customerId);
-    await this.ledger.postEntry(manager, customer, {kind: 'return', amount: -credit, staffId: staff.id, saleId: sale.id});
+    await this.ledger.postEntry(manager, customer, {
+      kind: 'return',
+      amount: -credit,
+      staffId: staff.id,
+      saleId: sale.id,
+    });
   }
 }

@@ -1,4 +1,16 @@
-import {Check, Column, Entity, ForeignKey, Index, JoinColumn, ManyToOne, OneToMany, PrimaryColumn, Unique, type Relation} from 'typeorm';
+import {
+  Check,
+  Column,
+  Entity,
+  ForeignKey,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  OneToMany,
+  PrimaryColumn,
+  Unique,
+  type Relation,
+} from 'typeorm';
 import {CheckOneOf, TimestampColumn} from '../database/columns.js';
 import {REFUND_METHODS, type RefundMethod} from '../domain/refund-allocation.js';
 import {RETURN_REASONS, type ReturnReason} from '../domain/returns.js';

@@ -70,7 +70,11 @@ export class ReturnsService {
     const sale = await lockSale(manager, shop.id, body.saleId);
     const lines = buildReturnLines(id, sale, body);
     const total = sumBy(lines, line => line.amount);
-    const allocations = allocateRefund(await this.refunds.listRefundSources(manager, sale.id), total, body.refundMethod);
+    const allocations = allocateRefund(
+      await this.refunds.listRefundSources(manager, sale.id),
+      total,
+      body.refundMethod,
+    );
 
     const reasons = getApprovalReasons(
       {
@@ -112,7 +116,9 @@ export class ReturnsService {
     {id, sale, lines}: {id: string; sale: Sale; lines: ReturnLine[]},
   ): Promise<void> {
     for (const {saleLineId, qty} of lines) await manager.increment(SaleLine, {id: saleLineId}, 'returnedQty', qty);
-    const changes = lines.flatMap(({saleLine: {titleId}, qty, restock}) => (restock && titleId ? [{titleId, qty}] : []));
+    const changes = lines.flatMap(({saleLine: {titleId}, qty, restock}) =>
+      restock && titleId ? [{titleId, qty}] : [],
+    );
     await this.stock.lockTitles(
       manager,
       shop.id,

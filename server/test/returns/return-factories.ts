@@ -1,7 +1,9 @@
 import {buildLine, createTitle} from '../support/factories.js';
 
 export async function createCustomer(client, fields = {}) {
-  const response = await client.post('/customers', {name: 'Ada Reader', creditLimitMinor: 10_000, ...fields}).expect(201);
+  const response = await client
+    .post('/customers', {name: 'Ada Reader', creditLimitMinor: 10_000, ...fields})
+    .expect(201);
   return response.body;
 }
 

@@ -2,11 +2,12 @@ import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "Shop",
   "Staff",
-  "Customers",
+  "CashUps",
   "Sales",
+  "Customers",
   "SpecialOrders",
-  "Titles",
   "Returns",
+  "Titles",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -42,6 +43,48 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
+      }),
+      listCashUps: build.query<ListCashUpsApiResponse, ListCashUpsApiArg>({
+        query: (queryArg) => ({
+          url: `/cash-ups`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            tillId: queryArg.tillId,
+          },
+        }),
+        providesTags: ["CashUps", "Sales", "Customers"],
+      }),
+      openCashUp: build.mutation<OpenCashUpApiResponse, OpenCashUpApiArg>({
+        query: (queryArg) => ({
+          url: `/cash-ups`,
+          method: "POST",
+          body: queryArg.openCashUpBody,
+        }),
+        invalidatesTags: ["CashUps"],
+      }),
+      getCashUp: build.query<GetCashUpApiResponse, GetCashUpApiArg>({
+        query: (queryArg) => ({ url: `/cash-ups/${queryArg.id}` }),
+        providesTags: ["CashUps", "Sales", "Customers"],
+      }),
+      createCashMovement: build.mutation<
+        CreateCashMovementApiResponse,
+        CreateCashMovementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/cash-ups/${queryArg.id}/movements`,
+          method: "POST",
+          body: queryArg.createCashMovementBody,
+        }),
+        invalidatesTags: ["CashUps"],
+      }),
+      closeCashUp: build.mutation<CloseCashUpApiResponse, CloseCashUpApiArg>({
+        query: (queryArg) => ({
+          url: `/cash-ups/${queryArg.id}/close`,
+          method: "POST",
+          body: queryArg.closeCashUpBody,
+        }),
+        invalidatesTags: ["CashUps"],
       }),
       listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
         {
@@ -127,29 +170,41 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: [],
       }),
-      createSale: build.mutation<CreateSaleApiResponse, CreateSaleApiArg>({
+      listReturns: build.query<ListReturnsApiResponse, ListReturnsApiArg>({
         query: (queryArg) => ({
-          url: `/sales`,
-          method: "POST",
-          body: queryArg.createSaleBody,
+          url: `/returns`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            filter: queryArg.filter,
+          },
         }),
-        invalidatesTags: ["Sales", "Titles"],
+        providesTags: ["Returns"],
       }),
-      addSalePayment: build.mutation<
-        AddSalePaymentApiResponse,
-        AddSalePaymentApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/sales/${queryArg.id}/payments`,
-          method: "POST",
-          body: queryArg.addSalePaymentBody,
-        }),
-        invalidatesTags: ["Sales", "Titles"],
+      createReturn: build.mutation<CreateReturnApiResponse, CreateReturnApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/returns`,
+            method: "POST",
+            body: queryArg.createReturnBody,
+          }),
+          invalidatesTags: ["Returns", "Sales", "Titles", "Customers"],
+        },
+      ),
+      getReturn: build.query<GetReturnApiResponse, GetReturnApiArg>({
+        query: (queryArg) => ({ url: `/returns/${queryArg.id}` }),
+        providesTags: ["Returns"],
       }),
-      getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
-        query: (queryArg) => ({ url: `/sales/${queryArg.id}` }),
-        providesTags: ["Sales"],
-      }),
+      refundReturn: build.mutation<RefundReturnApiResponse, RefundReturnApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/returns/${queryArg.id}/refunds`,
+            method: "POST",
+            body: queryArg.refundReturnBody,
+          }),
+          invalidatesTags: ["Returns", "Sales", "Customers"],
+        },
+      ),
       settlePayment: build.mutation<
         SettlePaymentApiResponse,
         SettlePaymentApiArg
@@ -160,46 +215,6 @@ const injectedRtkApi = api
           body: queryArg.settlePaymentBody,
         }),
         invalidatesTags: ["Sales", "Titles", "Returns", "Customers"],
-      }),
-      listMovements: build.query<ListMovementsApiResponse, ListMovementsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/titles/${queryArg.id}/movements`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-            },
-          }),
-          providesTags: ["Titles"],
-        },
-      ),
-      adjustStock: build.mutation<AdjustStockApiResponse, AdjustStockApiArg>({
-        query: (queryArg) => ({
-          url: `/titles/${queryArg.id}/adjustments`,
-          method: "POST",
-          body: queryArg.adjustStockBody,
-        }),
-        invalidatesTags: ["Titles"],
-      }),
-      getShop: build.query<GetShopApiResponse, GetShopApiArg>({
-        query: () => ({ url: `/shop` }),
-        providesTags: ["Shop"],
-      }),
-      createShop: build.mutation<CreateShopApiResponse, CreateShopApiArg>({
-        query: (queryArg) => ({
-          url: `/shop`,
-          method: "POST",
-          body: queryArg.createShopBody,
-        }),
-        invalidatesTags: ["Shop"],
-      }),
-      updateShop: build.mutation<UpdateShopApiResponse, UpdateShopApiArg>({
-        query: (queryArg) => ({
-          url: `/shop`,
-          method: "PATCH",
-          body: queryArg.updateShopBody,
-        }),
-        invalidatesTags: ["Shop"],
       }),
       listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
         query: (queryArg) => ({
@@ -242,6 +257,100 @@ const injectedRtkApi = api
           body: queryArg.pinCredentials,
         }),
         invalidatesTags: [],
+      }),
+      listMovements: build.query<ListMovementsApiResponse, ListMovementsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/titles/${queryArg.id}/movements`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Titles"],
+        },
+      ),
+      adjustStock: build.mutation<AdjustStockApiResponse, AdjustStockApiArg>({
+        query: (queryArg) => ({
+          url: `/titles/${queryArg.id}/adjustments`,
+          method: "POST",
+          body: queryArg.adjustStockBody,
+        }),
+        invalidatesTags: ["Titles"],
+      }),
+      listSales: build.query<ListSalesApiResponse, ListSalesApiArg>({
+        query: (queryArg) => ({
+          url: `/sales`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            filter: queryArg.filter,
+            date: queryArg.date,
+            customerId: queryArg.customerId,
+          },
+        }),
+        providesTags: ["Sales"],
+      }),
+      createSale: build.mutation<CreateSaleApiResponse, CreateSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales`,
+          method: "POST",
+          body: queryArg.createSaleBody,
+        }),
+        invalidatesTags: ["Sales", "Titles"],
+      }),
+      getSaleDetails: build.query<
+        GetSaleDetailsApiResponse,
+        GetSaleDetailsApiArg
+      >({
+        query: (queryArg) => ({ url: `/sales/${queryArg.id}/details` }),
+        providesTags: ["Sales", "Returns"],
+      }),
+      emailReceipt: build.mutation<EmailReceiptApiResponse, EmailReceiptApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/receipt-emails`,
+            method: "POST",
+            body: queryArg.emailReceiptBody,
+          }),
+          invalidatesTags: [],
+        },
+      ),
+      addSalePayment: build.mutation<
+        AddSalePaymentApiResponse,
+        AddSalePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/payments`,
+          method: "POST",
+          body: queryArg.addSalePaymentBody,
+        }),
+        invalidatesTags: ["Sales", "Titles"],
+      }),
+      getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
+        query: (queryArg) => ({ url: `/sales/${queryArg.id}` }),
+        providesTags: ["Sales"],
+      }),
+      getShop: build.query<GetShopApiResponse, GetShopApiArg>({
+        query: () => ({ url: `/shop` }),
+        providesTags: ["Shop"],
+      }),
+      createShop: build.mutation<CreateShopApiResponse, CreateShopApiArg>({
+        query: (queryArg) => ({
+          url: `/shop`,
+          method: "POST",
+          body: queryArg.createShopBody,
+        }),
+        invalidatesTags: ["Shop"],
+      }),
+      updateShop: build.mutation<UpdateShopApiResponse, UpdateShopApiArg>({
+        query: (queryArg) => ({
+          url: `/shop`,
+          method: "PATCH",
+          body: queryArg.updateShopBody,
+        }),
+        invalidatesTags: ["Shop"],
       }),
       listTitles: build.query<ListTitlesApiResponse, ListTitlesApiArg>({
         query: (queryArg) => ({
@@ -317,6 +426,34 @@ export type GetSessionApiResponse =
 export type GetSessionApiArg = void;
 export type DeleteSessionApiResponse = /** status 200 Sign out */ Empty;
 export type DeleteSessionApiArg = void;
+export type ListCashUpsApiResponse =
+  /** status 200 List cash-ups, newest first */ CashUpPage;
+export type ListCashUpsApiArg = {
+  cursor?: string;
+  limit?: number;
+  tillId?: string;
+};
+export type OpenCashUpApiResponse =
+  /** status 201 Open a till's cash-up with its float */ CashUp;
+export type OpenCashUpApiArg = {
+  openCashUpBody: OpenCashUpBody;
+};
+export type GetCashUpApiResponse = /** status 200 Get a cash-up */ CashUp;
+export type GetCashUpApiArg = {
+  id: string;
+};
+export type CreateCashMovementApiResponse =
+  /** status 201 Pay cash in or out */ CashUp;
+export type CreateCashMovementApiArg = {
+  id: string;
+  createCashMovementBody: CreateCashMovementBody;
+};
+export type CloseCashUpApiResponse =
+  /** status 200 Close a cash-up with the counted cash */ CashUp;
+export type CloseCashUpApiArg = {
+  id: string;
+  closeCashUpBody: CloseCashUpBody;
+};
 export type ListCustomersApiResponse =
   /** status 200 List or search customers */ CustomerPage;
 export type ListCustomersApiArg = {
@@ -365,51 +502,33 @@ export type GetStatementApiArg = {
 export type GetHealthApiResponse =
   /** status 200 Check that the database answers */ Empty;
 export type GetHealthApiArg = void;
-export type CreateSaleApiResponse =
-  /** status 201 Record a sale, once per clientId */ Sale;
-export type CreateSaleApiArg = {
-  createSaleBody: CreateSaleBody;
+export type ListReturnsApiResponse =
+  /** status 200 List returns, newest first */ SaleReturnPage;
+export type ListReturnsApiArg = {
+  cursor?: string;
+  limit?: number;
+  filter?: "all" | "unfinished";
 };
-export type AddSalePaymentApiResponse =
-  /** status 201 Add a payment to a sale, once per clientId */ Sale;
-export type AddSalePaymentApiArg = {
-  id: string;
-  addSalePaymentBody: AddSalePaymentBody;
+export type CreateReturnApiResponse =
+  /** status 201 Take items back and record their refund, once per clientId */ SaleReturn;
+export type CreateReturnApiArg = {
+  createReturnBody: CreateReturnBody;
 };
-export type GetSaleApiResponse = /** status 200 Get a sale */ Sale;
-export type GetSaleApiArg = {
+export type GetReturnApiResponse = /** status 200 Get a return */ SaleReturn;
+export type GetReturnApiArg = {
   id: string;
+};
+export type RefundReturnApiResponse =
+  /** status 201 Refund what a failed card refund has left due, once per clientId */ SaleReturn;
+export type RefundReturnApiArg = {
+  id: string;
+  refundReturnBody: RefundReturnBody;
 };
 export type SettlePaymentApiResponse =
   /** status 200 Report the reader's outcome for a pending card payment or refund */ Payment;
 export type SettlePaymentApiArg = {
   id: string;
   settlePaymentBody: SettlePaymentBody;
-};
-export type ListMovementsApiResponse =
-  /** status 200 List a title's stock movements, newest first */ StockMovementPage;
-export type ListMovementsApiArg = {
-  id: string;
-  cursor?: string;
-  limit?: number;
-};
-export type AdjustStockApiResponse =
-  /** status 201 Adjust a title's stock */ StockMovement;
-export type AdjustStockApiArg = {
-  id: string;
-  adjustStockBody: AdjustStockBody;
-};
-export type GetShopApiResponse = /** status 200 Get the shop */ Shop;
-export type GetShopApiArg = void;
-export type CreateShopApiResponse =
-  /** status 201 Create the first shop and become its owner */ Shop;
-export type CreateShopApiArg = {
-  createShopBody: CreateShopBody;
-};
-export type UpdateShopApiResponse =
-  /** status 200 Change the shop settings */ Shop;
-export type UpdateShopApiArg = {
-  updateShopBody: UpdateShopBody;
 };
 export type ListStaffApiResponse =
   /** status 200 List staff by name */ StaffPage;
@@ -437,6 +556,66 @@ export type SwitchStaffApiResponse =
   /** status 200 Exchange a colleague's PIN for their token, whose first use ends the current session */ SignInResult;
 export type SwitchStaffApiArg = {
   pinCredentials: PinCredentials;
+};
+export type ListMovementsApiResponse =
+  /** status 200 List a title's stock movements, newest first */ StockMovementPage;
+export type ListMovementsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type AdjustStockApiResponse =
+  /** status 201 Adjust a title's stock */ StockMovement;
+export type AdjustStockApiArg = {
+  id: string;
+  adjustStockBody: AdjustStockBody;
+};
+export type ListSalesApiResponse =
+  /** status 200 Find sales by receipt, title, customer or date, newest first */ SaleSummaryPage;
+export type ListSalesApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+  filter?: "all" | "unfinished";
+  date?: string;
+  customerId?: string;
+};
+export type CreateSaleApiResponse =
+  /** status 201 Record a sale, once per clientId */ Sale;
+export type CreateSaleApiArg = {
+  createSaleBody: CreateSaleBody;
+};
+export type GetSaleDetailsApiResponse =
+  /** status 200 Get a sale with its returns and refundable payments */ SaleDetails;
+export type GetSaleDetailsApiArg = {
+  id: string;
+};
+export type EmailReceiptApiResponse =
+  /** status 202 E-mail a sale's receipt */ Empty;
+export type EmailReceiptApiArg = {
+  emailReceiptBody: EmailReceiptBody;
+};
+export type AddSalePaymentApiResponse =
+  /** status 201 Add a payment to a sale, once per clientId */ Sale;
+export type AddSalePaymentApiArg = {
+  id: string;
+  addSalePaymentBody: AddSalePaymentBody;
+};
+export type GetSaleApiResponse = /** status 200 Get a sale */ Sale;
+export type GetSaleApiArg = {
+  id: string;
+};
+export type GetShopApiResponse = /** status 200 Get the shop */ Shop;
+export type GetShopApiArg = void;
+export type CreateShopApiResponse =
+  /** status 201 Create the first shop and become its owner */ Shop;
+export type CreateShopApiArg = {
+  createShopBody: CreateShopBody;
+};
+export type UpdateShopApiResponse =
+  /** status 200 Change the shop settings */ Shop;
+export type UpdateShopApiArg = {
+  updateShopBody: UpdateShopBody;
 };
 export type ListTitlesApiResponse =
   /** status 200 List or search titles */ TitlePage;
@@ -515,6 +694,66 @@ export type Identity = {
   staff: Staff | null;
   shop: Shop | null;
 };
+export type TenderTotal = {
+  tender: "card" | "cash" | "account" | "voucher" | "transfer";
+  sales: number;
+  refunds: number;
+  accountPayments: number;
+  total: number;
+};
+export type CashMovement = {
+  id: string;
+  amount: number;
+  reason: string;
+  staff: {
+    name: string;
+  };
+  at: string;
+};
+export type CashUp = {
+  id: string;
+  tillId: string;
+  tillName: string;
+  openingFloat: number;
+  openedAt: string;
+  openedBy: {
+    name: string;
+  };
+  closedAt: string | null;
+  closedBy: {
+    name: string;
+  } | null;
+  note: string;
+  tenderTotals: TenderTotal[];
+  movements: CashMovement[];
+  paidIn: number;
+  paidOut: number;
+  expectedCash: number;
+  countedCash: number | null;
+  variance: number | null;
+  lateCash: number;
+};
+export type CashUpPage = {
+  items: CashUp[];
+  nextCursor: string | null;
+};
+export type OpenCashUpBody = {
+  clientId: string;
+  tillId: string;
+  tillName: string;
+  openingFloat: number;
+  openedAt?: string;
+};
+export type CreateCashMovementBody = {
+  clientId: string;
+  direction: "in" | "out";
+  amount: number;
+  reason: string;
+};
+export type CloseCashUpBody = {
+  countedCash: number;
+  note?: string;
+};
 export type Customer = {
   id: string;
   shopId: string;
@@ -589,17 +828,14 @@ export type Statement = {
     amount: number;
   }[];
 };
-export type SaleLine = {
-  id: string;
-  titleId: string | null;
+export type ReturnLine = {
+  saleLineId: string;
   title: string;
-  qty: number;
-  unitPrice: number;
-  listPrice: number;
-  discountPct: number;
   taxRatePct: number;
-  lineTotal: number;
-  returnedQty: number;
+  qty: number;
+  amount: number;
+  tax: number;
+  restock: boolean;
 };
 export type Payment = {
   id: string;
@@ -620,6 +856,160 @@ export type Payment = {
   message: string;
   tillId: string | null;
   at: string;
+};
+export type SaleReturn = {
+  id: string;
+  clientId: string;
+  number: number;
+  saleId: string;
+  receiptNo: number | null;
+  customerId: string | null;
+  customerName: string | null;
+  staffId: string;
+  staffName: string;
+  approvedBy: string | null;
+  approverName: string | null;
+  reason: "unwanted" | "damaged" | "wrong item" | "other";
+  note: string;
+  refundMethod: "original" | "card" | "cash" | "account";
+  refundStatus: "refunded" | "pending" | "due";
+  amountDue: number;
+  total: number;
+  tax: number;
+  createdAt: string;
+  lines: ReturnLine[];
+  payments: Payment[];
+};
+export type SaleReturnPage = {
+  items: SaleReturn[];
+  nextCursor: string | null;
+};
+export type PinCredentials = {
+  staffId: string;
+  pin: string;
+};
+export type CreateReturnBody = {
+  clientId: string;
+  refundMethod: "original" | "card" | "cash" | "account";
+  isReaderUnavailable?: boolean;
+  customerId?: string;
+  tillId?: string;
+  saleId: string;
+  reason: "unwanted" | "damaged" | "wrong item" | "other";
+  note?: string;
+  lines: {
+    saleLineId: string;
+    qty: number;
+    restock?: boolean;
+  }[];
+  approval?: PinCredentials;
+};
+export type RefundReturnBody = {
+  clientId: string;
+  refundMethod: "original" | "card" | "cash" | "account";
+  isReaderUnavailable?: boolean;
+  customerId?: string;
+  tillId?: string;
+};
+export type SettlePaymentBody = {
+  status: "succeeded" | "failed";
+  processorRef?: string | null;
+  cardName?: string | null;
+  cardLastFour?: string | null;
+  message?: string;
+};
+export type StaffListItem = {
+  id: string;
+  shopId: string;
+  email: string;
+  name: string;
+  role: "owner" | "manager" | "bookseller";
+  active: boolean;
+  hasPin: boolean;
+};
+export type StaffPage = {
+  items: StaffListItem[];
+  nextCursor: string | null;
+};
+export type CreateStaffBody = {
+  email: string;
+  name: string;
+  role: "owner" | "manager" | "bookseller";
+};
+export type UpdateStaffBody = {
+  name?: string;
+  role?: "owner" | "manager" | "bookseller";
+  active?: boolean;
+};
+export type SetPinBody = {
+  pin: string;
+};
+export type StockMovement = {
+  id: string;
+  titleId: string;
+  qty: number;
+  reservedQty: number;
+  reason:
+    | "opening"
+    | "sale"
+    | "void"
+    | "return"
+    | "receive"
+    | "adjust"
+    | "supplierReturn"
+    | "stocktake"
+    | "webReserve"
+    | "webRelease"
+    | "specialOrderReserve"
+    | "specialOrderRelease";
+  refId: string | null;
+  refNumber: number | null;
+  note: string;
+  staffId: string | null;
+  staff: {
+    name: string;
+  } | null;
+  at: string;
+};
+export type StockMovementPage = {
+  items: StockMovement[];
+  nextCursor: string | null;
+};
+export type AdjustStockBody = {
+  clientId: string;
+  qty: number;
+  reason: string;
+};
+export type SaleSummary = {
+  id: string;
+  clientId: string;
+  receiptNo: number | null;
+  status: "open" | "parked" | "paid" | "voided";
+  total: number;
+  refundDue: number;
+  createdAt: string;
+  customerName: string | null;
+  firstTitle: string;
+  lineCount: number;
+  itemCount: number;
+  returnedCount: number;
+  tenders: ("card" | "cash" | "account" | "voucher" | "transfer")[];
+};
+export type SaleSummaryPage = {
+  items: SaleSummary[];
+  nextCursor: string | null;
+};
+export type SaleLine = {
+  id: string;
+  titleId: string | null;
+  title: string;
+  qty: number;
+  unitPrice: number;
+  listPrice: number;
+  discountPct: number;
+  taxRatePct: number;
+  lineTotal: number;
+  returnedQty: number;
 };
 export type Sale = {
   id: string;
@@ -671,6 +1061,24 @@ export type CreateSaleBody = {
     id: string;
   } | null;
 };
+export type RefundSource = {
+  paymentId: string;
+  tender: "card" | "cash" | "account" | "voucher" | "transfer";
+  refundableAmount: number;
+  isOnline: boolean;
+};
+export type SaleDetails = {
+  sale: Sale;
+  customerEmail: string;
+  saleAgeDays: number;
+  refundSources: RefundSource[];
+  returns: SaleReturn[];
+};
+export type EmailReceiptBody = {
+  saleClientId: string;
+  email: string;
+  isGift?: boolean;
+};
 export type AddSalePaymentBody = {
   customerId?: string | null;
   orderReference?: string;
@@ -683,49 +1091,6 @@ export type AddSalePaymentBody = {
   tendered?: number;
   isPending?: boolean;
   reference?: string;
-};
-export type SettlePaymentBody = {
-  status: "succeeded" | "failed";
-  processorRef?: string | null;
-  cardName?: string | null;
-  cardLastFour?: string | null;
-  message?: string;
-};
-export type StockMovement = {
-  id: string;
-  titleId: string;
-  qty: number;
-  reservedQty: number;
-  reason:
-    | "opening"
-    | "sale"
-    | "void"
-    | "return"
-    | "receive"
-    | "adjust"
-    | "supplierReturn"
-    | "stocktake"
-    | "webReserve"
-    | "webRelease"
-    | "specialOrderReserve"
-    | "specialOrderRelease";
-  refId: string | null;
-  refNumber: number | null;
-  note: string;
-  staffId: string | null;
-  staff: {
-    name: string;
-  } | null;
-  at: string;
-};
-export type StockMovementPage = {
-  items: StockMovement[];
-  nextCursor: string | null;
-};
-export type AdjustStockBody = {
-  clientId: string;
-  qty: number;
-  reason: string;
 };
 export type CreateShopBody = {
   name: string;
@@ -751,36 +1116,6 @@ export type UpdateShopBody = {
   address?: string;
   phone?: string;
   taxNumber?: string;
-};
-export type StaffListItem = {
-  id: string;
-  shopId: string;
-  email: string;
-  name: string;
-  role: "owner" | "manager" | "bookseller";
-  active: boolean;
-  hasPin: boolean;
-};
-export type StaffPage = {
-  items: StaffListItem[];
-  nextCursor: string | null;
-};
-export type CreateStaffBody = {
-  email: string;
-  name: string;
-  role: "owner" | "manager" | "bookseller";
-};
-export type UpdateStaffBody = {
-  name?: string;
-  role?: "owner" | "manager" | "bookseller";
-  active?: boolean;
-};
-export type SetPinBody = {
-  pin: string;
-};
-export type PinCredentials = {
-  staffId: string;
-  pin: string;
 };
 export type Title = {
   id: string;
@@ -893,6 +1228,13 @@ export const {
   useGetSessionQuery,
   useLazyGetSessionQuery,
   useDeleteSessionMutation,
+  useListCashUpsQuery,
+  useLazyListCashUpsQuery,
+  useOpenCashUpMutation,
+  useGetCashUpQuery,
+  useLazyGetCashUpQuery,
+  useCreateCashMovementMutation,
+  useCloseCashUpMutation,
   useListCustomersQuery,
   useLazyListCustomersQuery,
   useCreateCustomerMutation,
@@ -908,24 +1250,35 @@ export const {
   useLazyGetStatementQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
-  useCreateSaleMutation,
-  useAddSalePaymentMutation,
-  useGetSaleQuery,
-  useLazyGetSaleQuery,
+  useListReturnsQuery,
+  useLazyListReturnsQuery,
+  useCreateReturnMutation,
+  useGetReturnQuery,
+  useLazyGetReturnQuery,
+  useRefundReturnMutation,
   useSettlePaymentMutation,
-  useListMovementsQuery,
-  useLazyListMovementsQuery,
-  useAdjustStockMutation,
-  useGetShopQuery,
-  useLazyGetShopQuery,
-  useCreateShopMutation,
-  useUpdateShopMutation,
   useListStaffQuery,
   useLazyListStaffQuery,
   useCreateStaffMutation,
   useUpdateStaffMutation,
   useSetStaffPinMutation,
   useSwitchStaffMutation,
+  useListMovementsQuery,
+  useLazyListMovementsQuery,
+  useAdjustStockMutation,
+  useListSalesQuery,
+  useLazyListSalesQuery,
+  useCreateSaleMutation,
+  useGetSaleDetailsQuery,
+  useLazyGetSaleDetailsQuery,
+  useEmailReceiptMutation,
+  useAddSalePaymentMutation,
+  useGetSaleQuery,
+  useLazyGetSaleQuery,
+  useGetShopQuery,
+  useLazyGetShopQuery,
+  useCreateShopMutation,
+  useUpdateShopMutation,
   useListTitlesQuery,
   useLazyListTitlesQuery,
   useCreateTitleMutation,
