@@ -3,6 +3,7 @@ import type {AppServices} from '../../src/platform/AppServices';
 import type {KeyValueStorage} from '../../src/platform/KeyValueStorage';
 import type {NetworkMonitor} from '../../src/platform/NetworkMonitor';
 import {createFakeCamera} from '../standIns/createFakeCamera';
+import {createFakeTransport} from '../standIns/createFakeTransport';
 import {FakeCardReader} from '../standIns/FakeCardReader';
 import {selectFakeCardReader} from '../standIns/selectFakeCardReader';
 import {BrowserDatePicker} from './BrowserDatePicker';
@@ -29,7 +30,7 @@ const network: NetworkMonitor = {
 
 /**
  * The page's query string configures the stand-ins: `server` is the default address; `camera=denied` refuses the camera;
- * `reader=standalone` starts without the fake card reader.
+ * `reader=standalone` starts without the fake card reader; `bluetooth=off` and `bluetooth=denied` give those states.
  */
 export async function createBrowserServices(): Promise<AppServices> {
   const query = new URLSearchParams(location.search);
@@ -38,6 +39,8 @@ export async function createBrowserServices(): Promise<AppServices> {
   if (query.get('reader') !== 'standalone') await selectFakeCardReader(storage);
   if (navigator.webdriver) Object.assign(globalThis, {fakeCardReader});
   else showReaderControl(fakeCardReader);
+  const bluetoothState = (['off', 'denied'] as const).find(state => state === query.get('bluetooth'));
+  const {bluetooth, openConnection} = createFakeTransport(bluetoothState);
 
   return {
     defaultServerUrl: query.get('server') ?? SERVER_URL ?? 'http://localhost:3000',
@@ -46,6 +49,8 @@ export async function createBrowserServices(): Promise<AppServices> {
     secureStorage: tokenStorage,
     network,
     camera: createFakeCamera(query.get('camera') === 'denied' ? 'denied' : 'granted'),
+    bluetooth,
+    openConnection,
     createCardTerminal: () => fakeCardReader,
     files: browserFiles,
     DatePicker: BrowserDatePicker,

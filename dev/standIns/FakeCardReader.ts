@@ -80,12 +80,10 @@ export class FakeCardReader extends LoggedCardReader implements CardTerminal {
     return {total: transactions.reduce((total, {kind, amount}) => total + (kind === 'charge' ? amount : -amount), 0)};
   }
 
-  async disconnect(): Promise<void> {}
-
   protected async runAttempt(attempt: Attempt, {onProgress, signal}: AttemptOptions): Promise<CardResult> {
     if (!this.isAvailable) return createCardResult('cancelled', UNAVAILABLE_MESSAGE);
     const {outcome, delayMs} = this.queuedOutcomes.shift() ?? {outcome: 'approve', delayMs: this.answerDelayMs};
-    await this.attemptLog.saveAttempt(attempt);
+    await this.attemptLog.addAttempt(attempt);
     if (outcome === 'chargeThenTimeout') await this.addTransaction(attempt);
     onProgress?.('Waiting for the card');
     await waitForDelayOrAbort(delayMs, signal);

@@ -2,6 +2,7 @@ import {Module, type DynamicModule, type Type} from '@nestjs/common';
 import {ScheduleModule} from '@nestjs/schedule';
 import {LoggerModule} from 'nestjs-pino';
 import {AuthModule} from './auth/auth.module.js';
+import {CardTerminalsModule} from './card-terminals/card-terminals.module.js';
 import {CashUpsModule} from './cash-ups/cash-ups.module.js';
 import {CommonModule} from './common/common.module.js';
 import {createLoggerOptions} from './common/logger-options.js';
@@ -22,6 +23,7 @@ import {ShopsModule} from './shops/shops.module.js';
 import {SpecialOrdersModule} from './special-orders/special-orders.module.js';
 import {StaffModule} from './staff/staff.module.js';
 import {StockModule} from './stock/stock.module.js';
+import {StocktakesModule} from './stocktakes/stocktakes.module.js';
 import {SupplierReturnsModule} from './supplier-returns/supplier-returns.module.js';
 import {SuppliersModule} from './suppliers/suppliers.module.js';
 import {TitlesModule} from './titles/titles.module.js';
@@ -31,6 +33,7 @@ import {WebsiteModule} from './website/website.module.js';
 @Module({
   imports: [
     AuthModule,
+    CardTerminalsModule,
     CashUpsModule,
     CommonModule,
     CustomersModule,
@@ -49,6 +52,7 @@ import {WebsiteModule} from './website/website.module.js';
     SpecialOrdersModule,
     StaffModule,
     StockModule,
+    StocktakesModule,
     SupplierReturnsModule,
     SuppliersModule,
     TitlesModule,

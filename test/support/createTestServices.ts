@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {createFakeCamera} from '../../dev/standIns/createFakeCamera';
+import {createFakeTransport} from '../../dev/standIns/createFakeTransport';
 import {createMemoryStorage} from '../../dev/standIns/createMemoryStorage';
 
 /** Nothing listens on this loopback port, so the live-updates socket never connects. */
@@ -17,6 +18,7 @@ export function createTestServices(overrides = {}) {
       },
     },
     camera: createFakeCamera('granted'),
+    ...createFakeTransport(),
     files: {
       shareFile: jest.fn(),
       pickFile: jest.fn(),

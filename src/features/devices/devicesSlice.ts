@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {DeviceAddress} from '../../platform/Transport';
+import type {PaperWidthMm} from '../../services/receiptPrinter/encodeReceipt';
 
 export interface TerminalSettings {
   address: DeviceAddress;
@@ -9,7 +10,7 @@ export interface TerminalSettings {
 
 export interface PrinterSettings {
   address: DeviceAddress;
-  paperWidthMm: 58 | 80;
+  paperWidthMm: PaperWidthMm;
   printsEverySale: boolean;
   hasCashDrawer: boolean;
 }

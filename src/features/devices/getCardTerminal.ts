@@ -9,7 +9,6 @@ export function getCardTerminal(services: AppServices, {address, password, curre
   const active = activeTerminals.get(services);
   if (active?.key === key) return active.terminal;
 
-  void active?.terminal.disconnect();
   const terminal = services.createCardTerminal({address, password, currency});
   activeTerminals.set(services, {key, terminal});
   return terminal;

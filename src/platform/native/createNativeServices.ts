@@ -1,26 +1,32 @@
 import {SERVER_URL} from '@env';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
+import {ZvtTerminal} from '../../services/cardReader/zvt/ZvtTerminal';
 import type {AppServices} from '../AppServices';
+import {installPolyfills} from './installPolyfills';
 import {keychainStorage} from './keychainStorage';
+import {nativeBluetooth} from './nativeBluetooth';
 import {nativeCamera} from './nativeCamera';
 import {NativeDatePicker} from './NativeDatePicker';
 import {nativeFiles} from './nativeFiles';
+import {openNativeConnection} from './openNativeConnection';
 
 export function createNativeServices(): AppServices {
+  installPolyfills();
   // NetInfo's default reachability probe calls a Google address. The app probes its own server instead.
   NetInfo.configure({reachabilityShouldRun: () => false});
+  const storage = createAsyncStorage('deckle');
   return {
     defaultServerUrl: SERVER_URL ?? '',
     fetch: (input, init) => fetch(input, init),
-    storage: createAsyncStorage('deckle'),
+    storage,
     secureStorage: keychainStorage,
     network: {subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false))},
     camera: nativeCamera,
-    createCardTerminal: ({address}) => {
-      throw new Error(`No card terminal driver for address kind ${address.kind}`);
-    },
+    bluetooth: Platform.OS === 'android' ? nativeBluetooth : null,
+    openConnection: openNativeConnection,
+    createCardTerminal: options => new ZvtTerminal(options, openNativeConnection, storage),
     files: nativeFiles,
     DatePicker: NativeDatePicker,
     openSystemSettings: () => Linking.openSettings(),

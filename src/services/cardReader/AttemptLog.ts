@@ -1,9 +1,12 @@
 import {z} from 'zod';
 import type {KeyValueStorage} from '../../platform/KeyValueStorage';
+import {Mutex} from '../../utils/Mutex';
 import {CARD_STATUSES, type CardResult} from './CardReader';
 
 const STORAGE_KEY = 'cardAttempts';
 const RETAINED_ATTEMPT_COUNT = 200;
+
+const writeMutex = new Mutex();
 
 const resultSchema = z.object({
   status: z.enum(CARD_STATUSES),
@@ -23,6 +26,8 @@ const attemptSchema = z.object({
   baseline: z.object({terminalId: z.string(), transactionKey: z.string().nullable()}).optional(),
   /** An approval that the terminal has reported but not completed. */
   approval: resultSchema.optional(),
+  /** Whether the positive response to `approval` was sent, which commits the payment. */
+  isAcknowledged: z.boolean().optional(),
   /** The final outcome; never `unknown`. */
   result: resultSchema.optional(),
 });
@@ -45,16 +50,33 @@ export class AttemptLog {
     return (await this.listAttempts()).find(attempt => attempt.id === attemptId);
   }
 
-  /** Inserts or replaces `attempt`. An attempt without a result is never evicted. */
-  async saveAttempt(attempt: Attempt): Promise<void> {
-    const allAttempts = [attempt, ...(await this.listAttempts()).filter(other => other.id !== attempt.id)];
-    const attempts = allAttempts.filter((other, index) => index < RETAINED_ATTEMPT_COUNT || !other.result);
-    await this.storage.setItem(STORAGE_KEY, JSON.stringify({version: 1, attempts}));
+  /** Evicts the oldest attempts, except those without a result. */
+  addAttempt(attempt: Attempt): Promise<void> {
+    return writeMutex.runExclusive(async () => {
+      const attempts = [attempt, ...(await this.listAttempts())];
+      await this.storeAttempts(attempts.filter((other, index) => index < RETAINED_ATTEMPT_COUNT || !other.result));
+    });
   }
 
-  /** Stores `result` if it is final, and returns it. */
-  async recordResult(attempt: Attempt, result: CardResult): Promise<CardResult> {
-    if (result.status !== 'unknown') await this.saveAttempt({...attempt, result});
-    return result;
+  /** Returns the updated attempt. The first `result` is kept, because a caller may have acted on it. */
+  updateAttempt(attemptId: string, changes: Partial<Attempt>): Promise<Attempt> {
+    return writeMutex.runExclusive(async () => {
+      const attempts = await this.listAttempts();
+      const attempt = attempts.find(({id}) => id === attemptId);
+      if (!attempt) throw new Error(`attemptId ${attemptId} is not in the log`);
+      Object.assign(attempt, changes, {result: attempt.result ?? changes.result});
+      await this.storeAttempts(attempts);
+      return attempt;
+    });
+  }
+
+  /** Stores `result` if it is final. Returns the attempt's outcome. */
+  async recordResult({id}: Attempt, result: CardResult): Promise<CardResult> {
+    if (result.status === 'unknown') return result;
+    return (await this.updateAttempt(id, {result})).result ?? result;
+  }
+
+  private storeAttempts(attempts: Attempt[]): Promise<void> {
+    return this.storage.setItem(STORAGE_KEY, JSON.stringify({version: 1, attempts}));
   }
 }

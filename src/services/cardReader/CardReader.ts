@@ -55,7 +55,6 @@ export interface CardTerminal extends CardReader {
   readTerminalId(): Promise<string>;
   /** Sends the day's transactions to the bank. `total` is null if the terminal does not report it. */
   runEndOfDay(): Promise<{total: number | null}>;
-  disconnect(): Promise<void>;
 }
 
 export function createCardResult(status: CardStatus, message: string, fields: Partial<CardResult> = {}): CardResult {

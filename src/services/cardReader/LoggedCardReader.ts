@@ -19,10 +19,10 @@ export abstract class LoggedCardReader implements CardReader {
 
   abstract checkAvailability(): Promise<ReaderAvailability>;
 
-  /** Must save `attempt` before any money can move, and record a final result before returning it. */
+  /** Must log `attempt` before any money can move, and record a final result before returning it. */
   protected abstract runAttempt(attempt: Attempt, options: AttemptOptions): Promise<CardResult>;
 
-  /** Receives a saved attempt that has no result. Must record a final result before returning it. */
+  /** Receives a logged attempt that has no result. Must record a final result before returning it. */
   protected abstract recoverAttempt(attempt: Attempt): Promise<CardResult>;
 
   charge(amount: number, saleId: string, options: AttemptOptions): Promise<CardResult> {

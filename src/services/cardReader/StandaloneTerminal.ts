@@ -44,7 +44,7 @@ export class StandaloneTerminal extends LoggedCardReader {
   }
 
   protected async runAttempt(attempt: Attempt, {onProgress}: AttemptOptions): Promise<CardResult> {
-    await this.attemptLog.saveAttempt(attempt);
+    await this.attemptLog.addAttempt(attempt);
     onProgress?.('Use the card machine');
     return this.recordAnswer(attempt, false);
   }

@@ -2,6 +2,7 @@ import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
   "Shop",
   "Staff",
+  "Devices",
   "CashUps",
   "Sales",
   "Customers",
@@ -43,6 +44,39 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
+      }),
+      getTerminalAssignment: build.query<
+        GetTerminalAssignmentApiResponse,
+        GetTerminalAssignmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/card-terminals/assignment`,
+          params: {
+            terminalId: queryArg.terminalId,
+          },
+        }),
+        providesTags: ["Devices"],
+      }),
+      assignTerminal: build.mutation<
+        AssignTerminalApiResponse,
+        AssignTerminalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/card-terminals/assignment`,
+          method: "PUT",
+          body: queryArg.assignTerminalBody,
+        }),
+        invalidatesTags: ["Devices"],
+      }),
+      releaseTerminal: build.mutation<
+        ReleaseTerminalApiResponse,
+        ReleaseTerminalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/card-terminals/assignment/${queryArg.tillId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Devices"],
       }),
       listCashUps: build.query<ListCashUpsApiResponse, ListCashUpsApiArg>({
         query: (queryArg) => ({
@@ -426,6 +460,21 @@ export type GetSessionApiResponse =
 export type GetSessionApiArg = void;
 export type DeleteSessionApiResponse = /** status 200 Sign out */ Empty;
 export type DeleteSessionApiArg = void;
+export type GetTerminalAssignmentApiResponse =
+  /** status 200 Get the till that a card terminal belongs to */ TerminalAssignment;
+export type GetTerminalAssignmentApiArg = {
+  terminalId: string;
+};
+export type AssignTerminalApiResponse =
+  /** status 200 Assign a card terminal to a till; a manager can move another till's */ TerminalAssignment;
+export type AssignTerminalApiArg = {
+  assignTerminalBody: AssignTerminalBody;
+};
+export type ReleaseTerminalApiResponse =
+  /** status 200 Release a till's card terminal */ TerminalAssignment;
+export type ReleaseTerminalApiArg = {
+  tillId: string;
+};
 export type ListCashUpsApiResponse =
   /** status 200 List cash-ups, newest first */ CashUpPage;
 export type ListCashUpsApiArg = {
@@ -693,6 +742,14 @@ export type VerifySignInBody = {
 export type Identity = {
   staff: Staff | null;
   shop: Shop | null;
+};
+export type TerminalAssignment = {
+  tillId: string | null;
+};
+export type AssignTerminalBody = {
+  terminalId: string;
+  tillId: string;
+  isMove?: boolean;
 };
 export type TenderTotal = {
   tender: "card" | "cash" | "account" | "voucher" | "transfer";
@@ -1228,6 +1285,10 @@ export const {
   useGetSessionQuery,
   useLazyGetSessionQuery,
   useDeleteSessionMutation,
+  useGetTerminalAssignmentQuery,
+  useLazyGetTerminalAssignmentQuery,
+  useAssignTerminalMutation,
+  useReleaseTerminalMutation,
   useListCashUpsQuery,
   useLazyListCashUpsQuery,
   useOpenCashUpMutation,
