@@ -6,6 +6,7 @@ import {CardTerminalsModule} from './card-terminals/card-terminals.module.js';
 import {CashUpsModule} from './cash-ups/cash-ups.module.js';
 import {CommonModule} from './common/common.module.js';
 import {createLoggerOptions} from './common/logger-options.js';
+import {CoversModule} from './covers/covers.module.js';
 import {CustomersModule} from './customers/customers.module.js';
 import {DatabaseModule} from './database/database.module.js';
 import {ExportsModule} from './exports/exports.module.js';
@@ -16,6 +17,8 @@ import {ReturnsModule} from './returns/returns.module.js';
 import {SalesHistoryModule} from './sales-history/sales-history.module.js';
 import {PurchaseOrdersModule} from './purchase-orders/purchase-orders.module.js';
 import {OnixModule} from './onix/onix.module.js';
+import {ParkedBasketsModule} from './parked-baskets/parked-baskets.module.js';
+import {PriceDifferencesModule} from './price-differences/price-differences.module.js';
 import {SalesModule} from './sales/sales.module.js';
 import type {Settings} from './settings/settings.js';
 import {SettingsModule} from './settings/settings.module.js';
@@ -36,6 +39,7 @@ import {WebsiteModule} from './website/website.module.js';
     CardTerminalsModule,
     CashUpsModule,
     CommonModule,
+    CoversModule,
     CustomersModule,
     DatabaseModule,
     ExportsModule,
@@ -46,6 +50,8 @@ import {WebsiteModule} from './website/website.module.js';
     SalesHistoryModule,
     PurchaseOrdersModule,
     OnixModule,
+    ParkedBasketsModule,
+    PriceDifferencesModule,
     SalesModule,
     ScheduleModule.forRoot(),
     ShopsModule,

@@ -54,6 +54,7 @@ export function buildTitle(fields = {}) {
     reorderLevel: null,
     supplierId: null,
     location: '',
+    coverId: null,
     description: '',
     onWeb: false,
     trackStock: true,

@@ -7,6 +7,7 @@ import type {DemoContext} from './demo-context.js';
 import {DEMO_STAFF} from './demo-staff.js';
 import {seedCustomers} from './seed-customers.js';
 import {seedSales} from './seed-sales.js';
+import {seedStaff} from './seed-staff.js';
 import {seedTitles} from './seed-titles.js';
 
 const DEMO_SHOP = {
@@ -32,6 +33,7 @@ export async function seedDemoShop(server: DevServer): Promise<Actor> {
   const context: DemoContext = {...server, random: new SeededRandom(1871), owner, actors, titles: [], customers: []};
 
   await seedTitles(context);
+  await seedStaff(context);
   await seedCustomers(context);
   await seedSales(context);
   return owner;

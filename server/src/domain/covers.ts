@@ -25,3 +25,13 @@ export function getCoverColors(title: string): CoverColors {
 export function getCoverInitial(title: string): string {
   return /[\p{L}\p{N}]/u.exec(title.replace(/^(the|an?)\s+/i, ''))?.[0].toUpperCase() ?? '?';
 }
+
+export const MAX_COVER_MEGABYTES = 15;
+
+export const COVER_SIZES = ['small', 'large'] as const;
+export type CoverSize = (typeof COVER_SIZES)[number];
+
+/** Returns the server path of an uploaded cover picture. */
+export function getCoverPath(coverId: string, size: CoverSize): string {
+  return `/covers/${coverId}/${size}`;
+}

@@ -23,7 +23,7 @@ export class CatalogueService {
       `SELECT id, isbn, barcode, title, author, format, price_minor AS "priceMinor", tax_rate_pct AS "taxRatePct",
               on_hand AS "onHand", reserved, location, track_stock AS "trackStock", open_price AS "openPrice",
               quick_key AS "quickKey", archived, sort_title AS "sortTitle", search_text AS "searchText",
-              change_version AS "changeVersion"
+              cover_id AS "coverId", change_version AS "changeVersion"
        FROM title WHERE shop_id = $1 AND (change_version, id) > ($2, $3)
        ORDER BY change_version, id LIMIT $4`,
       [shopId, ...position, PAGE_SIZE],

@@ -1,4 +1,5 @@
 import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
+import {Cover} from '../covers/cover.entity.js';
 import {CheckOneOf, CreatedAtColumn, PercentColumn} from '../database/columns.js';
 import {TITLE_FORMATS, type TitleFormat} from '../domain/stock.js';
 import {Shop} from '../shops/shop.entity.js';
@@ -70,6 +71,12 @@ export class Title {
 
   @Column('text', {default: ''})
   description: string;
+
+  /** Null means the generated cover. */
+  @Index({where: 'cover_id IS NOT NULL'})
+  @Column('uuid', {nullable: true})
+  @ForeignKey(() => Cover)
+  coverId: string | null;
 
   @Column('boolean', {default: false})
   onWeb: boolean;

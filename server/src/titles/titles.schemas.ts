@@ -67,6 +67,7 @@ const titleSummarySchema = z.object({
   onHand: z.int(),
   reserved: z.int(),
   location: z.string(),
+  coverId: z.string().nullable(),
   trackStock: z.boolean(),
   openPrice: z.boolean(),
   quickKey: z.boolean(),

@@ -6,9 +6,10 @@ export const addTagTypes = [
   "CashUps",
   "Sales",
   "Customers",
+  "Titles",
   "SpecialOrders",
   "Returns",
-  "Titles",
+  "ParkedBaskets",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -119,6 +120,41 @@ const injectedRtkApi = api
           body: queryArg.closeCashUpBody,
         }),
         invalidatesTags: ["CashUps"],
+      }),
+      uploadCover: build.mutation<UploadCoverApiResponse, UploadCoverApiArg>({
+        query: (queryArg) => ({
+          url: `/titles/${queryArg.id}/cover`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Titles"],
+      }),
+      deleteCover: build.mutation<DeleteCoverApiResponse, DeleteCoverApiArg>({
+        query: (queryArg) => ({
+          url: `/titles/${queryArg.id}/cover`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Titles"],
+      }),
+      listMovements: build.query<ListMovementsApiResponse, ListMovementsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/titles/${queryArg.id}/movements`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Titles"],
+        },
+      ),
+      adjustStock: build.mutation<AdjustStockApiResponse, AdjustStockApiArg>({
+        query: (queryArg) => ({
+          url: `/titles/${queryArg.id}/adjustments`,
+          method: "POST",
+          body: queryArg.adjustStockBody,
+        }),
+        invalidatesTags: ["Titles"],
       }),
       listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
         {
@@ -292,26 +328,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
-      listMovements: build.query<ListMovementsApiResponse, ListMovementsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/titles/${queryArg.id}/movements`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-            },
-          }),
-          providesTags: ["Titles"],
-        },
-      ),
-      adjustStock: build.mutation<AdjustStockApiResponse, AdjustStockApiArg>({
-        query: (queryArg) => ({
-          url: `/titles/${queryArg.id}/adjustments`,
-          method: "POST",
-          body: queryArg.adjustStockBody,
-        }),
-        invalidatesTags: ["Titles"],
-      }),
       listSales: build.query<ListSalesApiResponse, ListSalesApiArg>({
         query: (queryArg) => ({
           url: `/sales`,
@@ -351,6 +367,49 @@ const injectedRtkApi = api
           invalidatesTags: [],
         },
       ),
+      listParkedBaskets: build.query<
+        ListParkedBasketsApiResponse,
+        ListParkedBasketsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/parked-baskets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["ParkedBaskets"],
+      }),
+      parkBasket: build.mutation<ParkBasketApiResponse, ParkBasketApiArg>({
+        query: (queryArg) => ({
+          url: `/parked-baskets`,
+          method: "POST",
+          body: queryArg.parkBasketBody,
+        }),
+        invalidatesTags: ["ParkedBaskets"],
+      }),
+      resumeBasket: build.mutation<ResumeBasketApiResponse, ResumeBasketApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/parked-baskets/${queryArg.id}/resumption`,
+            method: "POST",
+          }),
+          invalidatesTags: ["ParkedBaskets"],
+        },
+      ),
+      listPriceDifferences: build.query<
+        ListPriceDifferencesApiResponse,
+        ListPriceDifferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/price-differences`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Sales"],
+      }),
       addSalePayment: build.mutation<
         AddSalePaymentApiResponse,
         AddSalePaymentApiArg
@@ -503,6 +562,32 @@ export type CloseCashUpApiArg = {
   id: string;
   closeCashUpBody: CloseCashUpBody;
 };
+export type UploadCoverApiResponse =
+  /** status 200 Set a title's cover from a JPEG, PNG or WebP file of at most 15 MB */ Title;
+export type UploadCoverApiArg = {
+  id: string;
+  body: {
+    file: Blob;
+  };
+};
+export type DeleteCoverApiResponse =
+  /** status 200 Remove a title's cover */ Title;
+export type DeleteCoverApiArg = {
+  id: string;
+};
+export type ListMovementsApiResponse =
+  /** status 200 List a title's stock movements, newest first */ StockMovementPage;
+export type ListMovementsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type AdjustStockApiResponse =
+  /** status 201 Adjust a title's stock */ StockMovement;
+export type AdjustStockApiArg = {
+  id: string;
+  adjustStockBody: AdjustStockBody;
+};
 export type ListCustomersApiResponse =
   /** status 200 List or search customers */ CustomerPage;
 export type ListCustomersApiArg = {
@@ -606,19 +691,6 @@ export type SwitchStaffApiResponse =
 export type SwitchStaffApiArg = {
   pinCredentials: PinCredentials;
 };
-export type ListMovementsApiResponse =
-  /** status 200 List a title's stock movements, newest first */ StockMovementPage;
-export type ListMovementsApiArg = {
-  id: string;
-  cursor?: string;
-  limit?: number;
-};
-export type AdjustStockApiResponse =
-  /** status 201 Adjust a title's stock */ StockMovement;
-export type AdjustStockApiArg = {
-  id: string;
-  adjustStockBody: AdjustStockBody;
-};
 export type ListSalesApiResponse =
   /** status 200 Find sales by receipt, title, customer or date, newest first */ SaleSummaryPage;
 export type ListSalesApiArg = {
@@ -643,6 +715,28 @@ export type EmailReceiptApiResponse =
   /** status 202 E-mail a sale's receipt */ Empty;
 export type EmailReceiptApiArg = {
   emailReceiptBody: EmailReceiptBody;
+};
+export type ListParkedBasketsApiResponse =
+  /** status 200 List parked baskets, newest first */ ParkedBasketPage;
+export type ListParkedBasketsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ParkBasketApiResponse =
+  /** status 201 Park a basket */ ParkedBasket;
+export type ParkBasketApiArg = {
+  parkBasketBody: ParkBasketBody;
+};
+export type ResumeBasketApiResponse =
+  /** status 200 Resume a parked basket, once */ ParkedBasket;
+export type ResumeBasketApiArg = {
+  id: string;
+};
+export type ListPriceDifferencesApiResponse =
+  /** status 200 List recent queued sales that were charged at other than the title's price */ PriceDifferencePage;
+export type ListPriceDifferencesApiArg = {
+  cursor?: string;
+  limit?: number;
 };
 export type AddSalePaymentApiResponse =
   /** status 201 Add a payment to a sale, once per clientId */ Sale;
@@ -810,6 +904,68 @@ export type CreateCashMovementBody = {
 export type CloseCashUpBody = {
   countedCash: number;
   note?: string;
+};
+export type Title = {
+  id: string;
+  isbn: string | null;
+  barcode: string | null;
+  title: string;
+  author: string;
+  format: "hardback" | "paperback" | "other";
+  priceMinor: number;
+  taxRatePct: number | null;
+  onHand: number;
+  reserved: number;
+  location: string;
+  coverId: string | null;
+  trackStock: boolean;
+  openPrice: boolean;
+  quickKey: boolean;
+  archived: boolean;
+  shopId: string;
+  publisher: string;
+  costMinor: number;
+  reorderLevel: number | null;
+  supplierId: string | null;
+  description: string;
+  onWeb: boolean;
+  updatedAt: string;
+};
+export type StockMovement = {
+  id: string;
+  titleId: string;
+  qty: number;
+  reservedQty: number;
+  reason:
+    | "opening"
+    | "sale"
+    | "void"
+    | "return"
+    | "receive"
+    | "adjust"
+    | "supplierReturn"
+    | "stocktake"
+    | "webReserve"
+    | "webRelease"
+    | "specialOrderReserve"
+    | "specialOrderRelease";
+  refId: string | null;
+  refNumber: number | null;
+  note: string;
+  staffId: string | null;
+  staff: {
+    name: string;
+  } | null;
+  at: string;
+};
+export type StockMovementPage = {
+  items: StockMovement[];
+  nextCursor: string | null;
+};
+export type AdjustStockBody = {
+  clientId: string;
+  qty: number;
+  reason: string;
 };
 export type Customer = {
   id: string;
@@ -1001,42 +1157,6 @@ export type UpdateStaffBody = {
 export type SetPinBody = {
   pin: string;
 };
-export type StockMovement = {
-  id: string;
-  titleId: string;
-  qty: number;
-  reservedQty: number;
-  reason:
-    | "opening"
-    | "sale"
-    | "void"
-    | "return"
-    | "receive"
-    | "adjust"
-    | "supplierReturn"
-    | "stocktake"
-    | "webReserve"
-    | "webRelease"
-    | "specialOrderReserve"
-    | "specialOrderRelease";
-  refId: string | null;
-  refNumber: number | null;
-  note: string;
-  staffId: string | null;
-  staff: {
-    name: string;
-  } | null;
-  at: string;
-};
-export type StockMovementPage = {
-  items: StockMovement[];
-  nextCursor: string | null;
-};
-export type AdjustStockBody = {
-  clientId: string;
-  qty: number;
-  reason: string;
-};
 export type SaleSummary = {
   id: string;
   clientId: string;
@@ -1136,6 +1256,71 @@ export type EmailReceiptBody = {
   email: string;
   isGift?: boolean;
 };
+export type ParkedBasket = {
+  id: string;
+  shopId: string;
+  label: string;
+  lines: {
+    id: string;
+    titleId: string;
+    title: string;
+    qty: number;
+    unitPrice: number;
+    discountPct: number;
+    taxRatePct: number | null;
+    reservedQty?: number;
+  }[];
+  reservation: {
+    kind: "webOrder" | "specialOrder";
+    id: string;
+  } | null;
+  customer: {
+    id: string;
+    name: string;
+    discountPct: number;
+  } | null;
+  parkedAt: string;
+};
+export type ParkedBasketPage = {
+  items: ParkedBasket[];
+  nextCursor: string | null;
+};
+export type ParkBasketBody = {
+  clientId: string;
+  label: string;
+  lines: {
+    id: string;
+    titleId: string;
+    title: string;
+    qty: number;
+    unitPrice: number;
+    discountPct: number;
+    taxRatePct: number | null;
+    reservedQty?: number;
+  }[];
+  reservation?: {
+    kind: "webOrder" | "specialOrder";
+    id: string;
+  } | null;
+  customerId?: string | null;
+  parkedAt?: string;
+};
+export type PriceDifference = {
+  id: string;
+  receiptNo: number | null;
+  createdAt: string;
+  lines: {
+    id: string;
+    title: string;
+    qty: number;
+    unitPrice: number;
+    listPrice: number;
+  }[];
+};
+export type PriceDifferencePage = {
+  items: PriceDifference[];
+  nextCursor: string | null;
+};
 export type AddSalePaymentBody = {
   customerId?: string | null;
   orderReference?: string;
@@ -1173,31 +1358,6 @@ export type UpdateShopBody = {
   address?: string;
   phone?: string;
   taxNumber?: string;
-};
-export type Title = {
-  id: string;
-  isbn: string | null;
-  barcode: string | null;
-  title: string;
-  author: string;
-  format: "hardback" | "paperback" | "other";
-  priceMinor: number;
-  taxRatePct: number | null;
-  onHand: number;
-  reserved: number;
-  location: string;
-  trackStock: boolean;
-  openPrice: boolean;
-  quickKey: boolean;
-  archived: boolean;
-  shopId: string;
-  publisher: string;
-  costMinor: number;
-  reorderLevel: number | null;
-  supplierId: string | null;
-  description: string;
-  onWeb: boolean;
-  updatedAt: string;
 };
 export type TitlePage = {
   items: Title[];
@@ -1264,6 +1424,7 @@ export type CatalogueTitle = {
   onHand: number;
   reserved: number;
   location: string;
+  coverId: string | null;
   trackStock: boolean;
   openPrice: boolean;
   quickKey: boolean;
@@ -1296,6 +1457,11 @@ export const {
   useLazyGetCashUpQuery,
   useCreateCashMovementMutation,
   useCloseCashUpMutation,
+  useUploadCoverMutation,
+  useDeleteCoverMutation,
+  useListMovementsQuery,
+  useLazyListMovementsQuery,
+  useAdjustStockMutation,
   useListCustomersQuery,
   useLazyListCustomersQuery,
   useCreateCustomerMutation,
@@ -1324,15 +1490,18 @@ export const {
   useUpdateStaffMutation,
   useSetStaffPinMutation,
   useSwitchStaffMutation,
-  useListMovementsQuery,
-  useLazyListMovementsQuery,
-  useAdjustStockMutation,
   useListSalesQuery,
   useLazyListSalesQuery,
   useCreateSaleMutation,
   useGetSaleDetailsQuery,
   useLazyGetSaleDetailsQuery,
   useEmailReceiptMutation,
+  useListParkedBasketsQuery,
+  useLazyListParkedBasketsQuery,
+  useParkBasketMutation,
+  useResumeBasketMutation,
+  useListPriceDifferencesQuery,
+  useLazyListPriceDifferencesQuery,
   useAddSalePaymentMutation,
   useGetSaleQuery,
   useLazyGetSaleQuery,

@@ -1,0 +1,12 @@
+import {Module} from '@nestjs/common';
+import {TypeOrmModule} from '@nestjs/typeorm';
+import {ParkedBasket} from './parked-basket.entity.js';
+import {ParkedBasketsController} from './parked-baskets.controller.js';
+import {ParkedBasketsService} from './parked-baskets.service.js';
+
+@Module({
+  imports: [TypeOrmModule.forFeature([ParkedBasket])],
+  controllers: [ParkedBasketsController],
+  providers: [ParkedBasketsService],
+})
+export class ParkedBasketsModule {}
