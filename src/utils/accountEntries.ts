@@ -1,8 +1,9 @@
-import {ACCOUNT_PAYMENT_METHOD_LABELS, type AccountEntryKind} from '#domain/accounts';
+import type {AccountEntryKind} from '#domain/accounts';
+import {TENDER_LABELS} from '#domain/sales';
 import type {AccountEntry} from '../services/api';
 import {joinDetails} from './text';
 
-export const ENTRY_KIND_LABELS: Record<AccountEntryKind, string> = {
+const ENTRY_KIND_LABELS: Record<AccountEntryKind, string> = {
   sale: 'Sale',
   void: 'Sale cancelled',
   return: 'Return',
@@ -10,11 +11,15 @@ export const ENTRY_KIND_LABELS: Record<AccountEntryKind, string> = {
   opening: 'Balance brought over',
 };
 
+export function getEntryLabel({kind, amount}: AccountEntry): string {
+  return kind === 'payment' && amount > 0 ? 'Payment reversed' : ENTRY_KIND_LABELS[kind];
+}
+
 /** Returns what identifies an entry, such as `Receipt 1482 · Ref. PO-77`. */
 export function formatEntryReferences({sale, method, reference}: AccountEntry): string {
   return joinDetails(
     sale?.receiptNo ? `Receipt ${sale.receiptNo}` : null,
-    method && ACCOUNT_PAYMENT_METHOD_LABELS[method],
+    method && TENDER_LABELS[method],
     reference && `Ref. ${reference}`,
   );
 }

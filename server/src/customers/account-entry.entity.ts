@@ -16,6 +16,7 @@ import {Customer} from './customer.entity.js';
 @CheckOneOf('kind', ACCOUNT_ENTRY_KINDS)
 @CheckOneOf('method', ACCOUNT_PAYMENT_METHODS)
 export class AccountEntry {
+  /** A `payment` entry has the id of its Payment. */
   @PrimaryGeneratedColumn('uuid')
   id: string;
 

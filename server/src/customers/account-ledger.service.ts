@@ -26,13 +26,17 @@ export class AccountLedgerService {
   async postEntry(manager: EntityManager, customer: Customer, entry: AccountEntryInput): Promise<void> {
     if (entry.amount === 0) return;
     if (entry.kind === 'sale') this.assertWithinCreditLimit(customer, entry.amount);
+    this.assertBalanceInRange(customer, entry.amount);
     const balanceMinor = customer.balanceMinor + entry.amount;
-    if (Math.abs(balanceMinor) > LIMITS.amount) {
-      throw new ConflictError('BALANCE_TOO_LARGE', `balanceMinor ${balanceMinor} exceeds ±${LIMITS.amount}`);
-    }
     await manager.insert(AccountEntry, {...entry, customerId: customer.id, at: entry.at ?? new Date()});
     await manager.update(Customer, customer.id, {balanceMinor});
     customer.balanceMinor = balanceMinor;
+  }
+
+  assertBalanceInRange({balanceMinor}: Customer, amount: number): void {
+    if (Math.abs(balanceMinor + amount) <= LIMITS.amount) return;
+    const message = `balanceMinor ${balanceMinor} + amount ${amount} exceeds ±${LIMITS.amount}`;
+    throw new ConflictError('BALANCE_TOO_LARGE', message);
   }
 
   private assertWithinCreditLimit(customer: Customer, amount: number): void {

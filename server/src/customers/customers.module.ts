@@ -1,7 +1,10 @@
 import {Module} from '@nestjs/common';
 import {TypeOrmModule} from '@nestjs/typeorm';
+import {PaymentsModule} from '../payments/payments.module.js';
 import {AccountEntry} from './account-entry.entity.js';
 import {AccountLedgerService} from './account-ledger.service.js';
+import {AccountPaymentsController} from './account-payments.controller.js';
+import {AccountPaymentsService} from './account-payments.service.js';
 import {Customer} from './customer.entity.js';
 import {CustomersController} from './customers.controller.js';
 import {CustomersService} from './customers.service.js';
@@ -9,9 +12,9 @@ import {StatementsController} from './statements.controller.js';
 import {StatementsService} from './statements.service.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([Customer, AccountEntry])],
-  controllers: [CustomersController, StatementsController],
-  providers: [AccountLedgerService, CustomersService, StatementsService],
+  imports: [TypeOrmModule.forFeature([Customer, AccountEntry]), PaymentsModule],
+  controllers: [AccountPaymentsController, CustomersController, StatementsController],
+  providers: [AccountLedgerService, AccountPaymentsService, CustomersService, StatementsService],
   exports: [AccountLedgerService, CustomersService],
 })
 export class CustomersModule {}

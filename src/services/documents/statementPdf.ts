@@ -1,6 +1,6 @@
 import {formatMoney} from '#domain/money';
 import type {Files, GeneratedFile} from '../../platform/Files';
-import {ENTRY_KIND_LABELS, formatEntryReferences} from '../../utils/accountEntries';
+import {formatEntryReferences, getEntryLabel} from '../../utils/accountEntries';
 import {formatDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import type {Shop, Statement} from '../api';
@@ -27,7 +27,7 @@ function buildEntryRows(statement: Statement, {currency, timeZone}: Shop): strin
   const rows = [buildRow(statement.from, 'Opening balance', 0, balance)];
   for (const entry of statement.entries) {
     balance += entry.amount;
-    const details = joinDetails(ENTRY_KIND_LABELS[entry.kind], formatEntryReferences(entry));
+    const details = joinDetails(getEntryLabel(entry), formatEntryReferences(entry));
     rows.push(buildRow(entry.at, details, entry.amount, balance));
   }
   return [...rows, buildRow(statement.to, 'Closing balance', 0, statement.closingBalanceMinor)];

@@ -5,7 +5,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Money} from '../../../components/Money';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {AccountEntry} from '../../../services/api';
-import {ENTRY_KIND_LABELS, formatEntryReferences} from '../../../utils/accountEntries';
+import {formatEntryReferences, getEntryLabel} from '../../../utils/accountEntries';
 import {joinDetails} from '../../../utils/text';
 
 const ICONS_BY_KIND: Record<AccountEntryKind, IconName> = {
@@ -21,7 +21,7 @@ export function AccountEntryRow({entry}: {entry: AccountEntry}) {
   return (
     <ListRow
       isFlush
-      title={ENTRY_KIND_LABELS[entry.kind]}
+      title={getEntryLabel(entry)}
       titleVariant="bodyMedium"
       subtitle={joinDetails(formatEntryReferences(entry), formatRelativeTime(entry.at))}
       leading={<IconTile icon={ICONS_BY_KIND[entry.kind]} />}

@@ -7,6 +7,7 @@ export const addTagTypes = [
   "Sales",
   "Customers",
   "Titles",
+  "Reports",
   "SpecialOrders",
   "Returns",
   "ParkedBaskets",
@@ -156,6 +157,28 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Titles"],
       }),
+      recordAccountPayment: build.mutation<
+        RecordAccountPaymentApiResponse,
+        RecordAccountPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${queryArg.id}/payments`,
+          method: "POST",
+          body: queryArg.recordAccountPaymentBody,
+        }),
+        invalidatesTags: ["Customers", "CashUps", "Reports"],
+      }),
+      reverseAccountPayment: build.mutation<
+        ReverseAccountPaymentApiResponse,
+        ReverseAccountPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${queryArg.id}/payments/${queryArg.paymentId}/reversal`,
+          method: "POST",
+          body: queryArg.reverseAccountPaymentBody,
+        }),
+        invalidatesTags: ["Customers", "CashUps", "Reports"],
+      }),
       listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
         {
           query: (queryArg) => ({
@@ -236,6 +259,17 @@ const injectedRtkApi = api
         }),
         providesTags: ["Customers"],
       }),
+      settlePayment: build.mutation<
+        SettlePaymentApiResponse,
+        SettlePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg.id}/settlement`,
+          method: "POST",
+          body: queryArg.settlePaymentBody,
+        }),
+        invalidatesTags: ["Sales", "Titles", "Returns", "Customers"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
@@ -275,17 +309,6 @@ const injectedRtkApi = api
           invalidatesTags: ["Returns", "Sales", "Customers"],
         },
       ),
-      settlePayment: build.mutation<
-        SettlePaymentApiResponse,
-        SettlePaymentApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/payments/${queryArg.id}/settlement`,
-          method: "POST",
-          body: queryArg.settlePaymentBody,
-        }),
-        invalidatesTags: ["Sales", "Titles", "Returns", "Customers"],
-      }),
       listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({
         query: (queryArg) => ({
           url: `/staff`,
@@ -588,6 +611,19 @@ export type AdjustStockApiArg = {
   id: string;
   adjustStockBody: AdjustStockBody;
 };
+export type RecordAccountPaymentApiResponse =
+  /** status 201 Record a payment towards a customer's balance, once per clientId. A card payment starts as pending */ Payment;
+export type RecordAccountPaymentApiArg = {
+  id: string;
+  recordAccountPaymentBody: RecordAccountPaymentBody;
+};
+export type ReverseAccountPaymentApiResponse =
+  /** status 201 Give an account payment back, once per clientId. A card refund starts as pending */ Payment;
+export type ReverseAccountPaymentApiArg = {
+  id: string;
+  paymentId: string;
+  reverseAccountPaymentBody: ReverseAccountPaymentBody;
+};
 export type ListCustomersApiResponse =
   /** status 200 List or search customers */ CustomerPage;
 export type ListCustomersApiArg = {
@@ -633,6 +669,12 @@ export type GetStatementApiArg = {
   from: string;
   to: string;
 };
+export type SettlePaymentApiResponse =
+  /** status 200 Report the reader's outcome for a pending card payment or refund */ Payment;
+export type SettlePaymentApiArg = {
+  id: string;
+  settlePaymentBody: SettlePaymentBody;
+};
 export type GetHealthApiResponse =
   /** status 200 Check that the database answers */ Empty;
 export type GetHealthApiArg = void;
@@ -657,12 +699,6 @@ export type RefundReturnApiResponse =
 export type RefundReturnApiArg = {
   id: string;
   refundReturnBody: RefundReturnBody;
-};
-export type SettlePaymentApiResponse =
-  /** status 200 Report the reader's outcome for a pending card payment or refund */ Payment;
-export type SettlePaymentApiArg = {
-  id: string;
-  settlePaymentBody: SettlePaymentBody;
 };
 export type ListStaffApiResponse =
   /** status 200 List staff by name */ StaffPage;
@@ -967,6 +1003,37 @@ export type AdjustStockBody = {
   qty: number;
   reason: string;
 };
+export type Payment = {
+  id: string;
+  clientId: string;
+  saleId: string | null;
+  returnId: string | null;
+  customerId: string | null;
+  refundedPaymentId: string | null;
+  tender: "card" | "cash" | "account" | "voucher" | "transfer";
+  isOnline: boolean;
+  amount: number;
+  tendered: number | null;
+  status: "pending" | "succeeded" | "failed";
+  processorRef: string | null;
+  cardName: string | null;
+  cardLastFour: string | null;
+  reference: string;
+  message: string;
+  tillId: string | null;
+  at: string;
+};
+export type RecordAccountPaymentBody = {
+  clientId: string;
+  tillId?: string;
+  tender: "cash" | "card" | "transfer";
+  amount: number;
+  reference?: string;
+};
+export type ReverseAccountPaymentBody = {
+  clientId: string;
+  tillId?: string;
+};
 export type Customer = {
   id: string;
   shopId: string;
@@ -1016,7 +1083,7 @@ export type AccountEntry = {
   id: string;
   kind: "sale" | "void" | "return" | "payment" | "opening";
   amount: number;
-  method: ("cash" | "card" | "bankTransfer" | null) | null;
+  method: ("cash" | "card" | "transfer" | null) | null;
   reference: string;
   sale: {
     id: string;
@@ -1041,6 +1108,13 @@ export type Statement = {
     amount: number;
   }[];
 };
+export type SettlePaymentBody = {
+  status: "succeeded" | "failed";
+  processorRef?: string | null;
+  cardName?: string | null;
+  cardLastFour?: string | null;
+  message?: string;
+};
 export type ReturnLine = {
   saleLineId: string;
   title: string;
@@ -1049,26 +1123,6 @@ export type ReturnLine = {
   amount: number;
   tax: number;
   restock: boolean;
-};
-export type Payment = {
-  id: string;
-  clientId: string;
-  saleId: string | null;
-  returnId: string | null;
-  customerId: string | null;
-  refundedPaymentId: string | null;
-  tender: "card" | "cash" | "account" | "voucher" | "transfer";
-  isOnline: boolean;
-  amount: number;
-  tendered: number | null;
-  status: "pending" | "succeeded" | "failed";
-  processorRef: string | null;
-  cardName: string | null;
-  cardLastFour: string | null;
-  reference: string;
-  message: string;
-  tillId: string | null;
-  at: string;
 };
 export type SaleReturn = {
   id: string;
@@ -1123,13 +1177,6 @@ export type RefundReturnBody = {
   isReaderUnavailable?: boolean;
   customerId?: string;
   tillId?: string;
-};
-export type SettlePaymentBody = {
-  status: "succeeded" | "failed";
-  processorRef?: string | null;
-  cardName?: string | null;
-  cardLastFour?: string | null;
-  message?: string;
 };
 export type StaffListItem = {
   id: string;
@@ -1462,6 +1509,8 @@ export const {
   useListMovementsQuery,
   useLazyListMovementsQuery,
   useAdjustStockMutation,
+  useRecordAccountPaymentMutation,
+  useReverseAccountPaymentMutation,
   useListCustomersQuery,
   useLazyListCustomersQuery,
   useCreateCustomerMutation,
@@ -1475,6 +1524,7 @@ export const {
   useLazyListAccountEntriesQuery,
   useGetStatementQuery,
   useLazyGetStatementQuery,
+  useSettlePaymentMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListReturnsQuery,
@@ -1483,7 +1533,6 @@ export const {
   useGetReturnQuery,
   useLazyGetReturnQuery,
   useRefundReturnMutation,
-  useSettlePaymentMutation,
   useListStaffQuery,
   useLazyListStaffQuery,
   useCreateStaffMutation,

@@ -1,0 +1,18 @@
+import {z} from 'zod';
+import {amountSchema, createTextSchema, idSchema} from '../common/schemas.js';
+import {ACCOUNT_PAYMENT_METHODS} from '../domain/accounts.js';
+import {LIMITS} from '../domain/limits.js';
+
+const tillRequestSchema = z.object({clientId: idSchema, tillId: idSchema.optional()});
+
+export const recordAccountPaymentSchema = tillRequestSchema
+  .extend({
+    tender: z.enum(ACCOUNT_PAYMENT_METHODS),
+    amount: amountSchema.min(1),
+    reference: createTextSchema(LIMITS.shortTextLength).optional(),
+  })
+  .meta({id: 'RecordAccountPaymentBody'});
+export type RecordAccountPaymentBody = z.infer<typeof recordAccountPaymentSchema>;
+
+export const reverseAccountPaymentSchema = tillRequestSchema.meta({id: 'ReverseAccountPaymentBody'});
+export type ReverseAccountPaymentBody = z.infer<typeof reverseAccountPaymentSchema>;
