@@ -1,7 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import postcss from 'postcss';
-import {cssToReactNativeRuntime} from 'react-native-css-interop/dist/css-to-rn/index.js';
+import {cssToReactNativeRuntime} from 'react-native-css-interop/css-to-rn/index.js';
 import tailwindcss, {type Config} from 'tailwindcss';
 import ts from 'typescript';
 

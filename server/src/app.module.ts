@@ -19,6 +19,7 @@ import {PurchaseOrdersModule} from './purchase-orders/purchase-orders.module.js'
 import {OnixModule} from './onix/onix.module.js';
 import {ParkedBasketsModule} from './parked-baskets/parked-baskets.module.js';
 import {PriceDifferencesModule} from './price-differences/price-differences.module.js';
+import {ReportsModule} from './reports/reports.module.js';
 import {SalesModule} from './sales/sales.module.js';
 import type {Settings} from './settings/settings.js';
 import {SettingsModule} from './settings/settings.module.js';
@@ -52,6 +53,7 @@ import {WebsiteModule} from './website/website.module.js';
     OnixModule,
     ParkedBasketsModule,
     PriceDifferencesModule,
+    ReportsModule,
     SalesModule,
     ScheduleModule.forRoot(),
     ShopsModule,

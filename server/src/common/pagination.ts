@@ -57,3 +57,13 @@ export async function loadPage<Entity extends ObjectLiteral>(
   const hasMore = lastItem && rows.length > limit;
   return {items, nextCursor: hasMore ? encodeCursor(keys.map(key => lastItem[key])) : null};
 }
+
+/** Loads one page of a computed order, such as a ranking, which has no key to continue from. */
+export async function loadOffsetPage<Item>(
+  {cursor, limit}: PageQuery,
+  loadRows: (limit: number, offset: number) => Promise<Item[]>,
+): Promise<Page<Item>> {
+  const offset = cursor ? decodeCursor(cursor, z.int32().min(0)) : 0;
+  const rows = await loadRows(limit + 1, offset);
+  return {items: rows.slice(0, limit), nextCursor: rows.length > limit ? encodeCursor(offset + limit) : null};
+}

@@ -1,7 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource, type SelectQueryBuilder} from 'typeorm';
-import {z} from 'zod';
-import {decodeCursor, encodeCursor, loadPage, type Page, type PageQuery} from '../common/pagination.js';
+import {loadOffsetPage, loadPage, type Page, type PageQuery} from '../common/pagination.js';
 import {getLookupCodes} from '../domain/barcodes.js';
 import {getSearchTerms} from '../domain/search.js';
 import {Title} from './title.entity.js';
@@ -66,24 +65,20 @@ export class TitleSearchService {
     return builder.andWhere('(isbn = ANY(:codes) OR barcode = ANY(:codes))', {codes}).getMany();
   }
 
-  private async loadRankedPage(
+  private loadRankedPage(
     builder: SelectQueryBuilder<Title>,
     alternativesByTerm: string[][],
-    {cursor, limit}: PageQuery,
+    pageQuery: PageQuery,
   ): Promise<Page<Title>> {
-    const offset = cursor ? decodeCursor(cursor, z.int32().min(0)) : 0;
-    const rows = await builder
+    builder
       .andWhere(`${SEARCH_VECTOR} @@ CAST(:textQuery AS tsquery)`, {textQuery: buildTextQuery(alternativesByTerm)})
       .orderBy('(sort_title = :phrase)', 'DESC')
       .addOrderBy('(on_hand > reserved OR NOT track_stock)', 'DESC')
       .addOrderBy('starts_with(sort_title, :phrase)', 'DESC')
       .addOrderBy('title.sortTitle')
       .addOrderBy('title.id')
-      .setParameter('phrase', alternativesByTerm.map(([term]) => term).join(' '))
-      .offset(offset)
-      .limit(limit + 1)
-      .getMany();
-    return {items: rows.slice(0, limit), nextCursor: rows.length > limit ? encodeCursor(offset + limit) : null};
+      .setParameter('phrase', alternativesByTerm.map(([term]) => term).join(' '));
+    return loadOffsetPage(pageQuery, (limit, offset) => builder.limit(limit).offset(offset).getMany());
   }
 
   /** Returns `term` and the nearest dictionary words. One typing error leaves the first or the last letter intact. */

@@ -433,6 +433,91 @@ const injectedRtkApi = api
         }),
         providesTags: ["Sales"],
       }),
+      getTakingsReport: build.query<
+        GetTakingsReportApiResponse,
+        GetTakingsReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/takings`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      getSalesSummary: build.query<
+        GetSalesSummaryApiResponse,
+        GetSalesSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/summary`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      listTitleSales: build.query<
+        ListTitleSalesApiResponse,
+        ListTitleSalesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/titles`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      getTaxReport: build.query<GetTaxReportApiResponse, GetTaxReportApiArg>({
+        query: (queryArg) => ({
+          url: `/reports/tax`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      getMarginReport: build.query<
+        GetMarginReportApiResponse,
+        GetMarginReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/margin`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["Reports"],
+      }),
+      getStockValueReport: build.query<
+        GetStockValueReportApiResponse,
+        GetStockValueReportApiArg
+      >({
+        query: () => ({ url: `/reports/stock-value` }),
+        providesTags: ["Reports"],
+      }),
+      listSlowStock: build.query<ListSlowStockApiResponse, ListSlowStockApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports/slow-stock`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              since: queryArg.since,
+            },
+          }),
+          providesTags: ["Reports"],
+        },
+      ),
       addSalePayment: build.mutation<
         AddSalePaymentApiResponse,
         AddSalePaymentApiArg
@@ -773,6 +858,49 @@ export type ListPriceDifferencesApiResponse =
 export type ListPriceDifferencesApiArg = {
   cursor?: string;
   limit?: number;
+};
+export type GetTakingsReportApiResponse =
+  /** status 200 Get daily takings by tender, net of refunds */ TakingsReport;
+export type GetTakingsReportApiArg = {
+  from: string;
+  to: string;
+};
+export type GetSalesSummaryApiResponse =
+  /** status 200 Count and total the sales and returns */ SalesSummary;
+export type GetSalesSummaryApiArg = {
+  from: string;
+  to: string;
+};
+export type ListTitleSalesApiResponse =
+  /** status 200 List titles by copies sold */ TitleSalesPage;
+export type ListTitleSalesApiArg = {
+  from: string;
+  to: string;
+  cursor?: string;
+  limit?: number;
+  scope?: "all" | "books";
+};
+export type GetTaxReportApiResponse =
+  /** status 200 Get sales and tax by rate, net of returns */ TaxReport;
+export type GetTaxReportApiArg = {
+  from: string;
+  to: string;
+};
+export type GetMarginReportApiResponse =
+  /** status 200 Get daily revenue without tax, and its cost */ MarginReport;
+export type GetMarginReportApiArg = {
+  from: string;
+  to: string;
+};
+export type GetStockValueReportApiResponse =
+  /** status 200 Get the value of the stock by location */ StockValueReport;
+export type GetStockValueReportApiArg = void;
+export type ListSlowStockApiResponse =
+  /** status 200 List the stock that has not moved since a date */ SlowStockPage;
+export type ListSlowStockApiArg = {
+  cursor?: string;
+  limit?: number;
+  since: string;
 };
 export type AddSalePaymentApiResponse =
   /** status 201 Add a payment to a sale, once per clientId */ Sale;
@@ -1368,6 +1496,74 @@ export type PriceDifferencePage = {
   items: PriceDifference[];
   nextCursor: string | null;
 };
+export type TakingsRow = {
+  date: string;
+  tender: "card" | "cash" | "account" | "voucher" | "transfer";
+  amount: number;
+};
+export type TakingsReport = {
+  items: TakingsRow[];
+  accountPayments: TakingsRow[];
+};
+export type SalesSummary = {
+  saleCount: number;
+  salesTotal: number;
+  returnCount: number;
+  returnsTotal: number;
+};
+export type TitleSalesRow = {
+  id: string;
+  isbn: string | null;
+  title: string;
+  author: string;
+  qty: number;
+  revenue: number;
+};
+export type TitleSalesPage = {
+  items: TitleSalesRow[];
+  nextCursor: string | null;
+};
+export type TaxRow = {
+  taxRatePct: number;
+  gross: number;
+  tax: number;
+};
+export type TaxReport = {
+  items: TaxRow[];
+};
+export type MarginRow = {
+  date: string;
+  netRevenue: number;
+  cost: number;
+  uncostedCopyCount: number;
+};
+export type MarginReport = {
+  items: MarginRow[];
+};
+export type StockValueRow = {
+  location: string;
+  titleCount: number;
+  copyCount: number;
+  costValue: number;
+  retailValue: number;
+};
+export type StockValueReport = {
+  items: StockValueRow[];
+};
+export type SlowStockRow = {
+  id: string;
+  isbn: string | null;
+  title: string;
+  author: string;
+  location: string;
+  availableQty: number;
+  costValue: number;
+  lastSoldAt: string | null;
+};
+export type SlowStockPage = {
+  items: SlowStockRow[];
+  nextCursor: string | null;
+};
 export type AddSalePaymentBody = {
   customerId?: string | null;
   orderReference?: string;
@@ -1551,6 +1747,20 @@ export const {
   useResumeBasketMutation,
   useListPriceDifferencesQuery,
   useLazyListPriceDifferencesQuery,
+  useGetTakingsReportQuery,
+  useLazyGetTakingsReportQuery,
+  useGetSalesSummaryQuery,
+  useLazyGetSalesSummaryQuery,
+  useListTitleSalesQuery,
+  useLazyListTitleSalesQuery,
+  useGetTaxReportQuery,
+  useLazyGetTaxReportQuery,
+  useGetMarginReportQuery,
+  useLazyGetMarginReportQuery,
+  useGetStockValueReportQuery,
+  useLazyGetStockValueReportQuery,
+  useListSlowStockQuery,
+  useLazyListSlowStockQuery,
   useAddSalePaymentMutation,
   useGetSaleQuery,
   useLazyGetSaleQuery,
