@@ -4,6 +4,8 @@ import {createServer, type AddressInfo} from 'node:net';
 import {DataSource} from 'typeorm';
 import {createApp} from '../src/create-app.js';
 import {parseSettings} from '../src/settings/settings.js';
+import {FakeGateway} from './fake-gateway/fake-gateway.js';
+import {restoreGatewayPayments} from './fake-gateway/restore-payments.js';
 import {createInboxModule} from './inbox.module.js';
 import {MailCatcher} from './mail-catcher.js';
 
@@ -12,6 +14,7 @@ export interface DevServer {
   url: string;
   dataSource: DataSource;
   mailCatcher: MailCatcher;
+  gateway: FakeGateway;
   stopServer: () => Promise<void>;
 }
 
@@ -28,11 +31,13 @@ export async function startDevServer(environment: Record<string, string | undefi
   const mailCatcher = new MailCatcher();
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://localhost:${port}`;
+  const gateway = new FakeGateway(`http://127.0.0.1:${port}/payment-gateway/webhook`);
   const settings = parseSettings({
     SMTP_URL: await mailCatcher.startServer(),
     MAIL_FROM: 'Deckle <deckle@example.com>',
     PUBLIC_URL: url,
     LOG_LEVEL: 'warn',
+    ...(await gateway.startServer()),
     ...environment,
     PORT: port,
   });
@@ -40,13 +45,15 @@ export async function startDevServer(environment: Record<string, string | undefi
   const app = await createApp(settings, [createInboxModule(mailCatcher)]);
   // The browser preview is served from another port.
   app.enableCors({origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/});
+  const dataSource = app.get(DataSource);
+  await restoreGatewayPayments(gateway, dataSource);
   await app.listen(settings.PORT, settings.HOST);
 
   async function stopServer(): Promise<void> {
     const closed = app.close();
     app.getHttpServer().closeAllConnections();
     await closed;
-    await mailCatcher.stopServer();
+    await Promise.all([mailCatcher.stopServer(), gateway.stopServer()]);
   }
-  return {app, url, dataSource: app.get(DataSource), mailCatcher, stopServer};
+  return {app, url, dataSource, mailCatcher, gateway, stopServer};
 }

@@ -10,7 +10,7 @@ export async function createApp(settings: Settings, extraModules: Type[] = []): 
   const app = await NestFactory.create<NestNodeApplication>(
     AppModule.forRoot(settings, extraModules),
     new NodeAdapter({trustProxy: settings.TRUST_PROXY ?? false}),
-    {bufferLogs: true, abortOnError: false},
+    {bufferLogs: true, abortOnError: false, rawBody: true},
   );
   app.useLogger(app.get(Logger));
   app.useBodyParser('json', {limit: '1mb'});

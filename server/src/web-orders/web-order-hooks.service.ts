@@ -1,0 +1,43 @@
+import {Injectable, type OnModuleInit} from '@nestjs/common';
+import {In, type EntityManager} from 'typeorm';
+import type {Customer} from '../customers/customer.entity.js';
+import {CustomersService} from '../customers/customers.service.js';
+import {isActionAllowed} from '../domain/web-orders.js';
+import {ReservationsService, type ReservationHandler} from '../sales/reservations.service.js';
+import type {Sale} from '../sales/sale.entity.js';
+import {lockWebOrder} from './web-order-queries.js';
+import {WebOrderTransitionsService} from './web-order-transitions.service.js';
+import {WebOrder} from './web-order.entity.js';
+
+/** Open orders keep their details, which the shop needs to fulfil them. */
+async function eraseShopperDetails(manager: EntityManager, {shopId, email}: Customer): Promise<void> {
+  const where = {shopId, shopperEmail: email, status: In(['shipped', 'collected', 'cancelled'])};
+  const details = {shopperName: 'Erased customer', shopperEmail: '', shopperPhone: '', address: '', note: ''};
+  await manager.update(WebOrder, where, details);
+}
+
+/** Applies other modules' events to web orders: a reservation paid at the till, and a customer's erasure. */
+@Injectable()
+export class WebOrderHooksService implements OnModuleInit, ReservationHandler {
+  constructor(
+    private readonly reservations: ReservationsService,
+    private readonly customers: CustomersService,
+    private readonly transitions: WebOrderTransitionsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.reservations.registerHandler('webOrder', this);
+    this.customers.registerErasureHandler(eraseShopperDetails);
+  }
+
+  async lockReservation(manager: EntityManager, shopId: string, id: string) {
+    if (!(await manager.existsBy(WebOrder, {id, shopId}))) return null;
+    const order = await lockWebOrder(manager, {id});
+    return isActionAllowed(order, 'payAtTill') ? order.lines : null;
+  }
+
+  async completeReservation(manager: EntityManager, id: string, sale: Sale): Promise<void> {
+    const order = await lockWebOrder(manager, {id, shopId: sale.shopId});
+    await this.transitions.applyAction(manager, order, 'payAtTill', {saleId: sale.id, staffId: sale.staffId});
+  }
+}
