@@ -9,6 +9,7 @@ import {seedCustomers} from './seed-customers.js';
 import {seedSales} from './seed-sales.js';
 import {seedStaff} from './seed-staff.js';
 import {seedTitles} from './seed-titles.js';
+import {seedWebsite} from './seed-website.js';
 
 const DEMO_SHOP = {
   name: 'Harbour Lane Books',
@@ -36,5 +37,6 @@ export async function seedDemoShop(server: DevServer): Promise<Actor> {
   await seedStaff(context);
   await seedCustomers(context);
   await seedSales(context);
+  await seedWebsite(context);
   return owner;
 }

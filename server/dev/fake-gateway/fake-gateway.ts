@@ -54,7 +54,12 @@ export class FakeGateway extends FakeGatewayState {
   }
 
   private sendWebhook(eventType: string, content: object): Promise<Response> {
-    const event = {merchant_id: 'fake_merchant', event_id: `evt_${crypto.randomUUID()}`, event_type: eventType, content};
+    const event = {
+      merchant_id: 'fake_merchant',
+      event_id: `evt_${crypto.randomUUID()}`,
+      event_type: eventType,
+      content,
+    };
     const body = JSON.stringify(event);
     const signature = createHmac('sha512', WEBHOOK_KEY).update(body).digest('hex');
     const headers = {'Content-Type': 'application/json', 'X-Webhook-Signature-512': signature};

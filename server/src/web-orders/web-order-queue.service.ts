@@ -39,7 +39,8 @@ export class WebOrderQueueService {
       .where({shopId: shop.id})
       .andWhere(FILTER_CONDITIONS[filter]);
     if (q) {
-      const condition = "(number::text = ltrim(:q, '#') OR strpos(lower(shopper_name || ' ' || shopper_email), lower(:q)) > 0)";
+      const condition =
+        "(number::text = ltrim(:q, '#') OR strpos(lower(shopper_name || ' ' || shopper_email), lower(:q)) > 0)";
       builder.andWhere(condition, {q});
     }
     const direction = OLDEST_FIRST_FILTERS.includes(filter) ? 'ASC' : 'DESC';

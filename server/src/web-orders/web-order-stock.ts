@@ -29,6 +29,9 @@ export function findShortLine(lines: readonly OrderedQty[], titles: LockedTitles
 export function assertInStock(lines: readonly OrderedQty[], titles: LockedTitles): void {
   const line = findShortLine(lines, titles);
   if (line) {
-    throw new ConflictError('INSUFFICIENT_STOCK', `qty ${line.qty} exceeds the available stock of Title ${line.titleId}`);
+    throw new ConflictError(
+      'INSUFFICIENT_STOCK',
+      `qty ${line.qty} exceeds the available stock of Title ${line.titleId}`,
+    );
   }
 }

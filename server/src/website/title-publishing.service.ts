@@ -46,7 +46,11 @@ export class TitlePublishingService {
     });
     if (titles.length === 0) return 0;
     const changeVersion = await incrementCounter(manager, shopId, 'changeVersion');
-    await manager.update(Title, {id: Any(titles.map(title => title.id))}, {onWeb, changeVersion, updatedAt: new Date()});
+    await manager.update(
+      Title,
+      {id: Any(titles.map(title => title.id))},
+      {onWeb, changeVersion, updatedAt: new Date()},
+    );
     return titles.length;
   }
 }

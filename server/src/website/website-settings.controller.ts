@@ -20,7 +20,12 @@ export class WebsiteSettingsController {
   ) {}
 
   @Get()
-  @Endpoint({summary: 'Get the website settings', access: 'shop:read', response: websiteSettingsSchema, tags: ['Website']})
+  @Endpoint({
+    summary: 'Get the website settings',
+    access: 'shop:read',
+    response: websiteSettingsSchema,
+    tags: ['Website'],
+  })
   getWebsiteSettings(@CurrentActor() {shop}: Actor) {
     return this.settings.getSettings(shop);
   }

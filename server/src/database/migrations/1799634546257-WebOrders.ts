@@ -1,10 +1,10 @@
-import type { MigrationInterface, QueryRunner } from "typeorm";
+import type {MigrationInterface, QueryRunner} from 'typeorm';
 
 export class WebOrders1799634546257 implements MigrationInterface {
-    name = 'WebOrders1799634546257'
+  name = 'WebOrders1799634546257';
 
-    public async up(queryRunner: QueryRunner): Promise<void> {
-        await queryRunner.query(`
+  public async up(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
             CREATE TABLE "website_settings" (
                 "shop_id" uuid NOT NULL,
                 "headline" text NOT NULL,
@@ -18,7 +18,7 @@ export class WebOrders1799634546257 implements MigrationInterface {
                 CONSTRAINT "PK_db2197a346a11e1a8ccfee76c97" PRIMARY KEY ("shop_id")
             )
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             CREATE TABLE "web_order_line" (
                 "web_order_id" uuid NOT NULL,
                 "title_id" uuid NOT NULL,
@@ -34,7 +34,7 @@ export class WebOrders1799634546257 implements MigrationInterface {
                 CONSTRAINT "PK_15bf60590f38cea50af0fa14598" PRIMARY KEY ("web_order_id", "title_id")
             )
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             CREATE TABLE "web_order" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "shop_id" uuid NOT NULL,
@@ -97,10 +97,10 @@ export class WebOrders1799634546257 implements MigrationInterface {
                 CONSTRAINT "PK_fe7b232da4ae7a2af06bf547b1f" PRIMARY KEY ("id")
             )
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             CREATE INDEX "IDX_55133ece7e0905682857e9373a" ON "web_order" ("status", "shop_id", "number")
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             CREATE TABLE "online_payment" (
                 "id" text NOT NULL,
                 "web_order_id" uuid NOT NULL,
@@ -124,11 +124,11 @@ export class WebOrders1799634546257 implements MigrationInterface {
                 CONSTRAINT "PK_58de638282c4b5ae75d3f0a4536" PRIMARY KEY ("id")
             )
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             CREATE INDEX "IDX_8e0b8a2acd27b98c7cdd9c9502" ON "online_payment" ("next_check_at")
             WHERE next_check_at IS NOT NULL
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             CREATE TABLE "online_refund" (
                 "id" uuid NOT NULL,
                 "web_order_id" uuid NOT NULL,
@@ -145,113 +145,112 @@ export class WebOrders1799634546257 implements MigrationInterface {
                 CONSTRAINT "PK_b0949d58649a98e5fd810ff7c93" PRIMARY KEY ("id")
             )
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             CREATE INDEX "IDX_a1c76c52ab666a78b571fedfbc" ON "online_refund" ("web_order_id")
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             CREATE INDEX "IDX_37de8adec5c9cb07c2cf6eca8a" ON "online_refund" ("status")
             WHERE status <> 'succeeded'
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "website_settings"
             ADD CONSTRAINT "FK_db2197a346a11e1a8ccfee76c97" FOREIGN KEY ("shop_id") REFERENCES "shop"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "web_order_line"
             ADD CONSTRAINT "FK_b93a42f1589a74919705978495b" FOREIGN KEY ("web_order_id") REFERENCES "web_order"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "web_order_line"
             ADD CONSTRAINT "FK_aa281c7842deb935c92e9a663b3" FOREIGN KEY ("title_id") REFERENCES "title"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "web_order"
             ADD CONSTRAINT "FK_6b09b7e92d51134656c2ec8b659" FOREIGN KEY ("shop_id") REFERENCES "shop"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "web_order"
             ADD CONSTRAINT "FK_16136bfa01e8e1842fbde7b1037" FOREIGN KEY ("sale_id") REFERENCES "sale"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_payment"
             ADD CONSTRAINT "FK_4a8be5fbd4fc3447ab29e03d9d5" FOREIGN KEY ("web_order_id") REFERENCES "web_order"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_payment"
             ADD CONSTRAINT "FK_358ddb6f564100b118d8e9afac0" FOREIGN KEY ("payment_id") REFERENCES "payment"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_refund"
             ADD CONSTRAINT "FK_b0949d58649a98e5fd810ff7c93" FOREIGN KEY ("id") REFERENCES "payment"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_refund"
             ADD CONSTRAINT "FK_a1c76c52ab666a78b571fedfbc8" FOREIGN KEY ("web_order_id") REFERENCES "web_order"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_refund"
             ADD CONSTRAINT "FK_7d9d5d2b767658da38bf2f6b2e7" FOREIGN KEY ("online_payment_id") REFERENCES "online_payment"("id") ON DELETE NO ACTION ON UPDATE NO ACTION
         `);
-    }
+  }
 
-    public async down(queryRunner: QueryRunner): Promise<void> {
-        await queryRunner.query(`
+  public async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
             ALTER TABLE "online_refund" DROP CONSTRAINT "FK_7d9d5d2b767658da38bf2f6b2e7"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_refund" DROP CONSTRAINT "FK_a1c76c52ab666a78b571fedfbc8"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_refund" DROP CONSTRAINT "FK_b0949d58649a98e5fd810ff7c93"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_payment" DROP CONSTRAINT "FK_358ddb6f564100b118d8e9afac0"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "online_payment" DROP CONSTRAINT "FK_4a8be5fbd4fc3447ab29e03d9d5"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "web_order" DROP CONSTRAINT "FK_16136bfa01e8e1842fbde7b1037"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "web_order" DROP CONSTRAINT "FK_6b09b7e92d51134656c2ec8b659"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "web_order_line" DROP CONSTRAINT "FK_aa281c7842deb935c92e9a663b3"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "web_order_line" DROP CONSTRAINT "FK_b93a42f1589a74919705978495b"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             ALTER TABLE "website_settings" DROP CONSTRAINT "FK_db2197a346a11e1a8ccfee76c97"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_37de8adec5c9cb07c2cf6eca8a"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_a1c76c52ab666a78b571fedfbc"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP TABLE "online_refund"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_8e0b8a2acd27b98c7cdd9c9502"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP TABLE "online_payment"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_55133ece7e0905682857e9373a"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP TABLE "web_order"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP TABLE "web_order_line"
         `);
-        await queryRunner.query(`
+    await queryRunner.query(`
             DROP TABLE "website_settings"
         `);
-    }
-
+  }
 }

@@ -11,6 +11,8 @@ export const addTagTypes = [
   "SpecialOrders",
   "Returns",
   "ParkedBaskets",
+  "WebOrders",
+  "Website",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -608,6 +610,142 @@ const injectedRtkApi = api
         query: () => ({ url: `/catalogue/popular` }),
         providesTags: [],
       }),
+      listWebOrders: build.query<ListWebOrdersApiResponse, ListWebOrdersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/web-orders`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              filter: queryArg.filter,
+              q: queryArg.q,
+            },
+          }),
+          providesTags: ["WebOrders"],
+        },
+      ),
+      countWebOrders: build.query<
+        CountWebOrdersApiResponse,
+        CountWebOrdersApiArg
+      >({
+        query: () => ({ url: `/web-orders/counts` }),
+        providesTags: ["WebOrders"],
+      }),
+      getWebOrder: build.query<GetWebOrderApiResponse, GetWebOrderApiArg>({
+        query: (queryArg) => ({ url: `/web-orders/${queryArg.id}` }),
+        providesTags: ["WebOrders"],
+      }),
+      markWebOrderPicked: build.mutation<
+        MarkWebOrderPickedApiResponse,
+        MarkWebOrderPickedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/web-orders/${queryArg.id}/picked`,
+          method: "POST",
+        }),
+        invalidatesTags: ["WebOrders"],
+      }),
+      markWebOrderReady: build.mutation<
+        MarkWebOrderReadyApiResponse,
+        MarkWebOrderReadyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/web-orders/${queryArg.id}/ready`,
+          method: "POST",
+        }),
+        invalidatesTags: ["WebOrders"],
+      }),
+      markWebOrderShipped: build.mutation<
+        MarkWebOrderShippedApiResponse,
+        MarkWebOrderShippedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/web-orders/${queryArg.id}/shipped`,
+          method: "POST",
+          body: queryArg.shipWebOrderBody,
+        }),
+        invalidatesTags: ["WebOrders", "Titles", "Sales", "Reports"],
+      }),
+      markWebOrderCollected: build.mutation<
+        MarkWebOrderCollectedApiResponse,
+        MarkWebOrderCollectedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/web-orders/${queryArg.id}/collected`,
+          method: "POST",
+        }),
+        invalidatesTags: ["WebOrders", "Titles", "Sales", "Reports"],
+      }),
+      cancelWebOrder: build.mutation<
+        CancelWebOrderApiResponse,
+        CancelWebOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/web-orders/${queryArg.id}/cancel`,
+          method: "POST",
+          body: queryArg.cancelWebOrderBody,
+        }),
+        invalidatesTags: ["WebOrders", "Titles"],
+      }),
+      retryOnlineRefund: build.mutation<
+        RetryOnlineRefundApiResponse,
+        RetryOnlineRefundApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/web-orders/${queryArg.id}/refunds/${queryArg.refundId}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["WebOrders"],
+      }),
+      settleOnlineRefund: build.mutation<
+        SettleOnlineRefundApiResponse,
+        SettleOnlineRefundApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/web-orders/${queryArg.id}/refunds/${queryArg.refundId}/settle`,
+          method: "POST",
+        }),
+        invalidatesTags: ["WebOrders", "Titles", "Sales", "Reports"],
+      }),
+      dismissPaymentWarning: build.mutation<
+        DismissPaymentWarningApiResponse,
+        DismissPaymentWarningApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/web-orders/${queryArg.id}/dismiss-warning`,
+          method: "POST",
+        }),
+        invalidatesTags: ["WebOrders"],
+      }),
+      getWebsiteSettings: build.query<
+        GetWebsiteSettingsApiResponse,
+        GetWebsiteSettingsApiArg
+      >({
+        query: () => ({ url: `/website` }),
+        providesTags: ["Website"],
+      }),
+      updateWebsiteSettings: build.mutation<
+        UpdateWebsiteSettingsApiResponse,
+        UpdateWebsiteSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/website`,
+          method: "PATCH",
+          body: queryArg.updateWebsiteSettingsBody,
+        }),
+        invalidatesTags: ["Website", "Shop"],
+      }),
+      setTitlesOnWeb: build.mutation<
+        SetTitlesOnWebApiResponse,
+        SetTitlesOnWebApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/website/titles`,
+          method: "POST",
+          body: queryArg.setTitlesOnWebBody,
+        }),
+        invalidatesTags: ["Titles"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -958,6 +1096,87 @@ export type ListCatalogueChangesApiArg = {
 export type ListPopularTitlesApiResponse =
   /** status 200 List the bestsellers of the last seven days */ PopularTitles;
 export type ListPopularTitlesApiArg = void;
+export type ListWebOrdersApiResponse =
+  /** status 200 List web orders */ WebOrderPage;
+export type ListWebOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  filter?:
+    | "all"
+    | "open"
+    | "new"
+    | "paid"
+    | "picking"
+    | "ready"
+    | "completed"
+    | "cancelled"
+    | "attention";
+  q?: string;
+};
+export type CountWebOrdersApiResponse =
+  /** status 200 Count web orders */ WebOrderCounts;
+export type CountWebOrdersApiArg = void;
+export type GetWebOrderApiResponse = /** status 200 Get a web order */ WebOrder;
+export type GetWebOrderApiArg = {
+  id: string;
+};
+export type MarkWebOrderPickedApiResponse =
+  /** status 200 Mark a web order picked */ WebOrder;
+export type MarkWebOrderPickedApiArg = {
+  id: string;
+};
+export type MarkWebOrderReadyApiResponse =
+  /** status 200 Mark a web order ready */ WebOrder;
+export type MarkWebOrderReadyApiArg = {
+  id: string;
+};
+export type MarkWebOrderShippedApiResponse =
+  /** status 200 Mark a web order shipped and record its sale */ WebOrder;
+export type MarkWebOrderShippedApiArg = {
+  id: string;
+  shipWebOrderBody: ShipWebOrderBody;
+};
+export type MarkWebOrderCollectedApiResponse =
+  /** status 200 Mark a paid web order collected and record its sale */ WebOrder;
+export type MarkWebOrderCollectedApiArg = {
+  id: string;
+};
+export type CancelWebOrderApiResponse =
+  /** status 200 Cancel a web order and refund its payment */ WebOrder;
+export type CancelWebOrderApiArg = {
+  id: string;
+  cancelWebOrderBody: CancelWebOrderBody;
+};
+export type RetryOnlineRefundApiResponse =
+  /** status 200 Send a failed refund to the gateway again */ WebOrder;
+export type RetryOnlineRefundApiArg = {
+  id: string;
+  refundId: string;
+};
+export type SettleOnlineRefundApiResponse =
+  /** status 200 Record a refund as paid out elsewhere */ WebOrder;
+export type SettleOnlineRefundApiArg = {
+  id: string;
+  refundId: string;
+};
+export type DismissPaymentWarningApiResponse =
+  /** status 200 Dismiss the payment warning of a web order */ WebOrder;
+export type DismissPaymentWarningApiArg = {
+  id: string;
+};
+export type GetWebsiteSettingsApiResponse =
+  /** status 200 Get the website settings */ WebsiteSettings;
+export type GetWebsiteSettingsApiArg = void;
+export type UpdateWebsiteSettingsApiResponse =
+  /** status 200 Change the website settings */ WebsiteSettings;
+export type UpdateWebsiteSettingsApiArg = {
+  updateWebsiteSettingsBody: UpdateWebsiteSettingsBody;
+};
+export type SetTitlesOnWebApiResponse =
+  /** status 200 Show or hide titles on the website, by id or by search and filter */ ChangedTitles;
+export type SetTitlesOnWebApiArg = {
+  setTitlesOnWebBody: SetTitlesOnWebBody;
+};
 export type Empty = {};
 export type StartSignInBody = {
   email: string;
@@ -1683,6 +1902,155 @@ export type CatalogueChanges = {
 export type PopularTitles = {
   titleIds: string[];
 };
+export type WebOrderSummary = {
+  id: string;
+  number: number;
+  shopperName: string;
+  shopperEmail: string;
+  fulfilment: "collect" | "ship";
+  paymentMethod: "online" | "till";
+  status:
+    | "new"
+    | "paid"
+    | "picking"
+    | "ready"
+    | "shipped"
+    | "collected"
+    | "cancelled";
+  cancelReason:
+    | ("shop" | "shopper" | "expired" | "outOfStock" | "notCollected" | null)
+    | null;
+  total: number;
+  itemCount: number;
+  needsAttention: boolean;
+  collectBy: string | null;
+  createdAt: string;
+  updatedAt: string;
+  titles: string[];
+};
+export type WebOrderPage = {
+  items: WebOrderSummary[];
+  nextCursor: string | null;
+};
+export type WebOrderCounts = {
+  all: number;
+  open: number;
+  new: number;
+  paid: number;
+  picking: number;
+  ready: number;
+  completed: number;
+  cancelled: number;
+  attention: number;
+};
+export type WebOrderLine = {
+  titleId: string;
+  title: string;
+  author: string;
+  isbn: string | null;
+  location: string;
+  onHand: number;
+  qty: number;
+  unitPrice: number;
+  taxRatePct: number;
+};
+export type OnlineRefund = {
+  id: string;
+  amount: number;
+  status: "pending" | "succeeded" | "failed" | "review";
+  errorMessage: string | null;
+  createdAt: string;
+};
+export type WebOrder = {
+  id: string;
+  number: number;
+  shopperName: string;
+  shopperEmail: string;
+  fulfilment: "collect" | "ship";
+  paymentMethod: "online" | "till";
+  status:
+    | "new"
+    | "paid"
+    | "picking"
+    | "ready"
+    | "shipped"
+    | "collected"
+    | "cancelled";
+  cancelReason:
+    | ("shop" | "shopper" | "expired" | "outOfStock" | "notCollected" | null)
+    | null;
+  total: number;
+  itemCount: number;
+  needsAttention: boolean;
+  collectBy: string | null;
+  createdAt: string;
+  updatedAt: string;
+  shopperPhone: string;
+  note: string;
+  address: string | null;
+  shippingFee: number;
+  paymentRef: string | null;
+  paymentWarning: string | null;
+  tracking: string | null;
+  cancelNote: string;
+  saleId: string | null;
+  lines: WebOrderLine[];
+  refunds: OnlineRefund[];
+};
+export type ShipWebOrderBody = {
+  tracking?: string;
+};
+export type CancelWebOrderBody = {
+  note?: string;
+};
+export type WebsiteSettings = {
+  webPublished: boolean;
+  headline: string;
+  webBlurb: string;
+  contactEmail: string;
+  openingHours: {
+    weekday: number;
+    opens: string;
+    closes: string;
+  }[];
+  collectionEnabled: boolean;
+  deliveryEnabled: boolean;
+  shippingFee: number;
+  collectionDays: number;
+  terms: string;
+  privacy: string;
+  publicUrl: string;
+  onlinePaymentAvailable: boolean;
+};
+export type UpdateWebsiteSettingsBody = {
+  webPublished?: boolean;
+  headline?: string;
+  webBlurb?: string;
+  contactEmail?: "" | string;
+  openingHours?: {
+    weekday: number;
+    opens: string;
+    closes: string;
+  }[];
+  collectionEnabled?: boolean;
+  deliveryEnabled?: boolean;
+  shippingFee?: number;
+  collectionDays?: number;
+  terms?: string;
+  privacy?: string;
+};
+export type ChangedTitles = {
+  changedCount: number;
+};
+export type SetTitlesOnWebBody = {
+  onWeb: boolean;
+  titleIds?: string[];
+  matching?: {
+    q?: string;
+    filter?:
+      "all" | "lowStock" | "outOfStock" | "onWeb" | "flagged" | "archived";
+  };
+};
 export const {
   useStartSignInMutation,
   useVerifySignInMutation,
@@ -1780,4 +2148,22 @@ export const {
   useLazyListCatalogueChangesQuery,
   useListPopularTitlesQuery,
   useLazyListPopularTitlesQuery,
+  useListWebOrdersQuery,
+  useLazyListWebOrdersQuery,
+  useCountWebOrdersQuery,
+  useLazyCountWebOrdersQuery,
+  useGetWebOrderQuery,
+  useLazyGetWebOrderQuery,
+  useMarkWebOrderPickedMutation,
+  useMarkWebOrderReadyMutation,
+  useMarkWebOrderShippedMutation,
+  useMarkWebOrderCollectedMutation,
+  useCancelWebOrderMutation,
+  useRetryOnlineRefundMutation,
+  useSettleOnlineRefundMutation,
+  useDismissPaymentWarningMutation,
+  useGetWebsiteSettingsQuery,
+  useLazyGetWebsiteSettingsQuery,
+  useUpdateWebsiteSettingsMutation,
+  useSetTitlesOnWebMutation,
 } = injectedRtkApi;
