@@ -1,12 +1,15 @@
 import {formatMoney, sumBy} from './money.ts';
 import {calculateTotals} from './pricing.ts';
-import {getProvisionalReference, getReceiptCode, TENDER_LABELS, type PaymentStatus, type Tender} from './sales.ts';
+import {describeCard, getProvisionalReference, getReceiptCode, TENDER_LABELS, type PaymentStatus, type Tender} from './sales.ts';
 
 export interface ReceiptPayment {
   tender: Tender;
   amount: number;
   tendered: number | null;
   status: PaymentStatus;
+  cardName?: string | null;
+  cardLastFour?: string | null;
+  reference?: string;
 }
 
 /** The part of a sale that a receipt shows. A queued sale has it before the server does. */
@@ -14,6 +17,9 @@ export interface ReceiptSale {
   clientId: string;
   receiptNo: number | null;
   createdAt: string;
+  voidedAt?: string | null;
+  customerName?: string | null;
+  orderReference?: string;
   lines: {title: string; qty: number; discountPct: number; taxRatePct: number; lineTotal: number}[];
   payments: ReceiptPayment[];
 }
@@ -51,6 +57,17 @@ export function calculateChange(payments: ReceiptPayment[]): number {
   return sumBy(payments, ({tendered, amount}) => (tendered ?? amount) - amount);
 }
 
+/** Returns "Cash", "Visa ending 4417" or "Voucher 00912". */
+export function describeTender(payment: ReceiptPayment): string {
+  return payment.tender === 'card' ? describeCard(payment) : `${TENDER_LABELS[payment.tender]} ${payment.reference ?? ''}`.trim();
+}
+
+function getPaymentLabel(payment: ReceiptPayment, {customerName}: ReceiptSale): string {
+  const isNamedAccount = payment.tender === 'account' && customerName;
+  const label = isNamedAccount ? `${TENDER_LABELS.account}: ${customerName}` : describeTender(payment);
+  return payment.amount < 0 ? `Refund · ${label}` : label;
+}
+
 export function getTaxLabel(taxRatePct: number): string {
   return `Includes tax (${taxRatePct}%)`;
 }
@@ -66,7 +83,7 @@ export function buildReceipt(sale: ReceiptSale, shop: ReceiptShop, formattedTime
     shopDetails: [...shop.address.split('\n'), shop.phone, shop.taxNumber && `Tax no. ${shop.taxNumber}`].filter(
       Boolean,
     ),
-    heading: `Receipt ${sale.receiptNo ?? getProvisionalReference(sale.clientId)} · ${formattedTime}`,
+    heading: `${sale.voidedAt ? 'Voided receipt' : 'Receipt'} ${sale.receiptNo ?? getProvisionalReference(sale.clientId)} · ${formattedTime}`,
     code: getReceiptCode(sale),
     itemRows: sale.lines.map(line => ({
       ...createRow(`${line.qty} × ${line.title}`, line.lineTotal),
@@ -75,8 +92,9 @@ export function buildReceipt(sale: ReceiptSale, shop: ReceiptShop, formattedTime
     totalRow: createRow('Total', total),
     detailRows: [
       ...taxBands.map(band => createRow(getTaxLabel(band.taxRatePct), band.tax)),
-      ...payments.map(payment => createRow(TENDER_LABELS[payment.tender], payment.tendered ?? payment.amount)),
+      ...payments.map(payment => createRow(getPaymentLabel(payment, sale), payment.tendered ?? payment.amount)),
       ...(change > 0 ? [createRow('Change', change)] : []),
+      ...(sale.orderReference ? [{label: 'Your order', amount: sale.orderReference}] : []),
     ],
     footer: shop.receiptFooter,
   };

@@ -57,3 +57,15 @@ export function getProvisionalReference(clientId: string): string {
 export function getReceiptCode({receiptNo, clientId}: {receiptNo: number | null; clientId: string}): string {
   return receiptNo === null ? getProvisionalReference(clientId) : `R-${receiptNo}`;
 }
+
+export type VoidObstacle = 'SALE_HAS_RETURN' | 'SALE_PAID_ONLINE' | 'VOID_TOO_LATE';
+
+/** Returns why a paid sale cannot be voided, or null. `isToday` refers to the shop's day. */
+export function findVoidObstacle(
+  sale: {webOrderId: string | null; lines: readonly {returnedQty: number}[]},
+  isToday: boolean,
+): VoidObstacle | null {
+  if (sale.lines.some(line => line.returnedQty > 0)) return 'SALE_HAS_RETURN';
+  if (sale.webOrderId !== null) return 'SALE_PAID_ONLINE';
+  return isToday ? null : 'VOID_TOO_LATE';
+}

@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {createTextSchema, timestampSchema} from '../common/schemas.js';
+import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
+import {createTextSchema, idSchema, timestampSchema} from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
 import {PAYMENT_STATUSES, TENDERS} from '../domain/sales.js';
 
@@ -39,3 +40,8 @@ export const paymentSchema = z
     at: timestampSchema,
   })
   .meta({id: 'Payment'});
+
+export const stalePaymentsQuerySchema = pageQuerySchema.extend({tillId: idSchema});
+export type StalePaymentsQuery = z.infer<typeof stalePaymentsQuerySchema>;
+
+export const paymentPageSchema = createPageSchema(paymentSchema).meta({id: 'PaymentPage'});

@@ -1,10 +1,13 @@
 import {Injectable} from '@nestjs/common';
-import {Any, DataSource, MoreThan, Not, type EntityManager} from 'typeorm';
+import {Any, DataSource, LessThan, MoreThan, Not, type EntityManager} from 'typeorm';
 import {ConflictError, NotFoundError} from '../common/errors.js';
+import {loadPage, type Page} from '../common/pagination.js';
 import {sumBy} from '../domain/money.js';
 import {buildPayment, type PaymentDraft, type PaymentSource} from './build-payment.js';
 import {Payment} from './payment.entity.js';
-import type {SettlePaymentBody} from './payments.schemas.js';
+import type {SettlePaymentBody, StalePaymentsQuery} from './payments.schemas.js';
+
+const STALE_AGE_MS = 5 * 60_000;
 
 /** The column that links a payment to the record that it belongs to. */
 type OwnerKey = 'saleId' | 'returnId' | 'webOrderId' | 'customerId';
@@ -62,6 +65,18 @@ export class PaymentsService {
       refundableAmount:
         payment.amount + sumBy(refunds, refund => (refund.refundedPaymentId === payment.id ? refund.amount : 0)),
     }));
+  }
+
+  /** Lets a till find a payment that it does not know of, because the response that recorded it was lost. */
+  listStalePayments(shopId: string, query: StalePaymentsQuery): Promise<Page<Payment>> {
+    const builder = this.dataSource.manager.createQueryBuilder(Payment, 'payment').where({
+      shopId,
+      tillId: query.tillId,
+      status: 'pending',
+      isOnline: false,
+      at: LessThan(new Date(Date.now() - STALE_AGE_MS)),
+    });
+    return loadPage(builder, query, {keys: ['at', 'id'], direction: 'ASC'});
   }
 
   /** Stores the outcome that a till reports. Only the gateway settles an online payment. */

@@ -10,17 +10,15 @@ import {incrementCounter} from '../shops/shop-counters.js';
 import {ReservationsService} from './reservations.service.js';
 import {SalePostingService} from './sale-posting.service.js';
 import {loadSale, loadSeller, lockSale, type SaleDetail} from './sale-queries.js';
-import {assertNoOverpayment, calculateRefundDue, clampToNow, convertToDraft} from './sale-rules.js';
+import {assertNoOverpayment, assertNoPendingPayment, assertOpen, calculateRefundDue, clampToNow, convertToDraft} from './sale-rules.js';
 import {Sale} from './sale.entity.js';
 import type {AddSalePaymentBody} from './sales.schemas.js';
 
 /** Cash is already in the drawer, so it is recorded whatever has happened to the sale. Any excess becomes `refundDue`. */
 function assertPayable(sale: Sale, {tender, amount}: AddSalePaymentBody): void {
   if (tender === 'cash') return assertNoOverpayment(amount, sale.total);
-  if (sale.status !== 'open') throw new ConflictError('SALE_CLOSED', `Sale ${sale.id} has status ${sale.status}`);
-  if (sale.payments.some(payment => payment.status === 'pending')) {
-    throw new ConflictError('PAYMENT_PENDING', `Sale ${sale.id} has a pending card payment`);
-  }
+  assertOpen(sale);
+  assertNoPendingPayment(sale);
   assertNoOverpayment(amount, sale.total - calculatePaidAmount(sale.payments));
 }
 

@@ -63,4 +63,15 @@ export class SalePostingService {
       listStockChanges(sale, -1),
     );
   }
+
+  /** Puts a voided sale's copies back. */
+  async restoreStock(manager: EntityManager, sale: Sale, staffId: string): Promise<void> {
+    const {shopId, id, receiptNo, voidReason} = sale;
+    await this.lockTitles(manager, shopId, sale.lines);
+    await this.stock.recordMovements(
+      manager,
+      {shopId, staffId, reason: 'void', refId: id, refNumber: receiptNo ?? undefined, note: voidReason},
+      listStockChanges(sale, 1),
+    );
+  }
 }

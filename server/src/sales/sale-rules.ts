@@ -1,4 +1,4 @@
-import {BadRequestError} from '../common/errors.js';
+import {BadRequestError, ConflictError} from '../common/errors.js';
 import {calculatePaidAmount} from '../domain/sales.js';
 import type {PaymentDraft} from '../payments/build-payment.js';
 import type {Sale} from './sale.entity.js';
@@ -41,4 +41,14 @@ export function clampToNow(time: Date | undefined): Date {
 
 export function calculateRefundDue({status, total, payments}: Sale): number {
   return Math.max(calculatePaidAmount(payments) - (status === 'voided' ? 0 : total), 0);
+}
+
+export function assertNoPendingPayment({id, payments}: Sale): void {
+  if (payments.some(payment => payment.status === 'pending')) {
+    throw new ConflictError('PAYMENT_PENDING', `Sale ${id} has a pending card payment`);
+  }
+}
+
+export function assertOpen({id, status}: Sale): void {
+  if (status !== 'open') throw new ConflictError('SALE_CLOSED', `Sale ${id} has status ${status}, not open`);
 }

@@ -12,7 +12,7 @@ import {
 } from './sales.schemas.js';
 import {SalesService} from './sales.service.js';
 
-const SALE_TAGS: ResourceTag[] = ['Sales', 'Titles'];
+export const SALE_TAGS: ResourceTag[] = ['Sales', 'Titles', 'Customers', 'WebOrders', 'SpecialOrders'];
 
 @Controller('sales')
 export class SalesController {

@@ -11,6 +11,7 @@ import {
 import {LIMITS} from '../domain/limits.js';
 import {RESERVATION_KINDS, SALE_STATUSES, SALE_TENDERS} from '../domain/sales.js';
 import {paymentSchema} from '../payments/payments.schemas.js';
+import {approvalSchema} from '../staff/staff.schemas.js';
 
 const referenceSchema = createTextSchema(LIMITS.shortTextLength);
 
@@ -57,6 +58,19 @@ export const addSalePaymentSchema = checkoutSchema
   .extend({...paymentInputSchema.shape, clientId: idSchema})
   .meta({id: 'AddSalePaymentBody'});
 export type AddSalePaymentBody = z.infer<typeof addSalePaymentSchema>;
+
+export const abandonSaleSchema = z.object({tillId: idSchema.optional()}).meta({id: 'AbandonSaleBody'});
+export type AbandonSaleBody = z.infer<typeof abandonSaleSchema>;
+
+export const voidSaleSchema = abandonSaleSchema
+  .extend({reason: createTextSchema(LIMITS.noteLength).default(''), approval: approvalSchema.optional()})
+  .meta({id: 'VoidSaleBody'});
+export type VoidSaleBody = z.infer<typeof voidSaleSchema>;
+
+export const refundSaleSchema = abandonSaleSchema
+  .extend({clientId: idSchema, cardRefundTender: z.enum(['card', 'cash', 'account']).default('card')})
+  .meta({id: 'RefundSaleBody'});
+export type RefundSaleBody = z.infer<typeof refundSaleSchema>;
 
 const saleLineSchema = z
   .object({
