@@ -3,6 +3,7 @@ import {StatusBar, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider, type Metrics} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {CardRecovery} from './components/CardRecovery';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {LaunchView} from './components/LaunchView';
 import {ToastHost} from './components/ToastHost';
@@ -19,6 +20,7 @@ import {ThemeScope} from './theme/ThemeScope';
 function ThemedApp({isRestored}: {isRestored: boolean}) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useAppSelector(state => state.preferences.appearance);
+  const isTrading = useAppSelector(({session}) => Boolean(session.token && session.shop));
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return (
     <ThemeScope scheme={scheme} className="flex-1">
@@ -27,6 +29,7 @@ function ThemedApp({isRestored}: {isRestored: boolean}) {
         {isRestored ? (
           <ShopSyncProvider fallback={<LaunchView />}>
             <RootNavigator />
+            {isTrading && <CardRecovery />}
           </ShopSyncProvider>
         ) : (
           <LaunchView />

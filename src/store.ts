@@ -2,6 +2,8 @@ import {combineReducers, configureStore, type ThunkAction, type UnknownAction} f
 import {FLUSH, PAUSE, PERSIST, persistReducer, PURGE, REGISTER, REHYDRATE} from 'redux-persist';
 import {basketPromptSlice} from './features/basket/basketPromptSlice';
 import {basketSlice} from './features/basket/basketSlice';
+import {cardPaymentsSlice} from './features/cardPayments/cardPaymentsSlice';
+import {checkoutSlice} from './features/checkout/checkoutSlice';
 import {devicesSlice} from './features/devices/devicesSlice';
 import {preferencesSlice} from './features/preferences/preferencesSlice';
 import {sessionSlice} from './features/session/sessionSlice';
@@ -21,6 +23,11 @@ export function createStore(services: AppServices) {
       [api.reducerPath]: api.reducer,
       basket: persistReducer(createPersistConfig('basket'), basketSlice.reducer),
       basketPrompt: basketPromptSlice.reducer,
+      cardPayments: persistReducer(
+        {...createPersistConfig('cardPayments'), blacklist: ['activeIds']},
+        cardPaymentsSlice.reducer,
+      ),
+      checkout: persistReducer(createPersistConfig('checkout'), checkoutSlice.reducer),
       connectivity: connectivitySlice.reducer,
       devices: persistReducer(createPersistConfig('devices'), devicesSlice.reducer),
       preferences: persistReducer(createPersistConfig('preferences'), preferencesSlice.reducer),

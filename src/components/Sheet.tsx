@@ -11,7 +11,8 @@ import {Text} from './Text';
 interface SheetProps {
   title: string;
   subtitle?: string;
-  onClose: () => void;
+  /** Without it, the sheet cannot be dismissed. */
+  onClose?: () => void;
   /** Stays visible below the content. */
   footer?: ReactNode;
   /** Gives `children` a fixed height instead of a ScrollView, for content that is itself a list. */
@@ -35,7 +36,7 @@ export function Sheet({title, subtitle, onClose, footer, hasList, children}: She
       navigationBarTranslucent
       animationType={animationType}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+      onRequestClose={() => onClose?.()}>
       <SheetLayer>
         <ThemeScope scheme={scheme} className="flex-1">
           <Pressable aria-hidden focusable={false} onPress={onClose} className="absolute inset-0 bg-scrim" />
@@ -47,7 +48,7 @@ export function Sheet({title, subtitle, onClose, footer, hasList, children}: She
               <View
                 className={`w-full max-w-[480px] shrink bg-surface ${isPhone ? 'rounded-t-card' : 'rounded-card'} ${hasList ? 'h-[620px]' : ''}`}
                 style={{paddingBottom: (isPhone ? insets.bottom : 0) + 20}}>
-                <View className="flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
+                <View className="min-h-[68px] flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
                   <View className="flex-1">
                     <Text role="heading" variant="heading" numberOfLines={2}>
                       {title}
@@ -58,7 +59,7 @@ export function Sheet({title, subtitle, onClose, footer, hasList, children}: She
                       </Text>
                     ) : null}
                   </View>
-                  <Button variant="ghost" isIconOnly icon="close" label="Close" onPress={onClose} />
+                  {onClose && <Button variant="ghost" isIconOnly icon="close" label="Close" onPress={onClose} />}
                 </View>
                 {hasList ? (
                   <View className="flex-1 gap-3 px-5 pt-1">{children}</View>

@@ -13,6 +13,8 @@ const STORAGE_VERSION = 1;
 
 export interface QueuedSale {
   body: CreateSaleBody;
+  /** Set when the server already has the sale. The cash in `body` is then sent as a payment for it. */
+  saleId?: string;
   /** The sale as its receipt showed it. */
   receiptSale: ReceiptSale;
   /** Set when the server has refused the sale or keeps failing on it. It is then kept, and skipped until it is retried. */

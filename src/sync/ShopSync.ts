@@ -175,8 +175,19 @@ export class ShopSync {
     }
   }
 
-  private async sendSale({body}: QueuedSale): Promise<Sale> {
+  private async sendSale({body, saleId}: QueuedSale): Promise<Sale> {
     this.assertShopSignedIn();
+    const {
+      clientId,
+      createdAt,
+      staffId,
+      tillId,
+      payments: [payment],
+    } = body;
+    if (saleId && payment) {
+      const request = {id: saleId, addSalePaymentBody: {...payment, clientId, createdAt, staffId, tillId}};
+      return this.store.dispatch(api.endpoints.addSalePayment.initiate(request, {track: false})).unwrap();
+    }
     return this.store.dispatch(api.endpoints.createSale.initiate({createSaleBody: body}, {track: false})).unwrap();
   }
 

@@ -1,6 +1,13 @@
 import {formatMoney, sumBy} from './money.ts';
 import {calculateTotals} from './pricing.ts';
-import {describeCard, getProvisionalReference, getReceiptCode, TENDER_LABELS, type PaymentStatus, type Tender} from './sales.ts';
+import {
+  describeCard,
+  getProvisionalReference,
+  getReceiptCode,
+  TENDER_LABELS,
+  type PaymentStatus,
+  type Tender,
+} from './sales.ts';
 
 export interface ReceiptPayment {
   tender: Tender;
@@ -59,7 +66,9 @@ export function calculateChange(payments: ReceiptPayment[]): number {
 
 /** Returns "Cash", "Visa ending 4417" or "Voucher 00912". */
 export function describeTender(payment: ReceiptPayment): string {
-  return payment.tender === 'card' ? describeCard(payment) : `${TENDER_LABELS[payment.tender]} ${payment.reference ?? ''}`.trim();
+  return payment.tender === 'card'
+    ? describeCard(payment)
+    : `${TENDER_LABELS[payment.tender]} ${payment.reference ?? ''}`.trim();
 }
 
 function getPaymentLabel(payment: ReceiptPayment, {customerName}: ReceiptSale): string {

@@ -31,9 +31,23 @@ export interface Reservation {
   id: string;
 }
 
+interface PaymentAmount {
+  amount: number;
+  status: PaymentStatus;
+}
+
 /** Returns the succeeded payments less the succeeded refunds. */
-export function calculatePaidAmount(payments: readonly {amount: number; status: PaymentStatus}[]): number {
+export function calculatePaidAmount(payments: readonly PaymentAmount[]): number {
   return sumBy(payments, payment => (payment.status === 'succeeded' ? payment.amount : 0));
+}
+
+/** Returns the money that the shop holds beyond what the sale costs. A voided sale costs nothing. */
+export function calculateRefundDue(sale: {
+  status: SaleStatus;
+  total: number;
+  payments: readonly PaymentAmount[];
+}): number {
+  return Math.max(calculatePaidAmount(sale.payments) - (sale.status === 'voided' ? 0 : sale.total), 0);
 }
 
 /** Returns "Visa ending 4417", or as much of it as the reader reported. */

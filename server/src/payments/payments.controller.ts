@@ -1,7 +1,14 @@
 import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
-import {paymentPageSchema, paymentSchema, settlePaymentSchema, stalePaymentsQuerySchema, type SettlePaymentBody, type StalePaymentsQuery} from './payments.schemas.js';
+import {
+  paymentPageSchema,
+  paymentSchema,
+  settlePaymentSchema,
+  stalePaymentsQuerySchema,
+  type SettlePaymentBody,
+  type StalePaymentsQuery,
+} from './payments.schemas.js';
 import {PaymentsService} from './payments.service.js';
 
 @Controller('payments')
@@ -14,7 +21,10 @@ export class PaymentsController {
     access: 'sales:write',
     response: paymentPageSchema,
   })
-  listStalePayments(@CurrentActor() actor: Actor, @Query({schema: stalePaymentsQuerySchema}) query: StalePaymentsQuery) {
+  listStalePayments(
+    @CurrentActor() actor: Actor,
+    @Query({schema: stalePaymentsQuerySchema}) query: StalePaymentsQuery,
+  ) {
     return this.payments.listStalePayments(actor.shop.id, query);
   }
 

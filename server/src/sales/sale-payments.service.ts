@@ -3,14 +3,14 @@ import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {ConflictError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
-import {calculatePaidAmount} from '../domain/sales.js';
+import {calculatePaidAmount, calculateRefundDue} from '../domain/sales.js';
 import {Payment} from '../payments/payment.entity.js';
 import {PaymentsService} from '../payments/payments.service.js';
 import {incrementCounter} from '../shops/shop-counters.js';
 import {ReservationsService} from './reservations.service.js';
 import {SalePostingService} from './sale-posting.service.js';
 import {loadSale, loadSeller, lockSale, type SaleDetail} from './sale-queries.js';
-import {assertNoOverpayment, assertNoPendingPayment, assertOpen, calculateRefundDue, clampToNow, convertToDraft} from './sale-rules.js';
+import {assertNoOverpayment, assertNoPendingPayment, assertOpen, clampToNow, convertToDraft} from './sale-rules.js';
 import {Sale} from './sale.entity.js';
 import type {AddSalePaymentBody} from './sales.schemas.js';
 

@@ -1,5 +1,4 @@
 import {BadRequestError, ConflictError} from '../common/errors.js';
-import {calculatePaidAmount} from '../domain/sales.js';
 import type {PaymentDraft} from '../payments/build-payment.js';
 import type {Sale} from './sale.entity.js';
 import type {PaymentInput} from './sales.schemas.js';
@@ -37,10 +36,6 @@ export function assertNoOverpayment(amount: number, amountDue: number): void {
 export function clampToNow(time: Date | undefined): Date {
   const now = new Date();
   return time && time < now ? time : now;
-}
-
-export function calculateRefundDue({status, total, payments}: Sale): number {
-  return Math.max(calculatePaidAmount(payments) - (status === 'voided' ? 0 : total), 0);
 }
 
 export function assertNoPendingPayment({id, payments}: Sale): void {

@@ -24,7 +24,11 @@ export class SaleVoidsController {
     response: saleSchema,
     tags: SALE_TAGS,
   })
-  abandonSale(@CurrentActor() actor: Actor, @IdParam() id: string, @Body({schema: abandonSaleSchema}) body: AbandonSaleBody) {
+  abandonSale(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body({schema: abandonSaleSchema}) body: AbandonSaleBody,
+  ) {
     return this.voids.abandonSale(actor, id, body);
   }
 
@@ -46,7 +50,11 @@ export class SaleVoidsController {
     response: saleSchema,
     tags: SALE_TAGS,
   })
-  refundSale(@CurrentActor() actor: Actor, @IdParam() id: string, @Body({schema: refundSaleSchema}) body: RefundSaleBody) {
+  refundSale(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body({schema: refundSaleSchema}) body: RefundSaleBody,
+  ) {
     return this.voids.refundSale(actor, id, body);
   }
 }

@@ -3,13 +3,13 @@ import moment from 'moment-timezone';
 import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {ConflictError} from '../common/errors.js';
-import {findVoidObstacle} from '../domain/sales.js';
+import {calculateRefundDue, findVoidObstacle} from '../domain/sales.js';
 import {buildRefundDraft, type PaymentDraft} from '../payments/build-payment.js';
 import {PaymentsService, type RefundablePayment} from '../payments/payments.service.js';
 import {ApprovalsService} from '../staff/approvals.service.js';
 import {SalePostingService} from './sale-posting.service.js';
 import {lockSale, type SaleDetail} from './sale-queries.js';
-import {assertNoPendingPayment, assertOpen, calculateRefundDue} from './sale-rules.js';
+import {assertNoPendingPayment, assertOpen} from './sale-rules.js';
 import {Sale} from './sale.entity.js';
 import type {AbandonSaleBody, RefundSaleBody, VoidSaleBody} from './sales.schemas.js';
 

@@ -18,7 +18,14 @@ import {WebOrderSalesService} from './web-order-sales.service.js';
 @Module({
   imports: [TypeOrmModule.forFeature([Sale, SaleLine]), CustomersModule, PaymentsModule, StaffModule, StockModule],
   controllers: [SalesController, SaleVoidsController],
-  providers: [ReservationsService, SalePaymentsService, SalePostingService, SalesService, SaleVoidsService, WebOrderSalesService],
+  providers: [
+    ReservationsService,
+    SalePaymentsService,
+    SalePostingService,
+    SalesService,
+    SaleVoidsService,
+    WebOrderSalesService,
+  ],
   exports: [ReservationsService, SalesService, WebOrderSalesService],
 })
 export class SalesModule {}

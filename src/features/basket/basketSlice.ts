@@ -97,6 +97,9 @@ export const basketSlice = createSlice({
         state.lines.push(...lines.map(line => ({...line, discountPct: getStandingDiscountPct(state)})));
       },
     ),
+    titleRepriced(state, {payload}: PayloadAction<{titleId: string; priceMinor: number}>) {
+      for (const line of state.lines) if (line.titleId === payload.titleId) line.unitPrice = payload.priceMinor;
+    },
     basketCleared: state => createEmptyBasket(state.shopId),
   }),
   extraReducers: builder =>
@@ -105,5 +108,12 @@ export const basketSlice = createSlice({
     ),
 });
 
-export const {titleAdded, lineChanged, customerAttached, customerDetached, reservationAdded, basketCleared} =
-  basketSlice.actions;
+export const {
+  titleAdded,
+  lineChanged,
+  titleRepriced,
+  customerAttached,
+  customerDetached,
+  reservationAdded,
+  basketCleared,
+} = basketSlice.actions;

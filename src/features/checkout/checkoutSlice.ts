@@ -24,7 +24,10 @@ export const checkoutSlice = createSlice({
   name: 'checkout',
   initialState,
   reducers: {
-    saleOpened: (_state, action: PayloadAction<{basketId: string; sale: Sale}>) => ({...initialState, ...action.payload}),
+    saleOpened: (_state, action: PayloadAction<{basketId: string; sale: Sale}>) => ({
+      ...initialState,
+      ...action.payload,
+    }),
     saleReceived(state, {payload: sale}: PayloadAction<Sale>) {
       if (sale.id !== state.sale?.id) return state;
       if (sale.status === 'voided') return initialState;
