@@ -6,6 +6,7 @@ import {
   getReceiptCode,
   TENDER_LABELS,
   type PaymentStatus,
+  type SaleStatus,
   type Tender,
 } from './sales.ts';
 
@@ -24,7 +25,7 @@ export interface ReceiptSale {
   clientId: string;
   receiptNo: number | null;
   createdAt: string;
-  voidedAt?: string | null;
+  status?: SaleStatus;
   customerName?: string | null;
   orderReference?: string;
   lines: {title: string; qty: number; discountPct: number; taxRatePct: number; lineTotal: number}[];
@@ -92,7 +93,7 @@ export function buildReceipt(sale: ReceiptSale, shop: ReceiptShop, formattedTime
     shopDetails: [...shop.address.split('\n'), shop.phone, shop.taxNumber && `Tax no. ${shop.taxNumber}`].filter(
       Boolean,
     ),
-    heading: `${sale.voidedAt ? 'Voided receipt' : 'Receipt'} ${sale.receiptNo ?? getProvisionalReference(sale.clientId)} · ${formattedTime}`,
+    heading: `${sale.status === 'voided' ? 'Voided receipt' : 'Receipt'} ${sale.receiptNo ?? getProvisionalReference(sale.clientId)} · ${formattedTime}`,
     code: getReceiptCode(sale),
     itemRows: sale.lines.map(line => ({
       ...createRow(`${line.qty} × ${line.title}`, line.lineTotal),

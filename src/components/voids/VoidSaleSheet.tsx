@@ -42,7 +42,7 @@ export function VoidSaleSheet({sale: initialSale, onClose}: VoidSaleSheetProps) 
   const [needsApproval, setNeedsApproval] = useState(false);
   const {sale, stage} = reversal;
   const refundDue = calculateRefundDue(sale);
-  const failedRefund = sale.payments.findLast(payment => payment.amount < 0 && payment.status === 'failed');
+  const failedRefund = sale.payments.filter(payment => payment.amount < 0 && payment.status === 'failed').at(-1);
   const pendingPayment = sale.payments.find(payment => payment.status === 'pending');
   const buttonProps = {isLoading: isRunning, disabledReason: offlineReason};
 

@@ -10,8 +10,8 @@ export const addTagTypes = [
   "Reports",
   "SpecialOrders",
   "Returns",
-  "ParkedBaskets",
   "WebOrders",
+  "ParkedBaskets",
   "Website",
 ] as const;
 const injectedRtkApi = api
@@ -261,6 +261,20 @@ const injectedRtkApi = api
         }),
         providesTags: ["Customers"],
       }),
+      listStalePayments: build.query<
+        ListStalePaymentsApiResponse,
+        ListStalePaymentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/stale`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            tillId: queryArg.tillId,
+          },
+        }),
+        providesTags: [],
+      }),
       settlePayment: build.mutation<
         SettlePaymentApiResponse,
         SettlePaymentApiArg
@@ -270,7 +284,14 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.settlePaymentBody,
         }),
-        invalidatesTags: ["Sales", "Titles", "Returns", "Customers"],
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Returns",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -373,7 +394,13 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.createSaleBody,
         }),
-        invalidatesTags: ["Sales", "Titles"],
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
       }),
       getSaleDetails: build.query<
         GetSaleDetailsApiResponse,
@@ -529,11 +556,59 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.addSalePaymentBody,
         }),
-        invalidatesTags: ["Sales", "Titles"],
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
       }),
       getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
         query: (queryArg) => ({ url: `/sales/${queryArg.id}` }),
         providesTags: ["Sales"],
+      }),
+      abandonSale: build.mutation<AbandonSaleApiResponse, AbandonSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/abandon`,
+          method: "POST",
+          body: queryArg.abandonSaleBody,
+        }),
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
+      }),
+      voidSale: build.mutation<VoidSaleApiResponse, VoidSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/void`,
+          method: "POST",
+          body: queryArg.voidSaleBody,
+        }),
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
+      }),
+      refundSale: build.mutation<RefundSaleApiResponse, RefundSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/refunds`,
+          method: "POST",
+          body: queryArg.refundSaleBody,
+        }),
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
       }),
       getShop: build.query<GetShopApiResponse, GetShopApiArg>({
         query: () => ({ url: `/shop` }),
@@ -892,6 +967,13 @@ export type GetStatementApiArg = {
   from: string;
   to: string;
 };
+export type ListStalePaymentsApiResponse =
+  /** status 200 List a till's card payments that have been pending for over five minutes */ PaymentPage;
+export type ListStalePaymentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  tillId: string;
+};
 export type SettlePaymentApiResponse =
   /** status 200 Report the reader's outcome for a pending card payment or refund */ Payment;
 export type SettlePaymentApiArg = {
@@ -1049,6 +1131,24 @@ export type AddSalePaymentApiArg = {
 export type GetSaleApiResponse = /** status 200 Get a sale */ Sale;
 export type GetSaleApiArg = {
   id: string;
+};
+export type AbandonSaleApiResponse =
+  /** status 200 Cancel an open sale and reverse its payments; a repeat changes nothing */ Sale;
+export type AbandonSaleApiArg = {
+  id: string;
+  abandonSaleBody: AbandonSaleBody;
+};
+export type VoidSaleApiResponse =
+  /** status 200 Void a paid sale on its day, as a manager or with a manager's approval; a repeat changes nothing */ Sale;
+export type VoidSaleApiArg = {
+  id: string;
+  voidSaleBody: VoidSaleBody;
+};
+export type RefundSaleApiResponse =
+  /** status 200 Pay back a sale's refundDue, once per clientId */ Sale;
+export type RefundSaleApiArg = {
+  id: string;
+  refundSaleBody: RefundSaleBody;
 };
 export type GetShopApiResponse = /** status 200 Get the shop */ Shop;
 export type GetShopApiArg = void;
@@ -1455,6 +1555,10 @@ export type Statement = {
     amount: number;
   }[];
 };
+export type PaymentPage = {
+  items: Payment[];
+  nextCursor: string | null;
+};
 export type SettlePaymentBody = {
   status: "succeeded" | "failed";
   processorRef?: string | null;
@@ -1796,6 +1900,19 @@ export type AddSalePaymentBody = {
   isPending?: boolean;
   reference?: string;
 };
+export type AbandonSaleBody = {
+  tillId?: string;
+};
+export type VoidSaleBody = {
+  tillId?: string;
+  reason?: string;
+  approval?: PinCredentials;
+};
+export type RefundSaleBody = {
+  tillId?: string;
+  clientId: string;
+  cardRefundTender?: "card" | "cash" | "account";
+};
 export type CreateShopBody = {
   name: string;
   currency: string;
@@ -2088,6 +2205,8 @@ export const {
   useLazyListAccountEntriesQuery,
   useGetStatementQuery,
   useLazyGetStatementQuery,
+  useListStalePaymentsQuery,
+  useLazyListStalePaymentsQuery,
   useSettlePaymentMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -2132,6 +2251,9 @@ export const {
   useAddSalePaymentMutation,
   useGetSaleQuery,
   useLazyGetSaleQuery,
+  useAbandonSaleMutation,
+  useVoidSaleMutation,
+  useRefundSaleMutation,
   useGetShopQuery,
   useLazyGetShopQuery,
   useCreateShopMutation,
