@@ -31,10 +31,12 @@ export const SUPPLIER_RETURN_ACTIONS = {
 export const SPECIAL_ORDER_STATUSES = ['waiting', 'ready', 'collected', 'cancelled'] as const;
 export type SpecialOrderStatus = (typeof SPECIAL_ORDER_STATUSES)[number];
 
+export const OPEN_SPECIAL_ORDER_STATUSES: SpecialOrderStatus[] = ['waiting', 'ready'];
+
 export const SPECIAL_ORDER_ACTIONS = {
   reserve: ['waiting'],
   collect: ['ready'],
-  cancel: ['waiting', 'ready'],
+  cancel: OPEN_SPECIAL_ORDER_STATUSES,
 } satisfies Record<string, SpecialOrderStatus[]>;
 
 export const SPECIAL_ORDER_SOURCES = ['shop', 'website'] as const;

@@ -1,12 +1,15 @@
 import {Injectable} from '@nestjs/common';
-import {DataSource} from 'typeorm';
+import {Any, DataSource} from 'typeorm';
 import {ConflictError, NotFoundError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {loadPage, type Page} from '../common/pagination.js';
 import {Customer} from '../customers/customer.entity.js';
-import type {SpecialOrderSource} from '../domain/ordering.js';
+import {OPEN_SPECIAL_ORDER_STATUSES, type SpecialOrderSource} from '../domain/ordering.js';
 import {LiveUpdatesGateway} from '../live-updates/live-updates.gateway.js';
+import {buildContainsCondition} from '../suppliers/suppliers.service.js';
 import {Title} from '../titles/title.entity.js';
 import {SpecialOrder} from './special-order.entity.js';
+import type {ListSpecialOrdersQuery} from './special-orders.schemas.js';
 
 export interface SpecialOrderRequest {
   clientId: string;
@@ -36,6 +39,24 @@ export class SpecialOrdersService {
     );
     this.liveUpdates.publishChange(request.shopId, ['SpecialOrders']);
     return order;
+  }
+
+  listSpecialOrders(shopId: string, {status, q, ...pageQuery}: ListSpecialOrdersQuery): Promise<Page<SpecialOrder>> {
+    const builder = this.dataSource
+      .createQueryBuilder(SpecialOrder, 'request')
+      .innerJoinAndSelect('request.title', 'title')
+      .where({shopId, status: status === 'open' ? Any(OPEN_SPECIAL_ORDER_STATUSES) : status});
+    if (q) builder.andWhere(buildContainsCondition('request.name', 'request.phone', 'title.title', 'title.isbn'), {q});
+    return loadPage(builder, pageQuery, {keys: ['createdAt', 'id'], direction: 'DESC'});
+  }
+
+  async countOpenOrders(shopId: string): Promise<{openCount: number}> {
+    return {
+      openCount: await this.dataSource.manager.countBy(SpecialOrder, {
+        shopId,
+        status: Any(OPEN_SPECIAL_ORDER_STATUSES),
+      }),
+    };
   }
 
   async getSpecialOrder(shopId: string, id: string): Promise<SpecialOrder> {

@@ -11,7 +11,10 @@ export const addTagTypes = [
   "SpecialOrders",
   "Returns",
   "WebOrders",
+  "PurchaseOrders",
   "ParkedBaskets",
+  "SupplierReturns",
+  "Suppliers",
   "Website",
 ] as const;
 const injectedRtkApi = api
@@ -419,6 +422,196 @@ const injectedRtkApi = api
           invalidatesTags: [],
         },
       ),
+      listPurchaseOrders: build.query<
+        ListPurchaseOrdersApiResponse,
+        ListPurchaseOrdersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            status: queryArg.status,
+            supplierId: queryArg.supplierId,
+          },
+        }),
+        providesTags: ["PurchaseOrders"],
+      }),
+      createPurchaseOrder: build.mutation<
+        CreatePurchaseOrderApiResponse,
+        CreatePurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders`,
+          method: "POST",
+          body: queryArg.createPurchaseOrderBody,
+        }),
+        invalidatesTags: ["PurchaseOrders"],
+      }),
+      getPurchaseOrder: build.query<
+        GetPurchaseOrderApiResponse,
+        GetPurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({ url: `/purchase-orders/${queryArg.id}` }),
+        providesTags: ["PurchaseOrders"],
+      }),
+      updatePurchaseOrder: build.mutation<
+        UpdatePurchaseOrderApiResponse,
+        UpdatePurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updatePurchaseOrderBody,
+        }),
+        invalidatesTags: ["PurchaseOrders"],
+      }),
+      sendPurchaseOrder: build.mutation<
+        SendPurchaseOrderApiResponse,
+        SendPurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}/send`,
+          method: "POST",
+        }),
+        invalidatesTags: ["PurchaseOrders"],
+      }),
+      closePurchaseOrder: build.mutation<
+        ClosePurchaseOrderApiResponse,
+        ClosePurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["PurchaseOrders"],
+      }),
+      cancelPurchaseOrder: build.mutation<
+        CancelPurchaseOrderApiResponse,
+        CancelPurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["PurchaseOrders"],
+      }),
+      receivePurchaseOrder: build.mutation<
+        ReceivePurchaseOrderApiResponse,
+        ReceivePurchaseOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/purchase-orders/${queryArg.id}/deliveries`,
+          method: "POST",
+          body: queryArg.receiveOrderBody,
+        }),
+        invalidatesTags: ["PurchaseOrders", "SpecialOrders", "Titles"],
+      }),
+      receiveWithoutOrder: build.mutation<
+        ReceiveWithoutOrderApiResponse,
+        ReceiveWithoutOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/deliveries`,
+          method: "POST",
+          body: queryArg.receiveWithoutOrderBody,
+        }),
+        invalidatesTags: ["PurchaseOrders", "SpecialOrders", "Titles"],
+      }),
+      listOrderSuggestions: build.query<
+        ListOrderSuggestionsApiResponse,
+        ListOrderSuggestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/order-suggestions`,
+          params: {
+            basis: queryArg.basis,
+            supplierId: queryArg.supplierId,
+            scope: queryArg.scope,
+            excludedOrderId: queryArg.excludedOrderId,
+          },
+        }),
+        providesTags: [],
+      }),
+      lookUpTitleDemand: build.mutation<
+        LookUpTitleDemandApiResponse,
+        LookUpTitleDemandApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/order-suggestions/lookup`,
+          method: "POST",
+          body: queryArg.lookUpTitlesBody,
+        }),
+        invalidatesTags: [],
+      }),
+      listOpenOrderLines: build.query<
+        ListOpenOrderLinesApiResponse,
+        ListOpenOrderLinesApiArg
+      >({
+        query: (queryArg) => ({ url: `/titles/${queryArg.id}/open-orders` }),
+        providesTags: ["PurchaseOrders"],
+      }),
+      listSpecialOrders: build.query<
+        ListSpecialOrdersApiResponse,
+        ListSpecialOrdersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/special-orders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["SpecialOrders"],
+      }),
+      createSpecialOrder: build.mutation<
+        CreateSpecialOrderApiResponse,
+        CreateSpecialOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/special-orders`,
+          method: "POST",
+          body: queryArg.createSpecialOrderBody,
+        }),
+        invalidatesTags: ["SpecialOrders"],
+      }),
+      countSpecialOrders: build.query<
+        CountSpecialOrdersApiResponse,
+        CountSpecialOrdersApiArg
+      >({
+        query: () => ({ url: `/special-orders/count` }),
+        providesTags: ["SpecialOrders"],
+      }),
+      getSpecialOrder: build.query<
+        GetSpecialOrderApiResponse,
+        GetSpecialOrderApiArg
+      >({
+        query: (queryArg) => ({ url: `/special-orders/${queryArg.id}` }),
+        providesTags: ["SpecialOrders", "Titles"],
+      }),
+      reserveSpecialOrder: build.mutation<
+        ReserveSpecialOrderApiResponse,
+        ReserveSpecialOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/special-orders/${queryArg.id}/reserve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["SpecialOrders", "Titles"],
+      }),
+      cancelSpecialOrder: build.mutation<
+        CancelSpecialOrderApiResponse,
+        CancelSpecialOrderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/special-orders/${queryArg.id}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["SpecialOrders", "Titles"],
+      }),
       listParkedBaskets: build.query<
         ListParkedBasketsApiResponse,
         ListParkedBasketsApiArg
@@ -629,6 +822,121 @@ const injectedRtkApi = api
           body: queryArg.updateShopBody,
         }),
         invalidatesTags: ["Shop"],
+      }),
+      listSupplierReturns: build.query<
+        ListSupplierReturnsApiResponse,
+        ListSupplierReturnsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supplier-returns`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["SupplierReturns"],
+      }),
+      createSupplierReturn: build.mutation<
+        CreateSupplierReturnApiResponse,
+        CreateSupplierReturnApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supplier-returns`,
+          method: "POST",
+          body: queryArg.createSupplierReturnBody,
+        }),
+        invalidatesTags: ["SupplierReturns"],
+      }),
+      getSupplierReturn: build.query<
+        GetSupplierReturnApiResponse,
+        GetSupplierReturnApiArg
+      >({
+        query: (queryArg) => ({ url: `/supplier-returns/${queryArg.id}` }),
+        providesTags: ["SupplierReturns"],
+      }),
+      replaceSupplierReturn: build.mutation<
+        ReplaceSupplierReturnApiResponse,
+        ReplaceSupplierReturnApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supplier-returns/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.supplierReturnDraft,
+        }),
+        invalidatesTags: ["SupplierReturns"],
+      }),
+      shipSupplierReturn: build.mutation<
+        ShipSupplierReturnApiResponse,
+        ShipSupplierReturnApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supplier-returns/${queryArg.id}/ship`,
+          method: "POST",
+          body: queryArg.shipSupplierReturnBody,
+        }),
+        invalidatesTags: ["SupplierReturns", "Titles"],
+      }),
+      recordSupplierCredit: build.mutation<
+        RecordSupplierCreditApiResponse,
+        RecordSupplierCreditApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supplier-returns/${queryArg.id}/credit`,
+          method: "PUT",
+          body: queryArg.supplierCreditBody,
+        }),
+        invalidatesTags: ["SupplierReturns"],
+      }),
+      cancelSupplierReturn: build.mutation<
+        CancelSupplierReturnApiResponse,
+        CancelSupplierReturnApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/supplier-returns/${queryArg.id}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["SupplierReturns"],
+      }),
+      listSuppliers: build.query<ListSuppliersApiResponse, ListSuppliersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/suppliers`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              q: queryArg.q,
+            },
+          }),
+          providesTags: ["Suppliers"],
+        },
+      ),
+      createSupplier: build.mutation<
+        CreateSupplierApiResponse,
+        CreateSupplierApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suppliers`,
+          method: "POST",
+          body: queryArg.createSupplierBody,
+        }),
+        invalidatesTags: ["Suppliers"],
+      }),
+      getSupplier: build.query<GetSupplierApiResponse, GetSupplierApiArg>({
+        query: (queryArg) => ({ url: `/suppliers/${queryArg.id}` }),
+        providesTags: ["Suppliers"],
+      }),
+      updateSupplier: build.mutation<
+        UpdateSupplierApiResponse,
+        UpdateSupplierApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suppliers/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.updateSupplierBody,
+        }),
+        invalidatesTags: ["Suppliers", "PurchaseOrders", "SupplierReturns"],
       }),
       listTitles: build.query<ListTitlesApiResponse, ListTitlesApiArg>({
         query: (queryArg) => ({
@@ -1057,6 +1365,106 @@ export type EmailReceiptApiResponse =
 export type EmailReceiptApiArg = {
   emailReceiptBody: EmailReceiptBody;
 };
+export type ListPurchaseOrdersApiResponse =
+  /** status 200 List purchase orders, newest first */ PurchaseOrderPage;
+export type ListPurchaseOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+  status?: "draft" | "sent" | "partReceived" | "received" | "cancelled";
+  supplierId?: string;
+};
+export type CreatePurchaseOrderApiResponse =
+  /** status 201 Create a draft purchase order */ PurchaseOrder;
+export type CreatePurchaseOrderApiArg = {
+  createPurchaseOrderBody: CreatePurchaseOrderBody;
+};
+export type GetPurchaseOrderApiResponse =
+  /** status 200 Get a purchase order with its lines and deliveries */ PurchaseOrder;
+export type GetPurchaseOrderApiArg = {
+  id: string;
+};
+export type UpdatePurchaseOrderApiResponse =
+  /** status 200 Change a draft; lines that are not named are kept */ PurchaseOrder;
+export type UpdatePurchaseOrderApiArg = {
+  id: string;
+  updatePurchaseOrderBody: UpdatePurchaseOrderBody;
+};
+export type SendPurchaseOrderApiResponse =
+  /** status 200 Mark a draft as sent and set its due date */ PurchaseOrder;
+export type SendPurchaseOrderApiArg = {
+  id: string;
+};
+export type ClosePurchaseOrderApiResponse =
+  /** status 200 Close a part-received order short */ PurchaseOrder;
+export type ClosePurchaseOrderApiArg = {
+  id: string;
+};
+export type CancelPurchaseOrderApiResponse =
+  /** status 200 Cancel an order, keeping the stock that has arrived */ PurchaseOrder;
+export type CancelPurchaseOrderApiArg = {
+  id: string;
+};
+export type ReceivePurchaseOrderApiResponse =
+  /** status 201 Receive a delivery against a purchase order */ DeliveryResult;
+export type ReceivePurchaseOrderApiArg = {
+  id: string;
+  receiveOrderBody: ReceiveOrderBody;
+};
+export type ReceiveWithoutOrderApiResponse =
+  /** status 201 Receive a delivery that has no order */ DeliveryResult;
+export type ReceiveWithoutOrderApiArg = {
+  receiveWithoutOrderBody: ReceiveWithoutOrderBody;
+};
+export type ListOrderSuggestionsApiResponse =
+  /** status 200 Suggest titles and quantities for a purchase order */ TitleDemandList;
+export type ListOrderSuggestionsApiArg = {
+  basis?: "reorderLevel" | "sales";
+  supplierId?: string;
+  scope?: "shop" | "supplier";
+  excludedOrderId?: string;
+};
+export type LookUpTitleDemandApiResponse =
+  /** status 200 Get the cost, stock and demand of given titles */ TitleDemandList;
+export type LookUpTitleDemandApiArg = {
+  lookUpTitlesBody: LookUpTitlesBody;
+};
+export type ListOpenOrderLinesApiResponse =
+  /** status 200 List a title's outstanding order lines, earliest due first */ OpenOrderLines;
+export type ListOpenOrderLinesApiArg = {
+  id: string;
+};
+export type ListSpecialOrdersApiResponse =
+  /** status 200 List special orders, newest first */ SpecialOrderPage;
+export type ListSpecialOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+  status?: "open" | "waiting" | "ready" | "collected" | "cancelled";
+};
+export type CreateSpecialOrderApiResponse =
+  /** status 201 Order a title for a customer */ SpecialOrder;
+export type CreateSpecialOrderApiArg = {
+  createSpecialOrderBody: CreateSpecialOrderBody;
+};
+export type CountSpecialOrdersApiResponse =
+  /** status 200 Count the waiting and ready special orders */ SpecialOrderCount;
+export type CountSpecialOrdersApiArg = void;
+export type GetSpecialOrderApiResponse =
+  /** status 200 Get a special order */ SpecialOrder;
+export type GetSpecialOrderApiArg = {
+  id: string;
+};
+export type ReserveSpecialOrderApiResponse =
+  /** status 200 Reserve the copies from available stock */ SpecialOrder;
+export type ReserveSpecialOrderApiArg = {
+  id: string;
+};
+export type CancelSpecialOrderApiResponse =
+  /** status 200 Cancel a special order and release its copies */ SpecialOrder;
+export type CancelSpecialOrderApiArg = {
+  id: string;
+};
 export type ListParkedBasketsApiResponse =
   /** status 200 List parked baskets, newest first */ ParkedBasketPage;
 export type ListParkedBasketsApiArg = {
@@ -1161,6 +1569,69 @@ export type UpdateShopApiResponse =
   /** status 200 Change the shop settings */ Shop;
 export type UpdateShopApiArg = {
   updateShopBody: UpdateShopBody;
+};
+export type ListSupplierReturnsApiResponse =
+  /** status 200 List supplier returns, newest first */ SupplierReturnPage;
+export type ListSupplierReturnsApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+  status?: "draft" | "shipped" | "credited" | "cancelled";
+};
+export type CreateSupplierReturnApiResponse =
+  /** status 201 Create a draft supplier return */ SupplierReturn;
+export type CreateSupplierReturnApiArg = {
+  createSupplierReturnBody: CreateSupplierReturnBody;
+};
+export type GetSupplierReturnApiResponse =
+  /** status 200 Get a supplier return with its lines */ SupplierReturn;
+export type GetSupplierReturnApiArg = {
+  id: string;
+};
+export type ReplaceSupplierReturnApiResponse =
+  /** status 200 Replace a draft supplier return */ SupplierReturn;
+export type ReplaceSupplierReturnApiArg = {
+  id: string;
+  supplierReturnDraft: SupplierReturnDraft;
+};
+export type ShipSupplierReturnApiResponse =
+  /** status 200 Take a return's copies out of stock */ SupplierReturn;
+export type ShipSupplierReturnApiArg = {
+  id: string;
+  shipSupplierReturnBody: ShipSupplierReturnBody;
+};
+export type RecordSupplierCreditApiResponse =
+  /** status 200 Record the credit received so far */ SupplierReturn;
+export type RecordSupplierCreditApiArg = {
+  id: string;
+  supplierCreditBody: SupplierCreditBody;
+};
+export type CancelSupplierReturnApiResponse =
+  /** status 200 Cancel a draft supplier return */ SupplierReturn;
+export type CancelSupplierReturnApiArg = {
+  id: string;
+};
+export type ListSuppliersApiResponse =
+  /** status 200 List suppliers by name */ SupplierPage;
+export type ListSuppliersApiArg = {
+  cursor?: string;
+  limit?: number;
+  q?: string;
+};
+export type CreateSupplierApiResponse =
+  /** status 201 Create a supplier */ Supplier;
+export type CreateSupplierApiArg = {
+  createSupplierBody: CreateSupplierBody;
+};
+export type GetSupplierApiResponse = /** status 200 Get a supplier */ Supplier;
+export type GetSupplierApiArg = {
+  id: string;
+};
+export type UpdateSupplierApiResponse =
+  /** status 200 Change a supplier */ Supplier;
+export type UpdateSupplierApiArg = {
+  id: string;
+  updateSupplierBody: UpdateSupplierBody;
 };
 export type ListTitlesApiResponse =
   /** status 200 List or search titles */ TitlePage;
@@ -1754,6 +2225,200 @@ export type EmailReceiptBody = {
   email: string;
   isGift?: boolean;
 };
+export type Supplier = {
+  id: string;
+  name: string;
+  email: string;
+  accountRef: string;
+  leadDays: number;
+  discountPct: number;
+};
+export type PurchaseOrderSummary = {
+  id: string;
+  number: number;
+  status: "draft" | "sent" | "partReceived" | "received" | "cancelled";
+  supplierId: string;
+  supplier: Supplier;
+  note: string;
+  qtyOrdered: number;
+  qtyReceived: number;
+  qtyOutstanding: number;
+  total: number;
+  createdAt: string;
+  sentAt: string | null;
+  dueDate: string | null;
+};
+export type PurchaseOrderPage = {
+  items: PurchaseOrderSummary[];
+  nextCursor: string | null;
+};
+export type LineTitle = {
+  id: string;
+  isbn: string | null;
+  barcode: string | null;
+  title: string;
+  author: string;
+  location: string;
+  priceMinor: number;
+  costMinor: number;
+  supplierId: string | null;
+  onHand: number;
+  reserved: number;
+};
+export type PurchaseOrderLine = {
+  titleId: string;
+  title: LineTitle;
+  qtyOrdered: number;
+  qtyReceived: number;
+  unitCost: number;
+};
+export type PurchaseOrder = {
+  id: string;
+  number: number;
+  status: "draft" | "sent" | "partReceived" | "received" | "cancelled";
+  supplierId: string;
+  supplier: Supplier;
+  note: string;
+  qtyOrdered: number;
+  qtyReceived: number;
+  qtyOutstanding: number;
+  total: number;
+  createdAt: string;
+  sentAt: string | null;
+  dueDate: string | null;
+  lines: PurchaseOrderLine[];
+  deliveries: {
+    id: string;
+    reference: string;
+    qty: number;
+    staff: {
+      name: string;
+    };
+    at: string;
+  }[];
+};
+export type CreatePurchaseOrderBody = {
+  clientId: string;
+  supplierId: string;
+  note?: string;
+  lines: {
+    titleId: string;
+    qtyOrdered: number;
+    unitCost?: number;
+  }[];
+};
+export type UpdatePurchaseOrderBody = {
+  supplierId?: string;
+  note?: string;
+  lines?: {
+    titleId: string;
+    qtyOrdered: number;
+    unitCost?: number;
+  }[];
+  removedTitleIds?: string[];
+};
+export type SpecialOrder = {
+  id: string;
+  titleId: string;
+  title: LineTitle;
+  qty: number;
+  reservedQty: number;
+  status: "waiting" | "ready" | "collected" | "cancelled";
+  source: "shop" | "website";
+  customerId: string | null;
+  name: string;
+  email: string;
+  phone: string;
+  note: string;
+  createdAt: string;
+  readyAt: string | null;
+  closedAt: string | null;
+};
+export type DeliveryResult = {
+  qty: number;
+  purchaseOrder: PurchaseOrderSummary;
+  allocations: {
+    qty: number;
+    specialOrder: SpecialOrder;
+  }[];
+};
+export type ReceiveOrderBody = {
+  clientId: string;
+  reference?: string;
+  lines: {
+    titleId: string;
+    qty: number;
+    unitCost?: number;
+  }[];
+  updatesCosts?: boolean;
+  isExcessConfirmed?: boolean;
+};
+export type ReceiveWithoutOrderBody = {
+  clientId: string;
+  reference?: string;
+  lines: {
+    titleId: string;
+    qty: number;
+    unitCost?: number;
+  }[];
+  updatesCosts?: boolean;
+  supplierId: string;
+};
+export type TitleDemand = {
+  id: string;
+  isbn: string | null;
+  barcode: string | null;
+  title: string;
+  author: string;
+  location: string;
+  priceMinor: number;
+  costMinor: number;
+  supplierId: string | null;
+  onHand: number;
+  reserved: number;
+  reorderLevel: number | null;
+  onOrderQty: number;
+  draftQty: number;
+  specialOrderQty: number;
+  recentlySoldQty: number;
+  suggestedQty: number;
+};
+export type TitleDemandList = {
+  items: TitleDemand[];
+  remainingCount: number;
+};
+export type LookUpTitlesBody = {
+  titleIds: string[];
+  excludedOrderId?: string;
+};
+export type OpenOrderLine = {
+  purchaseOrderId: string;
+  number: number;
+  status: "draft" | "sent" | "partReceived" | "received" | "cancelled";
+  supplierName: string;
+  dueDate: string | null;
+  qtyOutstanding: number;
+};
+export type OpenOrderLines = {
+  items: OpenOrderLine[];
+};
+export type SpecialOrderPage = {
+  items: SpecialOrder[];
+  nextCursor: string | null;
+};
+export type CreateSpecialOrderBody = {
+  clientId: string;
+  titleId: string;
+  qty: number;
+  customerId?: string;
+  name: string;
+  email?: string | "";
+  phone?: string;
+  note?: string;
+};
+export type SpecialOrderCount = {
+  openCount: number;
+};
 export type ParkedBasket = {
   id: string;
   shopId: string;
@@ -1937,6 +2602,90 @@ export type UpdateShopBody = {
   address?: string;
   phone?: string;
   taxNumber?: string;
+};
+export type SupplierReturnSummary = {
+  id: string;
+  number: number;
+  status: "draft" | "shipped" | "credited" | "cancelled";
+  supplierId: string;
+  supplier: Supplier;
+  authorisationRef: string;
+  qty: number;
+  expectedCredit: number;
+  receivedCredit: number;
+  creditRef: string;
+  createdAt: string;
+  shippedAt: string | null;
+};
+export type SupplierReturnPage = {
+  items: SupplierReturnSummary[];
+  nextCursor: string | null;
+};
+export type SupplierReturn = {
+  id: string;
+  number: number;
+  status: "draft" | "shipped" | "credited" | "cancelled";
+  supplierId: string;
+  supplier: Supplier;
+  authorisationRef: string;
+  qty: number;
+  expectedCredit: number;
+  receivedCredit: number;
+  creditRef: string;
+  createdAt: string;
+  shippedAt: string | null;
+  lines: {
+    titleId: string;
+    title: LineTitle;
+    qty: number;
+    unitCost: number;
+  }[];
+};
+export type CreateSupplierReturnBody = {
+  supplierId: string;
+  authorisationRef?: string;
+  lines: {
+    titleId: string;
+    qty: number;
+    unitCost?: number;
+  }[];
+  clientId: string;
+};
+export type SupplierReturnDraft = {
+  supplierId: string;
+  authorisationRef?: string;
+  lines: {
+    titleId: string;
+    qty: number;
+    unitCost?: number;
+  }[];
+};
+export type ShipSupplierReturnBody = {
+  authorisationRef?: string;
+};
+export type SupplierCreditBody = {
+  receivedCredit: number;
+  creditRef?: string;
+  isFinal?: boolean;
+};
+export type SupplierPage = {
+  items: Supplier[];
+  nextCursor: string | null;
+};
+export type CreateSupplierBody = {
+  name: string;
+  email?: string | "";
+  accountRef?: string;
+  leadDays?: number;
+  discountPct?: number;
+  clientId?: string;
+};
+export type UpdateSupplierBody = {
+  name?: string;
+  email?: string | "";
+  accountRef?: string;
+  leadDays?: number;
+  discountPct?: number;
 };
 export type TitlePage = {
   items: Title[];
@@ -2228,6 +2977,31 @@ export const {
   useGetSaleDetailsQuery,
   useLazyGetSaleDetailsQuery,
   useEmailReceiptMutation,
+  useListPurchaseOrdersQuery,
+  useLazyListPurchaseOrdersQuery,
+  useCreatePurchaseOrderMutation,
+  useGetPurchaseOrderQuery,
+  useLazyGetPurchaseOrderQuery,
+  useUpdatePurchaseOrderMutation,
+  useSendPurchaseOrderMutation,
+  useClosePurchaseOrderMutation,
+  useCancelPurchaseOrderMutation,
+  useReceivePurchaseOrderMutation,
+  useReceiveWithoutOrderMutation,
+  useListOrderSuggestionsQuery,
+  useLazyListOrderSuggestionsQuery,
+  useLookUpTitleDemandMutation,
+  useListOpenOrderLinesQuery,
+  useLazyListOpenOrderLinesQuery,
+  useListSpecialOrdersQuery,
+  useLazyListSpecialOrdersQuery,
+  useCreateSpecialOrderMutation,
+  useCountSpecialOrdersQuery,
+  useLazyCountSpecialOrdersQuery,
+  useGetSpecialOrderQuery,
+  useLazyGetSpecialOrderQuery,
+  useReserveSpecialOrderMutation,
+  useCancelSpecialOrderMutation,
   useListParkedBasketsQuery,
   useLazyListParkedBasketsQuery,
   useParkBasketMutation,
@@ -2258,6 +3032,21 @@ export const {
   useLazyGetShopQuery,
   useCreateShopMutation,
   useUpdateShopMutation,
+  useListSupplierReturnsQuery,
+  useLazyListSupplierReturnsQuery,
+  useCreateSupplierReturnMutation,
+  useGetSupplierReturnQuery,
+  useLazyGetSupplierReturnQuery,
+  useReplaceSupplierReturnMutation,
+  useShipSupplierReturnMutation,
+  useRecordSupplierCreditMutation,
+  useCancelSupplierReturnMutation,
+  useListSuppliersQuery,
+  useLazyListSuppliersQuery,
+  useCreateSupplierMutation,
+  useGetSupplierQuery,
+  useLazyGetSupplierQuery,
+  useUpdateSupplierMutation,
   useListTitlesQuery,
   useLazyListTitlesQuery,
   useCreateTitleMutation,

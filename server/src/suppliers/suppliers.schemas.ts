@@ -1,0 +1,64 @@
+import {z} from 'zod';
+import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
+import {createTextSchema, emailSchema, idSchema, percentSchema} from '../common/schemas.js';
+import {LIMITS} from '../domain/limits.js';
+import {MAX_DOCUMENT_LINE_COUNT, MAX_LEAD_DAYS} from '../domain/ordering.js';
+
+const supplierFieldsSchema = z.object({
+  name: createTextSchema(LIMITS.nameLength).min(1),
+  email: emailSchema.or(z.literal('')),
+  accountRef: createTextSchema(LIMITS.shortTextLength),
+  leadDays: z.int32().min(0).max(MAX_LEAD_DAYS),
+  discountPct: percentSchema,
+});
+
+export const createSupplierSchema = supplierFieldsSchema
+  .partial()
+  .required({name: true})
+  .extend({clientId: idSchema.optional()})
+  .meta({id: 'CreateSupplierBody'});
+export type CreateSupplierBody = z.infer<typeof createSupplierSchema>;
+
+export const updateSupplierSchema = supplierFieldsSchema.partial().meta({id: 'UpdateSupplierBody'});
+export type UpdateSupplierBody = z.infer<typeof updateSupplierSchema>;
+
+export const textSearchSchema = pageQuerySchema.extend({q: createTextSchema(LIMITS.queryLength).default('')});
+export type TextSearchQuery = z.infer<typeof textSearchSchema>;
+
+export const supplierSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    email: z.string(),
+    accountRef: z.string(),
+    leadDays: z.int(),
+    discountPct: z.number(),
+  })
+  .meta({id: 'Supplier'});
+
+export const supplierPageSchema = createPageSchema(supplierSchema).meta({id: 'SupplierPage'});
+
+/** The lines of a request for a supplier document: at most one per title. */
+export function createLinesSchema<Line extends z.ZodType<{titleId: string}>>(lineSchema: Line) {
+  return z
+    .array(lineSchema)
+    .max(MAX_DOCUMENT_LINE_COUNT)
+    .refine(lines => new Set(lines.map(line => line.titleId)).size === lines.length, 'must not repeat a titleId');
+}
+
+/** What a line of a supplier document shows of its title. */
+export const lineTitleSchema = z
+  .object({
+    id: z.string(),
+    isbn: z.string().nullable(),
+    barcode: z.string().nullable(),
+    title: z.string(),
+    author: z.string(),
+    location: z.string(),
+    priceMinor: z.int(),
+    costMinor: z.int(),
+    supplierId: z.string().nullable(),
+    onHand: z.int(),
+    reserved: z.int(),
+  })
+  .meta({id: 'LineTitle'});
