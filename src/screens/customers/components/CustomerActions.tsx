@@ -8,6 +8,7 @@ import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {usePermission} from '../../../hooks/useSession';
 import {useToast} from '../../../hooks/useToast';
 import {useEraseCustomerMutation, type Customer} from '../../../services/api';
+import {RecordPaymentSheet} from './RecordPaymentSheet';
 import {StatementSheet} from './StatementSheet';
 
 function EraseCustomerSheet({customer, onClose}: {customer: Customer; onClose: () => void}) {
@@ -78,6 +79,7 @@ export function CustomerActions({customer}: {customer: Customer}) {
           />
         )}
       </View>
+      {openSheet === 'payment' && <RecordPaymentSheet customer={customer} onClose={closeSheet} />}
       {openSheet === 'statement' && <StatementSheet customer={customer} onClose={closeSheet} />}
       {openSheet === 'erase' && <EraseCustomerSheet customer={customer} onClose={closeSheet} />}
     </View>

@@ -39,7 +39,7 @@ export function CustomerDetail({customerId}: {customerId: string}) {
             </View>
           }
           ListEmptyComponent={renderNoEntries()}
-          renderItem={({item}) => <AccountEntryRow entry={item} />}
+          renderItem={({item}) => <AccountEntryRow customerId={customerId} entry={item} />}
         />
       )}
     </QueryView>

@@ -1,0 +1,37 @@
+import {captureScreen, test} from './support';
+
+test('customers', async ({device, demoOwner}) => {
+  await device.signIn(demoOwner);
+  await device.addToBasket('Middlemarch');
+  await device.pressButton('Attach customer');
+  await captureScreen(device, 'customer-picker');
+  await device.pressButton(/^St Hilda/);
+  await captureScreen(device, 'till-customer');
+
+  await device.openSection('Customers');
+  await device.pressButton(/^St Hilda/);
+  await captureScreen(device, 'customers');
+  await device.pressButton('Record payment');
+  await captureScreen(device, 'customer-payment');
+  await device.pressButton('Close');
+  await device.pressButton('Statement');
+  await device.pressButton('3 months');
+  await captureScreen(device, 'customer-statement');
+  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Share PDF')]);
+  await download.saveAs('screenshots/statement.pdf');
+  await device.pressButton('Close');
+  await device.pressButton('Erase personal details');
+  await captureScreen(device, 'customer-erase');
+});
+
+test('no customers', async ({device, owner}) => {
+  await device.signIn(owner);
+  await device.openSection('Customers');
+  await captureScreen(device, 'customers-empty');
+  await device.pressButton('Add a customer');
+  await device.getField('E-mail').fill('office@');
+  await device.pressButton('Save customer');
+  await captureScreen(device, 'customer-form-errors');
+  await device.page.context().setOffline(true);
+  await captureScreen(device, 'customer-form-offline');
+});

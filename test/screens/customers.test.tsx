@@ -1,0 +1,165 @@
+import {screen} from '@testing-library/react-native';
+import {createFakeReaderServices} from '../support/createFakeReaderServices';
+import {buildPage, buildStaff, buildTitle} from '../support/factories';
+import {FakeServer} from '../support/FakeServer';
+import {fillField, openSection, pressButton, renderSignedInApp} from '../support/renderApp';
+
+function buildCustomer(fields = {}) {
+  return {
+    id: 'customer-1',
+    shopId: 'shop-1',
+    name: 'Abbey School',
+    email: '',
+    phone: '',
+    address: '',
+    notes: '',
+    creditLimitMinor: 5000,
+    balanceMinor: 4500,
+    discountPct: 0,
+    erasedAt: null,
+    createdAt: '2026-01-01T00:00:00.000Z',
+    ...fields,
+  };
+}
+
+function buildAccountPayment({clientId, tender, amount, tillId}) {
+  return {
+    id: clientId,
+    clientId,
+    saleId: null,
+    returnId: null,
+    customerId: 'customer-1',
+    refundedPaymentId: null,
+    tender,
+    isOnline: false,
+    amount,
+    tendered: null,
+    status: tender === 'card' ? 'pending' : 'succeeded',
+    processorRef: null,
+    cardName: null,
+    cardLastFour: null,
+    reference: '',
+    message: '',
+    tillId,
+    at: '2026-01-01T00:00:00.000Z',
+  };
+}
+
+const PAYMENTS_ROUTE = 'POST /customers/customer-1/payments';
+
+function createServer(customers) {
+  const server = new FakeServer();
+  server.setResponse('GET /customers', buildPage(customers));
+  server.setResponse('GET /customers/customer-1', customers[0] ?? {});
+  server.setResponse('GET /customers/customer-1/entries', buildPage([]));
+  server.setResponse(PAYMENTS_ROUTE, ({body}) => {
+    const payment = buildAccountPayment(body);
+    server.setResponse(`POST /payments/${payment.id}/settlement`, ({body: {status, message}}) => ({
+      ...payment,
+      status,
+      message,
+    }));
+    return payment;
+  });
+  return server;
+}
+
+async function openCustomer(options = {}) {
+  const {server} = await renderSignedInApp({server: createServer([buildCustomer()]), ...options});
+  await openSection('Customers');
+  await pressButton(/^Abbey School/);
+  return server;
+}
+
+describe('Customers', () => {
+  it('invites the first account customer', async () => {
+    await renderSignedInApp({server: createServer([])});
+
+    await openSection('Customers');
+
+    expect(await screen.findByText('Add an account customer')).toBeOnTheScreen();
+  });
+
+  it('does not let a bookseller edit the credit limit', async () => {
+    await openCustomer({staff: buildStaff({role: 'bookseller'})});
+
+    await pressButton('Edit');
+
+    expect(await screen.findByLabelText('Credit limit (GBP)')).toHaveProp('readOnly', true);
+  });
+
+  it('sends only the edited fields', async () => {
+    const server = await openCustomer();
+    await pressButton('Edit');
+
+    await fillField('Phone', '01632 960 221');
+    await pressButton('Save customer');
+
+    expect(server.getBodies('PATCH /customers/customer-1')).toEqual([{phone: '01632 960 221'}]);
+  });
+
+  it('says when a payment leaves the account in credit', async () => {
+    await openCustomer();
+    await pressButton('Record payment');
+
+    await fillField('Amount (GBP)', '50');
+
+    expect(await screen.findByText('Leaves £5.00 in credit.')).toBeOnTheScreen();
+  });
+
+  it('retries a payment with the same clientId after a server error', async () => {
+    const server = await openCustomer();
+    server.setResponse(PAYMENTS_ROUTE, {statusCode: 500, code: 'INTERNAL_ERROR', message: ''});
+    await pressButton('Record payment');
+
+    await pressButton('Record cash');
+    await pressButton('Record cash');
+
+    const [first, second] = server.getBodies(PAYMENTS_ROUTE);
+    expect(second.clientId).toBe(first.clientId);
+  });
+
+  it('charges once when a declined card is retried', async () => {
+    const {reader, readerServices} = await createFakeReaderServices();
+    reader.queueOutcome('decline', 0);
+    reader.queueOutcome('approve', 0);
+    await openCustomer(readerServices);
+    await pressButton('Record payment');
+    await pressButton('Card');
+
+    await pressButton('Charge card');
+    await screen.findByText('Not enough funds on the card.');
+    await pressButton('Charge card');
+
+    expect(await screen.findByText('Payment of £45.00 recorded')).toBeOnTheScreen();
+    expect(await reader.listTransactions()).toMatchObject([{amount: 4500}]);
+  });
+});
+
+describe("The basket's customer", () => {
+  async function attachDiscountedCustomer() {
+    await renderSignedInApp({
+      server: createServer([buildCustomer({discountPct: 10})]),
+      titles: [buildTitle({title: 'Middlemarch', priceMinor: 1000}), buildTitle({title: 'Emma', priceMinor: 2000})],
+    });
+    await pressButton(/^Middlemarch/);
+    await pressButton('Attach customer');
+    await pressButton(/^Abbey School/);
+  }
+
+  it('applies the standing discount to earlier and later lines', async () => {
+    await attachDiscountedCustomer();
+
+    await pressButton(/^Emma/);
+
+    expect(await screen.findByLabelText('Total £27.00')).toBeOnTheScreen();
+  });
+
+  it('removes the standing discount with the customer', async () => {
+    await attachDiscountedCustomer();
+
+    await pressButton('Remove customer');
+
+    expect(await screen.findByLabelText('Total £10.00')).toBeOnTheScreen();
+  });
+});
