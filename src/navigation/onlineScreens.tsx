@@ -3,7 +3,7 @@ import {WebsiteSettingsScreen} from '../screens/website/WebsiteSettingsScreen';
 import {SECTION_OPTIONS, Stack} from './Stack';
 
 export type OnlineRoutes = {
-  Online: undefined;
+  Online: {orderId?: string} | undefined;
   WebsiteSettings: undefined;
 };
 

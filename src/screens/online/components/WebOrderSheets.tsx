@@ -1,0 +1,97 @@
+import {z} from 'zod';
+import {LIMITS} from '#domain/limits';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {FormTextField} from '../../../components/form/FormFields';
+import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import {useAppForm} from '../../../hooks/useAppForm';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useOfflineReason} from '../../../hooks/useOfflineReason';
+import {useToast} from '../../../hooks/useToast';
+import {useCancelWebOrderMutation, useMarkWebOrderShippedMutation, type WebOrder} from '../../../services/api';
+import {createTextSchema} from '../../../utils/fieldSchemas';
+
+interface OrderSheetProps {
+  order: WebOrder;
+  onClose: () => void;
+}
+
+const shipFormSchema = z.object({tracking: createTextSchema(LIMITS.noteLength)});
+const cancelFormSchema = z.object({note: createTextSchema(LIMITS.noteLength)});
+
+export function ShipOrderSheet({order, onClose}: OrderSheetProps) {
+  const showToast = useToast();
+  const offlineReason = useOfflineReason();
+  const [markShipped] = useMarkWebOrderShippedMutation();
+  const {control, submitForm, isSubmitting, formError} = useAppForm({
+    schema: shipFormSchema,
+    defaultValues: {tracking: ''},
+    async onSubmit(shipWebOrderBody) {
+      await markShipped({id: order.id, shipWebOrderBody}).unwrap();
+      showToast(`Order ${order.number} is shipped`);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={`Ship order ${order.number}`}
+      subtitle={order.shopperName}
+      onClose={onClose}
+      footer={
+        <Button label="Mark shipped" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
+      }>
+      <FormTextField
+        control={control}
+        name="tracking"
+        label="Tracking (optional)"
+        hint="The carrier and number, or a link. It is e-mailed to the shopper."
+        autoCorrect={false}
+        autoFocus
+      />
+      <Banner message={formError} />
+    </Sheet>
+  );
+}
+
+export function CancelOrderSheet({order, onClose}: OrderSheetProps) {
+  const showToast = useToast();
+  const {formatMoney} = useFormatters();
+  const offlineReason = useOfflineReason();
+  const [cancelOrder] = useCancelWebOrderMutation();
+  const {control, submitForm, isSubmitting, formError} = useAppForm({
+    schema: cancelFormSchema,
+    defaultValues: {note: ''},
+    async onSubmit(cancelWebOrderBody) {
+      await cancelOrder({id: order.id, cancelWebOrderBody}).unwrap();
+      showToast(`Order ${order.number} is cancelled`);
+      onClose();
+    },
+  });
+  const isPaid = order.paymentRef !== null;
+  return (
+    <Sheet
+      title={`Cancel order ${order.number}?`}
+      subtitle={order.shopperName}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="danger"
+            label={isPaid ? `Cancel and refund ${formatMoney(order.total)}` : 'Cancel order'}
+            isLoading={isSubmitting}
+            disabledReason={offlineReason}
+            onPress={submitForm}
+          />
+          <Button variant="secondary" label="Keep order" onPress={onClose} />
+        </>
+      }>
+      <Text color="textSecondary">
+        {isPaid ? 'The payment goes back to the shopper’s card.' : 'Nothing has been paid.'} Any reserved books go back
+        on sale.
+      </Text>
+      <FormTextField control={control} name="note" kind="multiline" label="Message to the shopper (optional)" />
+      <Banner message={formError} />
+    </Sheet>
+  );
+}
