@@ -1,6 +1,6 @@
 import type {Files} from '../../src/platform/Files';
 
-/** Sharing downloads the file. */
+/** Sharing downloads a file and copies a link. */
 export const browserFiles: Files = {
   async shareFile({name, mimeType, bytes}) {
     const link = document.createElement('a');
@@ -8,6 +8,8 @@ export const browserFiles: Files = {
     link.download = name;
     link.click();
   },
+
+  shareLink: url => navigator.clipboard.writeText(url),
 
   async readFont(name) {
     const response = await fetch(`/fonts/${name}.ttf`);

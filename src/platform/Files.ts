@@ -16,6 +16,8 @@ export type FontName = 'Inter-Regular' | 'Inter-SemiBold' | 'Literata-SemiBold';
 export interface Files {
   /** Opens the system share sheet. Resolves also when the user dismisses it. */
   shareFile: (file: GeneratedFile) => Promise<void>;
+  /** Like `shareFile`, for a web address. */
+  shareLink: (url: string) => Promise<void>;
   readFont: (name: FontName) => Promise<Uint8Array>;
   /** Resolves to null when the user cancels. */
   pickFile: (kind: 'any' | 'image') => Promise<PickedFile | null>;

@@ -5,6 +5,7 @@ import type {DevServer} from '../dev-server.js';
 import {SeededRandom} from '../random.js';
 import type {DemoContext} from './demo-context.js';
 import {DEMO_STAFF} from './demo-staff.js';
+import {seedAccounts} from './seed-accounts.js';
 import {seedCustomers} from './seed-customers.js';
 import {seedSales} from './seed-sales.js';
 import {seedStaff} from './seed-staff.js';
@@ -36,6 +37,7 @@ export async function seedDemoShop(server: DevServer): Promise<Actor> {
   await seedTitles(context);
   await seedStaff(context);
   await seedCustomers(context);
+  await seedAccounts(context);
   await seedSales(context);
   await seedWebsite(context);
   return owner;

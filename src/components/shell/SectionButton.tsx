@@ -1,7 +1,8 @@
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import type {Section} from './sections';
+import {WebOrderCount} from './WebOrderCount';
 
 interface SectionButtonProps {
   section: Section;
@@ -19,7 +20,10 @@ export function SectionButton({section, isActive, className, onPress}: SectionBu
       aria-selected={isActive}
       onPress={onPress}
       className={`items-center justify-center gap-1 rounded-control active:opacity-70 ${isActive ? 'bg-primary' : ''} ${className}`}>
-      <Icon name={section.icon} size={24} color={color} />
+      <View>
+        <Icon name={section.icon} size={24} color={color} />
+        {section.route === 'Online' && <WebOrderCount />}
+      </View>
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {section.label}
       </Text>

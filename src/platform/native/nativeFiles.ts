@@ -12,6 +12,10 @@ export const nativeFiles: Files = {
     await Share.open({url: `file://${path}`, type: mimeType, failOnCancel: false});
   },
 
+  async shareLink(url) {
+    await Share.open({url, failOnCancel: false});
+  },
+
   async readFont(name) {
     const base64 =
       Platform.OS === 'android'

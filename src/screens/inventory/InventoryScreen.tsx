@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ChipGroup} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -10,11 +11,13 @@ import {ListDetailScreen} from '../../components/shell/ListDetailScreen';
 import {TitleRow} from '../../components/TitleRow';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useLayout} from '../../hooks/useLayout';
+import {usePermission} from '../../hooks/useSession';
 import type {RouteProps} from '../../navigation/types';
 import {api, useCountTitlesQuery, type TitleCounts} from '../../services/api';
 import {createPagedQuery} from '../../services/api/createPagedQuery';
 import {formatNumber} from '../../utils/text';
 import {TitleDetail} from './components/TitleDetail';
+import {WebTitlePicker} from './components/WebTitlePicker';
 
 type TitleFilter = keyof TitleCounts;
 
@@ -33,6 +36,8 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
   const {isPhone} = useLayout();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<TitleFilter>('all');
+  const canPublish = usePermission('website:write');
+  const [isPickingForWeb, setIsPickingForWeb] = useState(false);
   const debouncedQuery = useDebouncedValue(query.trim());
   const titlesQuery = useTitlePages({q: debouncedQuery, filter});
   const {data: counts} = useCountTitlesQuery();
@@ -75,20 +80,37 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
         />
       }
       onCloseDetail={() => selectTitle(undefined)}>
-      <SearchField
-        placeholder="Title, author or ISBN"
-        value={query}
-        onChangeText={setQuery}
-        trailing={<ScanButton onScan={setQuery} />}
-      />
-      <ChipGroup options={filterOptions} value={filter} onChange={setFilter} />
-      <PagedList
-        query={titlesQuery}
-        emptyState={emptyState}
-        renderRow={title => (
-          <TitleRow title={title} isSelected={title.id === selectedId} onPress={() => selectTitle(title.id)} />
+      <View className="flex-row items-center gap-3">
+        {' '}
+        <SearchField
+          className="flex-1"
+          placeholder="Title, author or ISBN"
+          value={query}
+          onChangeText={setQuery}
+          trailing={<ScanButton onScan={setQuery} />}
+        />
+        {canPublish && (
+          <Button
+            variant={isPickingForWeb ? 'tinted' : 'secondary'}
+            icon={isPickingForWeb ? 'check' : 'web'}
+            label={isPickingForWeb ? 'Done' : 'Choose titles for the website'}
+            isIconOnly={!isPickingForWeb}
+            onPress={() => setIsPickingForWeb(!isPickingForWeb)}
+          />
         )}
-      />
+      </View>
+      <ChipGroup options={filterOptions} value={filter} onChange={setFilter} />
+      {isPickingForWeb ? (
+        <WebTitlePicker query={titlesQuery} matching={{q: debouncedQuery, filter}} emptyState={emptyState} />
+      ) : (
+        <PagedList
+          query={titlesQuery}
+          emptyState={emptyState}
+          renderRow={title => (
+            <TitleRow title={title} isSelected={title.id === selectedId} onPress={() => selectTitle(title.id)} />
+          )}
+        />
+      )}
     </ListDetailScreen>
   );
 }

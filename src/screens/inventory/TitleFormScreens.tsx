@@ -9,8 +9,9 @@ import {useAppDispatch} from '../../hooks/useStore';
 import {useToast} from '../../hooks/useToast';
 import type {RouteProps} from '../../navigation/types';
 import {useCreateTitleMutation, useGetTitleQuery, useUpdateTitleMutation, type Title} from '../../services/api';
+import {pickChangedFields} from '../../utils/pickChangedFields';
 import {TitleForm} from './components/TitleForm';
-import {convertTitleToInput, getNewTitleInput, pickChangedFields, type TitleFormOutput} from './titleForm';
+import {convertTitleToInput, getNewTitleInput, type TitleFormOutput} from './titleForm';
 
 export function AddTitleScreen({navigation, route}: RouteProps<'AddTitle'>) {
   const dispatch = useAppDispatch();
@@ -41,7 +42,7 @@ function EditTitleForm({title, onSaved}: {title: Title; onSaved: () => void}) {
   const [original] = useState(title);
   const [updateTitle] = useUpdateTitleMutation();
 
-  async function saveTitle(values: TitleFormOutput) {
+  async function saveTitle({onHand: _openingStock, ...values}: TitleFormOutput) {
     await updateTitle({id: title.id, updateTitleBody: pickChangedFields(values, original)}).unwrap();
     showToast('Title saved');
     onSaved();

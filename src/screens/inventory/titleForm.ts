@@ -77,13 +77,3 @@ export function convertTitleToInput(title: Title, currency: string): TitleFormIn
     reorderLevel: String(title.reorderLevel ?? ''),
   };
 }
-
-/** Returns the fields that differ from `original`, so that saving does not undo another person's edit of other fields. */
-export function pickChangedFields(
-  {onHand: _openingStock, ...values}: TitleFormOutput,
-  original: Title,
-): Partial<TitleFormOutput> {
-  return Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => original[field as keyof Title] !== value),
-  );
-}

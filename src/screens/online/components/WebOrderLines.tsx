@@ -58,7 +58,11 @@ export function WebOrderLines({order}: {order: WebOrder}) {
       {order.fulfilment === 'ship' && <DetailRow label="Delivery" value={formatMoney(order.shippingFee)} />}
       <DetailRow isStrong label={getTotalLabel(order)} value={formatMoney(order.total)} />
       {acceptedRefunds.map(({id, status, amount}) => (
-        <DetailRow key={id} label={status === 'succeeded' ? 'Refunded' : 'Being refunded'} value={formatMoney(amount)} />
+        <DetailRow
+          key={id}
+          label={status === 'succeeded' ? 'Refunded' : 'Being refunded'}
+          value={formatMoney(amount)}
+        />
       ))}
     </View>
   );
