@@ -3,6 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {calculateRefundDue} from '#domain/sales';
 import {refreshSale} from '../../features/checkout/checkoutThunks';
 import {useCardPayment} from '../../hooks/useCardPayment';
+import {useReceiptPrinter} from '../../hooks/useReceiptPrinter';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {
   useAbandonSaleMutation,
@@ -27,6 +28,7 @@ export function useSaleReversal(initialSale: Sale) {
   const dispatch = useAppDispatch();
   const tillId = useAppSelector(state => state.preferences.tillId);
   const {runCardPayment, recoverCardPayment, cardSheet} = useCardPayment();
+  const {openCashDrawer} = useReceiptPrinter();
   const [sendVoid] = useVoidSaleMutation();
   const [sendAbandon] = useAbandonSaleMutation();
   const [sendRefund] = useRefundSaleMutation();
@@ -38,6 +40,8 @@ export function useSaleReversal(initialSale: Sale) {
   const newRefunds = sale.payments.filter(payment => payment.amount < 0 && !knownPaymentIds.includes(payment.id));
 
   async function runCardRefunds(reversedSale: Sale): Promise<void> {
+    const newPayments = reversedSale.payments.slice(sale.payments.length);
+    if (newPayments.some(payment => payment.tender === 'cash')) void openCashDrawer();
     const payments = [];
     for (const payment of reversedSale.payments)
       payments.push(payment.amount < 0 ? await runCardPayment(payment) : payment);

@@ -3,7 +3,8 @@ import {z} from 'zod';
 import {api, type AddSalePaymentBody, type Sale} from '../../services/api';
 import {isRefusal, parseApiError} from '../../services/api/apiError';
 import type {AppThunk} from '../../store';
-import {titleRepriced} from '../basket/basketSlice';
+import {selectIsOffline} from '../../sync/connectivitySlice';
+import {basketCleared, titleRepriced} from '../basket/basketSlice';
 import {checkoutLeft, paymentAnswered, paymentSent, saleOpened, saleReceived} from './checkoutSlice';
 import {selectSaleFields} from './selectSaleFields';
 
@@ -54,6 +55,16 @@ export function sendPayment(id: string, addSalePaymentBody: AddSalePaymentBody):
       if (isRefusal(error)) dispatch(paymentAnswered());
       throw error;
     }
+  };
+}
+
+/** Clears the basket of a sale whose payments cover it, and returns the sale with its receipt number if it has one yet. */
+export function finishPaidSale(sale: Sale): AppThunk<Promise<Sale>> {
+  return async (dispatch, getState) => {
+    const needsRefresh = sale.receiptNo === null && !selectIsOffline(getState());
+    const latestSale = needsRefresh ? await dispatch(refreshSale(sale.id)).catch(() => sale) : sale;
+    dispatch(basketCleared());
+    return latestSale.status === 'paid' ? latestSale : sale;
   };
 }
 

@@ -1,41 +1,104 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import type {ReceiptSale} from '#domain/receipt';
+import {calculatePaidAmount} from '#domain/sales';
+import {Banner} from '../../components/Banner';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {HardwareScanner} from '../../components/scanner/HardwareScanner';
 import {Pane} from '../../components/shell/Pane';
-import {useShopSync} from '../../context/ShopSyncContext';
-import {selectBasketTotals} from '../../features/basket/basketSelectors';
-import {completeCashSale} from '../../features/checkout/completeCashSale';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {SyncBanner} from '../../components/shell/SyncBanner';
+import {VoidSaleSheet} from '../../components/voids/VoidSaleSheet';
+import {basketCleared} from '../../features/basket/basketSlice';
+import {saleReceived} from '../../features/checkout/checkoutSlice';
+import {discardUnpaidSale, finishPaidSale} from '../../features/checkout/checkoutThunks';
 import {useLayout} from '../../hooks/useLayout';
+import {useOfflineReason} from '../../hooks/useOfflineReason';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/types';
-import {CashTender} from './components/CashTender';
+import type {Sale} from '../../services/api';
 import {PaymentSummary} from './components/PaymentSummary';
+import {TenderPanel} from './components/TenderPanel';
+import {UnconfirmedPayment} from './components/UnconfirmedPayment';
+import {useCheckout} from './useCheckout';
 
 export function PaymentScreen({navigation}: RouteProps<'Payment'>) {
   const dispatch = useAppDispatch();
-  const shopSync = useShopSync();
   const {isWide} = useLayout();
-  const {total} = useAppSelector(selectBasketTotals);
-  const cashAction = useAsyncAction(async (tendered: number) => {
-    const sale = await dispatch(completeCashSale(tendered, shopSync));
+  const isOffline = Boolean(useOfflineReason());
+  const isReaderBusy = useAppSelector(state => state.cardPayments.activeIds.length > 0);
+  const checkout = useCheckout(showReceipt);
+  const {sale, amountDue, needsConfirmation, isRunning} = checkout;
+  const [openSheet, setOpenSheet] = useState<'cancel' | 'setAside' | null>(null);
+
+  function resetNavigation(...routes: {name: 'Receipt'; params: {sale: ReceiptSale}}[]) {
     navigation.reset({
-      index: 1,
-      routes: [
-        {name: 'Till', key: navigation.getState().routes[0]?.key},
-        {name: 'Receipt', params: {sale}},
-      ],
+      index: routes.length,
+      routes: [{name: 'Till', key: navigation.getState().routes[0]?.key}, ...routes],
     });
+  }
+
+  function showReceipt(receiptSale: ReceiptSale) {
+    resetNavigation({name: 'Receipt', params: {sale: receiptSale}});
+  }
+
+  const finishSale = useEffectEvent(async () => {
+    if (sale) showReceipt(await dispatch(finishPaidSale(sale)));
   });
+  const isPaid = sale !== null && amountDue === 0 && !isRunning && !isReaderBusy;
+  useEffect(() => {
+    if (isPaid) void finishSale();
+  }, [isPaid]);
+
+  usePreventRemove(sale !== null || isRunning, ({data: {action}}) => {
+    if (action.type === 'RESET') return navigation.dispatch(action);
+    if (!sale || isRunning || amountDue === 0) return undefined;
+    if (needsConfirmation) return setOpenSheet('setAside');
+    if (calculatePaidAmount(sale.payments) > 0) return setOpenSheet(isOffline ? 'setAside' : 'cancel');
+    dispatch(discardUnpaidSale(sale.id));
+    return navigation.dispatch(action);
+  });
+
+  function closeCancelSheet(latestSale: Sale) {
+    setOpenSheet(null);
+    dispatch(saleReceived(latestSale));
+    if (latestSale.status === 'voided') resetNavigation();
+  }
+
+  function setSaleAside() {
+    dispatch(basketCleared());
+    resetNavigation();
+  }
 
   return (
     <View className={`flex-1 bg-background ${isWide ? 'flex-row' : ''}`}>
-      <PaymentSummary amountDue={total} onBack={() => navigation.goBack()} />
+      <PaymentSummary amountDue={amountDue} sale={sale} onBack={() => navigation.goBack()} />
       <Pane className="flex-1">
-        <ScrollView contentContainerClassName="grow justify-center p-4">
-          <View className="w-full max-w-[664px] gap-4 self-center">
-            <CashTender amountDue={total} isSubmitting={cashAction.isRunning} onSubmit={cashAction.runAction} />
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={`grow p-4 ${isWide ? 'pt-10' : ''}`}>
+          <View className="w-full max-w-[664px] grow gap-3 self-center">
+            <SyncBanner />
+            <Banner message={checkout.failureMessage} />
+            {needsConfirmation && !isRunning ? (
+              <UnconfirmedPayment onConfirm={checkout.confirmLastPayment} onSetAside={() => setOpenSheet('setAside')} />
+            ) : (
+              <TenderPanel checkout={checkout} />
+            )}
           </View>
         </ScrollView>
       </Pane>
+      <HardwareScanner />
+      {checkout.cardSheet}
+      {openSheet === 'cancel' && sale && <VoidSaleSheet sale={sale} onClose={closeCancelSheet} />}
+      {openSheet === 'setAside' && (
+        <ConfirmSheet
+          title="Set this sale aside?"
+          message="It can’t be cancelled until the connection is back. It will wait in Sales, where you can cancel it and give back what was paid."
+          confirmLabel="Set aside"
+          cancelLabel="Keep paying"
+          onConfirm={setSaleAside}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </View>
   );
 }

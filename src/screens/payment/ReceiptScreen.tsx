@@ -13,15 +13,19 @@ import {useLayout} from '../../hooks/useLayout';
 import {useSaleQueue} from '../../hooks/useSaleQueue';
 import {useShop} from '../../hooks/useSession';
 import type {RouteProps} from '../../navigation/types';
+import {useAutomaticPrint} from './useAutomaticPrint';
 
 export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   const shop = useShop();
   const {isWide, isPhone} = useLayout();
   const {formatDateTime} = useFormatters();
   const {lastSyncedSale} = useSaleQueue();
-  const sale = lastSyncedSale?.clientId === route.params.sale.clientId ? lastSyncedSale : route.params.sale;
+  const isSynced = lastSyncedSale?.clientId === route.params.sale.clientId && lastSyncedSale.status === 'paid';
+  const sale = isSynced ? lastSyncedSale : route.params.sale;
   const receipt = buildReceipt(sale, shop, formatDateTime(sale.createdAt));
-  const change = calculateChange(sale.payments);
+  // Change from an earlier part of a split has already been handed over.
+  const change = calculateChange(route.params.sale.payments.slice(-1));
+  useAutomaticPrint(receipt, sale.receiptNo !== null);
 
   const outcome = (
     <View className="items-center gap-1">

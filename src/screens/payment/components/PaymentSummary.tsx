@@ -1,27 +1,40 @@
 import {FlatList, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {getTaxLabel} from '#domain/receipt';
+import {describeTender, getTaxLabel} from '#domain/receipt';
 import {BookCover} from '../../../components/BookCover';
 import {Button} from '../../../components/Button';
 import {DetailRow} from '../../../components/DetailRow';
 import {ListRow} from '../../../components/ListRow';
 import {Money} from '../../../components/Money';
+import {PaymentRow} from '../../../components/PaymentRow';
+import {ProgressBar} from '../../../components/ProgressBar';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {DarkStatusBar} from '../../../components/shell/DarkStatusBar';
+import {Text} from '../../../components/Text';
 import {selectBasketTotals, selectPricedLines} from '../../../features/basket/basketSelectors';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
+import type {Sale} from '../../../services/api';
 import {ThemeScope, useTheme} from '../../../theme/ThemeScope';
 import {joinDetails} from '../../../utils/text';
 
-export function PaymentSummary({amountDue, onBack}: {amountDue: number; onBack: () => void}) {
+interface PaymentSummaryProps {
+  amountDue: number;
+  /** Null until the basket is on the server. */
+  sale: Sale | null;
+  onBack: () => void;
+}
+
+export function PaymentSummary({amountDue, sale, onBack}: PaymentSummaryProps) {
   const {isWide} = useLayout();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {formatMoney} = useFormatters();
   const lines = useAppSelector(selectPricedLines);
-  const {taxBands} = useAppSelector(selectBasketTotals);
+  const {total, taxBands} = useAppSelector(selectBasketTotals);
+  const payments = sale?.payments.filter(payment => payment.status === 'succeeded') ?? [];
+  const paidAmount = total - amountDue;
   return (
     <View
       className={isWide ? 'w-[35%]' : ''}
@@ -39,10 +52,28 @@ export function PaymentSummary({amountDue, onBack}: {amountDue: number; onBack: 
           <SectionLabel label="Left to pay" />
           <Money amount={amountDue} variant={isWide ? 'display' : 'amount'} numberOfLines={1} adjustsFontSizeToFit />
         </View>
+        {paidAmount > 0 && (
+          <View className={isWide ? 'gap-3' : 'gap-2 pt-2'}>
+            <ProgressBar label="Paid so far" fraction={paidAmount / total} />
+            <Text color="textSecondary">
+              {joinDetails(
+                `${formatMoney(paidAmount)} of ${formatMoney(total)} paid`,
+                !isWide && payments.map(describeTender).join(', '),
+              )}
+            </Text>
+          </View>
+        )}
         {isWide && (
           <>
             <FlatList
               data={lines}
+              ListHeaderComponent={
+                <View className={payments.length > 0 ? 'gap-2 pb-4' : ''}>
+                  {payments.map(payment => (
+                    <PaymentRow key={payment.id} payment={payment} />
+                  ))}
+                </View>
+              }
               keyExtractor={line => line.id}
               renderItem={({item}) => (
                 <ListRow

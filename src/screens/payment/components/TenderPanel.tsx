@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {SALE_TENDERS} from '#domain/sales';
+import {Banner} from '../../../components/Banner';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useOfflineReason} from '../../../hooks/useOfflineReason';
+import type {Checkout} from '../useCheckout';
+import {AccountTender} from './AccountTender';
+import {CardTender} from './CardTender';
+import {CashTender} from './CashTender';
+import {MethodTiles, type PaymentMethod} from './MethodTiles';
+import {SplitTender} from './SplitTender';
+import {VoucherTender} from './VoucherTender';
+
+const METHODS: PaymentMethod[] = [...SALE_TENDERS, 'split'];
+
+interface Selection {
+  method: PaymentMethod;
+  /** The amount chosen under Split. */
+  partAmount?: number;
+  /** The selection lapses once this many payments have been taken. */
+  paymentCount: number;
+}
+
+/** Cash is preselected and choosing Card starts the reader, so that either takes one tap. */
+export function TenderPanel({checkout}: {checkout: Checkout}) {
+  const {sale, amountDue, isRunning, takePayment} = checkout;
+  const {formatMoney} = useFormatters();
+  const isCashOnly = Boolean(useOfflineReason());
+  const paymentCount = sale?.payments.filter(payment => payment.status === 'succeeded').length ?? 0;
+  const [selection, setSelection] = useState<Selection>();
+  const isCurrent = selection && !isCashOnly && (selection.paymentCount === paymentCount || amountDue === 0);
+  const method = isCurrent ? selection.method : 'cash';
+  const amount = Math.min((isCurrent && selection.partAmount) || amountDue, amountDue);
+  const isPart = amount < amountDue;
+  const tenderProps = {amount, isSubmitting: isRunning, onSubmit: takePayment};
+
+  function selectMethod(newMethod: PaymentMethod, partAmount?: number) {
+    setSelection({method: newMethod, partAmount, paymentCount});
+    if (newMethod === 'card') void takePayment({tender: 'card', amount: partAmount ?? amountDue});
+  }
+
+  return (
+    <>
+      <MethodTiles
+        methods={METHODS}
+        selectedMethod={method}
+        isDisabled={other => isRunning || (other !== 'cash' && (isCashOnly || amountDue === 0))}
+        onSelect={selectMethod}
+      />
+      {isPart && (
+        <Banner
+          tone="primary"
+          icon="call-split"
+          message={`Paying ${formatMoney(amount)} of ${formatMoney(amountDue)}`}
+        />
+      )}
+      {method === 'card' && <CardTender {...tenderProps} />}
+      {method === 'cash' && <CashTender key={`${paymentCount}/${amount}`} {...tenderProps} isPart={isPart} />}
+      {method === 'account' && <AccountTender {...tenderProps} sale={sale} />}
+      {method === 'voucher' && <VoucherTender {...tenderProps} />}
+      {method === 'split' && <SplitTender amountDue={amountDue} onSelect={selectMethod} />}
+    </>
+  );
+}
