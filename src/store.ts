@@ -11,6 +11,7 @@ import {toastSlice} from './features/toast/toastSlice';
 import type {AppServices} from './platform/AppServices';
 import {api} from './services/api';
 import {connectivitySlice} from './sync/connectivitySlice';
+import {parkedBasketsSlice} from './sync/parkedBasketsSlice';
 import {unsentSalesSlice} from './sync/unsentSalesSlice';
 
 export function createStore(services: AppServices) {
@@ -30,6 +31,7 @@ export function createStore(services: AppServices) {
       checkout: persistReducer(createPersistConfig('checkout'), checkoutSlice.reducer),
       connectivity: connectivitySlice.reducer,
       devices: persistReducer(createPersistConfig('devices'), devicesSlice.reducer),
+      parkedBaskets: persistReducer(createPersistConfig('parkedBaskets'), parkedBasketsSlice.reducer),
       preferences: persistReducer(createPersistConfig('preferences'), preferencesSlice.reducer),
       session: persistReducer(
         {...createPersistConfig('session'), blacklist: ['token', 'identityRequestId']},

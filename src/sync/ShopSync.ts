@@ -8,6 +8,7 @@ import {coalesceCalls} from '../utils/coalesceCalls';
 import {Catalogue} from './Catalogue';
 import {networkChanged, selectIsOffline} from './connectivitySlice';
 import {connectLiveUpdates, type LiveUpdateSocket} from './connectLiveUpdates';
+import {pushParkedBaskets} from './pushParkedBaskets';
 import {SaleQueue, type QueuedSale} from './SaleQueue';
 import {unsentSalesCounted} from './unsentSalesSlice';
 
@@ -84,7 +85,9 @@ export class ShopSync {
       await this.saleQueue.flushSales().finally(this.catalogue.pullChanges);
     });
 
-  /** Like `syncSales`, and also refreshes the session and the week's bestsellers. */
+  readonly syncParkedBaskets = coalesceCalls(() => this.runWithRetry(() => pushParkedBaskets(this.store)));
+
+  /** Like `syncSales`, and also sends parked baskets and refreshes the session and the week's bestsellers. */
   readonly syncAll = coalesceCalls(async () => {
     this.lastSuccessTime = Date.now();
     await this.runWithRetry(() => this.requeueFaultedSales());
@@ -92,6 +95,7 @@ export class ShopSync {
     await Promise.all([
       this.runWithRetry(() => this.refreshSessionAndStaff()),
       this.runWithRetry(() => this.refreshPopularTitles()),
+      this.syncParkedBaskets(),
     ]);
   });
 

@@ -10,7 +10,9 @@ export interface BasketChange {
 
 /** A question that must be answered before the basket changes. */
 export type BasketPrompt =
-  {kind: 'openPrice'; title: CatalogueTitle} | {kind: 'stockWarning'; change: BasketChange; availableQty: number};
+  | {kind: 'openPrice'; title: CatalogueTitle}
+  | {kind: 'unknownCode'; code: string}
+  | {kind: 'stockWarning'; change: BasketChange; availableQty: number};
 
 /** Prompts wait in order, because a scanner can add books faster than staff answer. */
 export const basketPromptSlice = createSlice({

@@ -100,6 +100,10 @@ export const basketSlice = createSlice({
     titleRepriced(state, {payload}: PayloadAction<{titleId: string; priceMinor: number}>) {
       for (const line of state.lines) if (line.titleId === payload.titleId) line.unitPrice = payload.priceMinor;
     },
+    basketResumed(_state, action: PayloadAction<Pick<BasketState, 'shopId' | 'lines' | 'customer' | 'reservation'>>) {
+      const {shopId, lines, customer, reservation} = action.payload;
+      return {...createEmptyBasket(shopId), lines, customer, reservation};
+    },
     basketCleared: state => createEmptyBasket(state.shopId),
   }),
   extraReducers: builder =>
@@ -115,5 +119,6 @@ export const {
   customerAttached,
   customerDetached,
   reservationAdded,
+  basketResumed,
   basketCleared,
 } = basketSlice.actions;

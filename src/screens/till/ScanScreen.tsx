@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {CameraScanner} from '../../components/scanner/CameraScanner';
+import {HardwareScanner} from '../../components/scanner/HardwareScanner';
 import {DarkStatusBar} from '../../components/shell/DarkStatusBar';
 import {Header} from '../../components/shell/Header';
 import {Pane} from '../../components/shell/Pane';
@@ -46,6 +47,7 @@ export function ScanScreen({navigation}: RouteProps<'Scan'>) {
         </View>
       </Pane>
       <BasketPrompts />
+      <HardwareScanner onScan={addCode} />
     </ThemeScope>
   );
 }

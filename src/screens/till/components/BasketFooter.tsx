@@ -7,6 +7,7 @@ import {Text} from '../../../components/Text';
 import {selectBasketTotals, selectItemCount} from '../../../features/basket/basketSelectors';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppSelector} from '../../../hooks/useStore';
+import {ParkButton} from './ParkButton';
 
 export function BasketFooter() {
   const navigation = useNavigation();
@@ -28,13 +29,17 @@ export function BasketFooter() {
           {formatMoney(total)}
         </Text>
       </View>
-      <Button
-        size="large"
-        label={isEmpty ? 'Pay' : `Pay ${formatMoney(total)}`}
-        trailingIcon="chevron-right"
-        isDisabled={isEmpty}
-        onPress={() => navigation.navigate('Payment')}
-      />
+      <View className="flex-row gap-3">
+        <ParkButton isDisabled={isEmpty} />
+        <Button
+          className="flex-1"
+          size="large"
+          label={isEmpty ? 'Pay' : `Pay ${formatMoney(total)}`}
+          trailingIcon="chevron-right"
+          isDisabled={isEmpty}
+          onPress={() => navigation.navigate('Payment')}
+        />
+      </View>
     </View>
   );
 }

@@ -6,9 +6,11 @@ import {useShopSync} from '../../../context/ShopSyncContext';
 import {promptClosed} from '../../../features/basket/basketPromptSlice';
 import {applyBasketChange, requestBasketChange} from '../../../features/basket/basketThunks';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useScanToBasket} from '../../../hooks/useScanToBasket';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import type {CatalogueTitle} from '../../../services/api';
 import {formatCount} from '../../../utils/text';
+import {UnknownCodeSheet} from './UnknownCodeSheet';
 
 function getStockWarning(title: CatalogueTitle, availableQty: number): string {
   const stockText =
@@ -26,10 +28,12 @@ export function BasketPrompts() {
   const isFocused = useIsFocused();
   const {saleQueue} = useShopSync();
   const {formatMoney} = useFormatters();
+  const scanToBasket = useScanToBasket();
   const prompt = useAppSelector(state => state.basketPrompt[0]);
   const closePrompt = () => dispatch(promptClosed());
 
   if (!prompt || !isFocused) return null;
+  if (prompt.kind === 'unknownCode') return <UnknownCodeSheet code={prompt.code} onClose={closePrompt} />;
   if (prompt.kind === 'stockWarning') {
     return (
       <ConfirmSheet
@@ -38,6 +42,7 @@ export function BasketPrompts() {
         confirmLabel="Sell anyway"
         onConfirm={() => dispatch(applyBasketChange(prompt.change))}
         onClose={closePrompt}
+        onScan={scanToBasket}
       />
     );
   }

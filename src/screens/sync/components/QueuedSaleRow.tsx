@@ -1,0 +1,47 @@
+import {View} from 'react-native';
+import {sumBy} from '#domain/money';
+import {getReceiptCode} from '#domain/sales';
+import {Badge} from '../../../components/Badge';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {ListRow} from '../../../components/ListRow';
+import {Money} from '../../../components/Money';
+import {useShopSync} from '../../../context/ShopSyncContext';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useErrorMessage} from '../../../hooks/useErrorMessage';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {isServerFault} from '../../../services/api/apiError';
+import type {QueuedSale} from '../../../sync/SaleQueue';
+import {joinDetails} from '../../../utils/text';
+
+const SERVER_FAULT_MESSAGE =
+  'The server couldn’t store this sale. It is safe here, and is tried again every few minutes.';
+
+export function QueuedSaleRow({entry: {body, receiptSale, refusal}}: {entry: QueuedSale}) {
+  const {saleQueue} = useShopSync();
+  const {formatRelativeTime} = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const {runAction, isRunning} = useAsyncAction(() => saleQueue.retrySale(body.clientId));
+  return (
+    <>
+      <ListRow
+        title={joinDetails(getReceiptCode(receiptSale), formatRelativeTime(receiptSale.createdAt))}
+        subtitle={receiptSale.lines.map(line => `${line.qty} × ${line.title}`).join(', ')}
+        trailing={
+          <View className="items-end gap-1">
+            <Money amount={sumBy(receiptSale.lines, line => line.lineTotal)} />
+            {refusal ? <Badge tone="danger" label="Refused" /> : <Badge tone="warning" label="Waiting" />}
+          </View>
+        }
+      />
+      {refusal && (
+        <View className="px-4 pb-3">
+          <Banner
+            message={isServerFault(refusal) ? SERVER_FAULT_MESSAGE : getErrorMessage(refusal)}
+            trailing={<Button variant="secondary" label="Retry" isLoading={isRunning} onPress={runAction} />}
+          />
+        </View>
+      )}
+    </>
+  );
+}
