@@ -7,6 +7,7 @@ import {checkoutSlice} from './features/checkout/checkoutSlice';
 import {devicesSlice} from './features/devices/devicesSlice';
 import {preferencesSlice} from './features/preferences/preferencesSlice';
 import {sessionSlice} from './features/session/sessionSlice';
+import {stocktakeSlice} from './features/stocktake/stocktakeSlice';
 import {toastSlice} from './features/toast/toastSlice';
 import type {AppServices} from './platform/AppServices';
 import {api} from './services/api';
@@ -36,6 +37,10 @@ export function createStore(services: AppServices) {
       session: persistReducer(
         {...createPersistConfig('session'), blacklist: ['token', 'identityRequestId']},
         sessionSlice.reducer,
+      ),
+      stocktake: persistReducer(
+        {...createPersistConfig('stocktake'), whitelist: ['pendingCounts']},
+        stocktakeSlice.reducer,
       ),
       toast: toastSlice.reducer,
       unsentSales: persistReducer(createPersistConfig('unsentSales'), unsentSalesSlice.reducer),

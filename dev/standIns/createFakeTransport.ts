@@ -8,6 +8,7 @@ export function createFakeTransport(bluetoothState: BluetoothState = 'ready') {
   const printJobs: Uint8Array[] = [];
   const bluetooth: Bluetooth = {
     requestState: async () => bluetoothState,
+    checkState: async () => bluetoothState,
     listPairedDevices: async () => [FAKE_READER_DEVICE, {address: '00:00:00:00:00:02', name: 'Simulated printer'}],
     openSettings: () => undefined,
   };

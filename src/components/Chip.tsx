@@ -1,15 +1,17 @@
 import {Pressable, ScrollView, View} from 'react-native';
+import type {ColorToken} from '../theme/ThemeScope';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
 interface ChipProps {
   label: string;
   icon?: IconName;
+  iconColor?: ColorToken;
   isSelected?: boolean;
   onPress: () => void;
 }
 
-export function Chip({label, icon, isSelected = false, onPress}: ChipProps) {
+export function Chip({label, icon, iconColor, isSelected = false, onPress}: ChipProps) {
   const color = isSelected ? 'background' : 'text';
   return (
     <Pressable
@@ -17,7 +19,7 @@ export function Chip({label, icon, isSelected = false, onPress}: ChipProps) {
       aria-selected={isSelected}
       onPress={onPress}
       className={`min-h-11 flex-row items-center gap-2 rounded-full border px-4 active:opacity-70 ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'}`}>
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon name={icon} size={18} color={iconColor ?? color} />}
       <Text variant="bodyMedium" color={color} numberOfLines={1}>
         {label}
       </Text>

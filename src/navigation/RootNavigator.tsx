@@ -13,6 +13,7 @@ import {reportScreens} from './reportScreens';
 import {saleScreens} from './saleScreens';
 import {settingsScreens} from './settingsScreens';
 import {Stack} from './Stack';
+import {stocktakeScreens} from './stocktakeScreens';
 import {tillScreens} from './tillScreens';
 
 const SCREENS_BY_STAGE = {
@@ -30,6 +31,7 @@ const SCREENS_BY_STAGE = {
       {reportScreens}
       {saleScreens}
       {settingsScreens}
+      {stocktakeScreens}
     </>
   ),
 };

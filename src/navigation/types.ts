@@ -8,6 +8,7 @@ import type {OrderingRoutes} from './orderingScreens';
 import type {ReportRoutes} from './reportScreens';
 import type {SaleRoutes} from './saleScreens';
 import type {SettingsRoutes} from './settingsScreens';
+import type {StocktakeRoutes} from './stocktakeScreens';
 import type {TillRoutes} from './tillScreens';
 
 export type RootStackParamList = {SignIn: undefined; ShopSetup: undefined} & CustomerRoutes &
@@ -19,6 +20,7 @@ export type RootStackParamList = {SignIn: undefined; ShopSetup: undefined} & Cus
   ReportRoutes &
   SaleRoutes &
   SettingsRoutes &
+  StocktakeRoutes &
   TillRoutes;
 
 export type RouteName = keyof RootStackParamList;

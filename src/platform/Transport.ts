@@ -26,6 +26,7 @@ export interface PairedDevice {
 export interface Bluetooth {
   /** Shows the system's permission prompt if the user has not answered it yet. */
   requestState: () => Promise<BluetoothState>;
+  checkState: () => Promise<BluetoothState>;
   listPairedDevices: () => Promise<PairedDevice[]>;
   openSettings: () => void;
 }

@@ -9,6 +9,7 @@ import {seedAccounts} from './seed-accounts.js';
 import {seedCustomers} from './seed-customers.js';
 import {seedSales} from './seed-sales.js';
 import {seedStaff} from './seed-staff.js';
+import {seedStocktakes} from './seed-stocktakes.js';
 import {seedTitles} from './seed-titles.js';
 import {seedWebsite} from './seed-website.js';
 
@@ -40,5 +41,6 @@ export async function seedDemoShop(server: DevServer): Promise<Actor> {
   await seedAccounts(context);
   await seedSales(context);
   await seedWebsite(context);
+  await seedStocktakes(context);
   return owner;
 }

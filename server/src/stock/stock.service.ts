@@ -23,6 +23,8 @@ export interface StockChange {
   reservedQty?: number;
 }
 
+export type MovementHandler = (manager: EntityManager, source: MovementSource, changes: StockChange[]) => Promise<void>;
+
 /** Titles that the current transaction has locked. */
 export class LockedTitles {
   private readonly titlesById: Map<string, Title>;
@@ -41,6 +43,13 @@ export class LockedTitles {
 /** The only writer of stock. A transaction locks its titles, then records movements. */
 @Injectable()
 export class StockService {
+  private readonly movementHandlers: MovementHandler[] = [];
+
+  /** `handler` runs in the transaction of each `recordMovements` call, after its movements are written. */
+  registerMovementHandler(handler: MovementHandler): void {
+    this.movementHandlers.push(handler);
+  }
+
   /** Locks in id order, which prevents deadlocks. Throws a 404 if an id is not one of the shop's titles. */
   async lockTitles(manager: EntityManager, shopId: string, titleIds: string[]): Promise<LockedTitles> {
     const titles = new LockedTitles(
@@ -94,5 +103,6 @@ export class StockService {
         source.at ?? new Date(),
       ],
     );
+    for (const handler of this.movementHandlers) await handler(manager, source, effectiveChanges);
   }
 }

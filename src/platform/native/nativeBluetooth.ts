@@ -1,21 +1,23 @@
 import {Buffer} from 'buffer';
 import {Platform} from 'react-native';
 import BluetoothClassic from 'react-native-bluetooth-classic';
-import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {check, PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import {DeviceError} from '../DeviceError';
 import type {Bluetooth, BluetoothState, Connection, ConnectionListener} from '../Transport';
 
 /** Android 12 made BLUETOOTH_CONNECT a run-time permission. */
 const RUNTIME_PERMISSION_API_LEVEL = 31;
 
-async function requestState(): Promise<BluetoothState> {
+async function getState(getPermission: typeof check): Promise<BluetoothState> {
   const needsPermission = Number(Platform.Version) >= RUNTIME_PERMISSION_API_LEVEL;
-  if (needsPermission && (await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT)) !== RESULTS.GRANTED) return 'denied';
+  if (needsPermission && (await getPermission(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT)) !== RESULTS.GRANTED)
+    return 'denied';
   return (await BluetoothClassic.isBluetoothEnabled()) ? 'ready' : 'off';
 }
 
 export const nativeBluetooth: Bluetooth = {
-  requestState,
+  requestState: () => getState(request),
+  checkState: () => getState(check),
   async listPairedDevices() {
     const devices = await BluetoothClassic.getBondedDevices();
     return devices.map(({address, name}) => ({address, name: name || address}));
@@ -24,7 +26,7 @@ export const nativeBluetooth: Bluetooth = {
 };
 
 export async function openBluetoothConnection(address: string, listener: ConnectionListener): Promise<Connection> {
-  const state = await requestState();
+  const state = await getState(check);
   if (state === 'denied') throw new DeviceError('BLUETOOTH_DENIED', 'BLUETOOTH_CONNECT is not granted');
   if (state === 'off') throw new DeviceError('BLUETOOTH_OFF', 'The Bluetooth adapter is disabled');
 

@@ -69,7 +69,18 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
   return (
     <ListDetailScreen
       title="Inventory"
-      actions={<Button icon="plus" label="Add title" isIconOnly={isPhone} onPress={openAddTitle} />}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            icon="clipboard-check-outline"
+            label="Stocktake"
+            isIconOnly={isPhone}
+            onPress={() => navigation.navigate('Stocktakes')}
+          />
+          <Button icon="plus" label="Add title" isIconOnly={isPhone} onPress={openAddTitle} />
+        </>
+      }
       detail={selectedId && <TitleDetail key={selectedId} titleId={selectedId} />}
       placeholder={
         <EmptyState
@@ -81,7 +92,6 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
       }
       onCloseDetail={() => selectTitle(undefined)}>
       <View className="flex-row items-center gap-3">
-        {' '}
         <SearchField
           className="flex-1"
           placeholder="Title, author or ISBN"

@@ -47,6 +47,10 @@ export function encodeReceipt(receipt: Receipt, paperWidthMm: PaperWidthMm): Uin
   return encoder.cut('partial').encode();
 }
 
+export function encodeReset(): Uint8Array {
+  return createEncoder(80).initialize().encode();
+}
+
 export function encodeDrawerPulse(): Uint8Array {
   return createEncoder(80).pulse().encode();
 }

@@ -10,6 +10,7 @@ import {paymentMessages} from './payments';
 import {reportMessages} from './reports';
 import {returnMessages} from './returns';
 import {staffMessages} from './staff';
+import {stocktakeMessages} from './stocktakes';
 import type {ErrorMessages} from './types';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
@@ -25,6 +26,7 @@ const MESSAGES: ErrorMessages = {
   ...reportMessages,
   ...returnMessages,
   ...staffMessages,
+  ...stocktakeMessages,
 };
 
 /** Returns the user's words for any thrown value. */

@@ -13,6 +13,7 @@ export const addTagTypes = [
   "WebOrders",
   "PurchaseOrders",
   "ParkedBaskets",
+  "Stocktakes",
   "SupplierReturns",
   "Suppliers",
   "Website",
@@ -823,6 +824,107 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Shop"],
       }),
+      listStocktakes: build.query<
+        ListStocktakesApiResponse,
+        ListStocktakesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stocktakes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Stocktakes"],
+      }),
+      createStocktake: build.mutation<
+        CreateStocktakeApiResponse,
+        CreateStocktakeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stocktakes`,
+          method: "POST",
+          body: queryArg.createStocktakeBody,
+        }),
+        invalidatesTags: ["Stocktakes"],
+      }),
+      getStocktake: build.query<GetStocktakeApiResponse, GetStocktakeApiArg>({
+        query: (queryArg) => ({ url: `/stocktakes/${queryArg.id}` }),
+        providesTags: ["Stocktakes"],
+      }),
+      getStocktakeProgress: build.query<
+        GetStocktakeProgressApiResponse,
+        GetStocktakeProgressApiArg
+      >({
+        query: (queryArg) => ({ url: `/stocktakes/${queryArg.id}/progress` }),
+        providesTags: ["Stocktakes"],
+      }),
+      listCountedTitles: build.query<
+        ListCountedTitlesApiResponse,
+        ListCountedTitlesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stocktakes/${queryArg.id}/counts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Stocktakes"],
+      }),
+      addStocktakeCounts: build.mutation<
+        AddStocktakeCountsApiResponse,
+        AddStocktakeCountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stocktakes/${queryArg.id}/counts`,
+          method: "POST",
+          body: queryArg.addCountsBody,
+        }),
+        invalidatesTags: ["Stocktakes"],
+      }),
+      getStocktakeReview: build.query<
+        GetStocktakeReviewApiResponse,
+        GetStocktakeReviewApiArg
+      >({
+        query: (queryArg) => ({ url: `/stocktakes/${queryArg.id}/review` }),
+        providesTags: ["Stocktakes"],
+      }),
+      listStocktakeReviewLines: build.query<
+        ListStocktakeReviewLinesApiResponse,
+        ListStocktakeReviewLinesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stocktakes/${queryArg.id}/review/lines`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            group: queryArg.group,
+          },
+        }),
+        providesTags: ["Stocktakes"],
+      }),
+      postStocktake: build.mutation<
+        PostStocktakeApiResponse,
+        PostStocktakeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stocktakes/${queryArg.id}/posting`,
+          method: "POST",
+          body: queryArg.postStocktakeBody,
+        }),
+        invalidatesTags: ["Stocktakes", "Titles", "Reports"],
+      }),
+      cancelStocktake: build.mutation<
+        CancelStocktakeApiResponse,
+        CancelStocktakeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stocktakes/${queryArg.id}/cancellation`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Stocktakes"],
+      }),
       listSupplierReturns: build.query<
         ListSupplierReturnsApiResponse,
         ListSupplierReturnsApiArg
@@ -1569,6 +1671,64 @@ export type UpdateShopApiResponse =
   /** status 200 Change the shop settings */ Shop;
 export type UpdateShopApiArg = {
   updateShopBody: UpdateShopBody;
+};
+export type ListStocktakesApiResponse =
+  /** status 200 List stocktakes, newest first */ StocktakePage;
+export type ListStocktakesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateStocktakeApiResponse =
+  /** status 201 Start a stocktake of a location or the whole shop */ Stocktake;
+export type CreateStocktakeApiArg = {
+  createStocktakeBody: CreateStocktakeBody;
+};
+export type GetStocktakeApiResponse =
+  /** status 200 Get a stocktake */ Stocktake;
+export type GetStocktakeApiArg = {
+  id: string;
+};
+export type GetStocktakeProgressApiResponse =
+  /** status 200 Get a stocktake's progress */ StocktakeProgress;
+export type GetStocktakeProgressApiArg = {
+  id: string;
+};
+export type ListCountedTitlesApiResponse =
+  /** status 200 List counted titles, latest first */ CountedTitlePage;
+export type ListCountedTitlesApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+};
+export type AddStocktakeCountsApiResponse =
+  /** status 200 Add counts to a stocktake */ CountTotals;
+export type AddStocktakeCountsApiArg = {
+  id: string;
+  addCountsBody: AddCountsBody;
+};
+export type GetStocktakeReviewApiResponse =
+  /** status 200 Total a stocktake's differences */ ReviewSummary;
+export type GetStocktakeReviewApiArg = {
+  id: string;
+};
+export type ListStocktakeReviewLinesApiResponse =
+  /** status 200 List one group of a stocktake's titles, largest value first */ ReviewLinePage;
+export type ListStocktakeReviewLinesApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+  group: "difference" | "uncounted" | "match" | "elsewhere";
+};
+export type PostStocktakeApiResponse =
+  /** status 200 Apply a stocktake's differences to stock */ Stocktake;
+export type PostStocktakeApiArg = {
+  id: string;
+  postStocktakeBody: PostStocktakeBody;
+};
+export type CancelStocktakeApiResponse =
+  /** status 200 Cancel a stocktake without changing stock */ Stocktake;
+export type CancelStocktakeApiArg = {
+  id: string;
 };
 export type ListSupplierReturnsApiResponse =
   /** status 200 List supplier returns, newest first */ SupplierReturnPage;
@@ -2603,6 +2763,82 @@ export type UpdateShopBody = {
   phone?: string;
   taxNumber?: string;
 };
+export type Stocktake = {
+  id: string;
+  location: string;
+  status: "counting" | "posted" | "cancelled";
+  createdAt: string;
+  closedAt: string | null;
+};
+export type StocktakePage = {
+  items: Stocktake[];
+  nextCursor: string | null;
+};
+export type CreateStocktakeBody = {
+  clientId: string;
+  location?: string;
+};
+export type StocktakeProgress = {
+  countedTitleCount: number;
+  countedCopyCount: number;
+  uncountedTitleCount: number;
+};
+export type CountedTitle = {
+  id: string;
+  title: string;
+  author: string;
+  location: string;
+  countedQty: number;
+};
+export type CountedTitlePage = {
+  items: CountedTitle[];
+  nextCursor: string | null;
+};
+export type CountTotals = {
+  totals: {
+    titleId: string;
+    countedQty: number;
+  }[];
+};
+export type AddCountsBody = {
+  counts: {
+    clientId: string;
+    titleId: string;
+    qty: number;
+    isRecount?: boolean;
+    /** The time since the count, which is right even if the device's clock is not */
+    ageMs?: number;
+  }[];
+};
+export type ReviewSummary = {
+  titleCounts: {
+    difference: number;
+    uncounted: number;
+    match: number;
+    elsewhere: number;
+  };
+  missingValue: number;
+  surplusValue: number;
+  uncountedValue: number;
+};
+export type ReviewLine = {
+  id: string;
+  title: string;
+  author: string;
+  location: string;
+  countedQty: number | null;
+  expectedQty: number | null;
+  differenceQty: number;
+  /** At cost. An uncounted title is valued as if none was found */
+  differenceValue: number;
+};
+export type ReviewLinePage = {
+  items: ReviewLine[];
+  nextCursor: string | null;
+};
+export type PostStocktakeBody = {
+  zeroesUncounted?: boolean;
+};
 export type SupplierReturnSummary = {
   id: string;
   number: number;
@@ -3032,6 +3268,22 @@ export const {
   useLazyGetShopQuery,
   useCreateShopMutation,
   useUpdateShopMutation,
+  useListStocktakesQuery,
+  useLazyListStocktakesQuery,
+  useCreateStocktakeMutation,
+  useGetStocktakeQuery,
+  useLazyGetStocktakeQuery,
+  useGetStocktakeProgressQuery,
+  useLazyGetStocktakeProgressQuery,
+  useListCountedTitlesQuery,
+  useLazyListCountedTitlesQuery,
+  useAddStocktakeCountsMutation,
+  useGetStocktakeReviewQuery,
+  useLazyGetStocktakeReviewQuery,
+  useListStocktakeReviewLinesQuery,
+  useLazyListStocktakeReviewLinesQuery,
+  usePostStocktakeMutation,
+  useCancelStocktakeMutation,
   useListSupplierReturnsQuery,
   useLazyListSupplierReturnsQuery,
   useCreateSupplierReturnMutation,

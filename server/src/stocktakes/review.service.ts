@@ -1,0 +1,61 @@
+import {Injectable} from '@nestjs/common';
+import {DataSource} from 'typeorm';
+import {z} from 'zod';
+import type {Actor} from '../auth/actor.js';
+import {decodeCursor, encodeCursor, type Page} from '../common/pagination.js';
+import {LIVE_LINES_SQL, loadStocktake} from './stocktake-queries.js';
+import type {ReviewLine, ReviewQuery, ReviewSummary} from './stocktakes.schemas.js';
+
+const POSTED_LINES_SQL =
+  'SELECT title_id, cost_minor, counted_qty, expected_qty FROM stocktake_line WHERE stocktake_id = $1';
+
+type SummaryRow = ReviewSummary['titleCounts'] & Omit<ReviewSummary, 'titleCounts'>;
+
+@Injectable()
+export class ReviewService {
+  constructor(private readonly dataSource: DataSource) {}
+
+  async getSummary(actor: Actor, id: string): Promise<ReviewSummary> {
+    const [{missingValue, surplusValue, uncountedValue, ...titleCounts}] = await this.dataSource.query<[SummaryRow]>(
+      `${await this.buildReviewCte(actor, id)}
+       SELECT count(*) FILTER (WHERE review_group = 'difference') AS difference,
+              count(*) FILTER (WHERE review_group = 'uncounted') AS uncounted,
+              count(*) FILTER (WHERE review_group = 'match') AS match,
+              count(*) FILTER (WHERE review_group = 'elsewhere') AS elsewhere,
+              coalesce(-sum(value) FILTER (WHERE review_group = 'difference' AND value < 0), 0) AS "missingValue",
+              coalesce(sum(value) FILTER (WHERE review_group = 'difference' AND value > 0), 0) AS "surplusValue",
+              coalesce(-sum(value) FILTER (WHERE review_group = 'uncounted'), 0) AS "uncountedValue"
+       FROM review`,
+      [id],
+    );
+    return {titleCounts, missingValue, surplusValue, uncountedValue};
+  }
+
+  /** Pages by offset, because the order is by a value that is calculated for every line in any case. */
+  async listLines(actor: Actor, id: string, {group, cursor, limit}: ReviewQuery): Promise<Page<ReviewLine>> {
+    const offset = cursor ? decodeCursor(cursor, z.int32().min(0)) : 0;
+    const rows = await this.dataSource.query<ReviewLine[]>(
+      `${await this.buildReviewCte(actor, id)}
+       SELECT title.id, title.title, title.author, title.location, counted_qty AS "countedQty",
+              expected_qty AS "expectedQty", difference_qty AS "differenceQty", value AS "differenceValue"
+       FROM review JOIN title ON title.id = review.title_id
+       WHERE review_group = $2
+       ORDER BY abs(value) DESC, title.sort_title, title.id
+       LIMIT $3 OFFSET $4`,
+      [id, group, limit + 1, offset],
+    );
+    return {items: rows.slice(0, limit), nextCursor: rows.length > limit ? encodeCursor(offset + limit) : null};
+  }
+
+  /** Returns a WITH clause that defines `review` for stocktake $1. Throws a 404 unless `id` is the actor's shop's. */
+  private async buildReviewCte({shop}: Actor, id: string): Promise<string> {
+    const {status} = await loadStocktake(this.dataSource.manager, shop.id, id);
+    return `
+      WITH compared AS MATERIALIZED (${status === 'posted' ? POSTED_LINES_SQL : LIVE_LINES_SQL}), review AS (
+        SELECT compared.*, difference_qty, difference_qty::bigint * cost_minor AS value,
+               CASE WHEN expected_qty IS NULL THEN 'elsewhere' WHEN counted_qty IS NULL THEN 'uncounted'
+                    WHEN difference_qty = 0 THEN 'match' ELSE 'difference' END AS review_group
+        FROM compared, LATERAL (SELECT coalesce(coalesce(counted_qty, 0) - expected_qty, 0) AS difference_qty) difference
+      )`;
+  }
+}

@@ -1,0 +1,3 @@
+export function getStocktakeName({location}: {location: string}): string {
+  return location || 'Whole shop';
+}
