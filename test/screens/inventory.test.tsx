@@ -1,0 +1,87 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {buildPage, buildShop, buildTitle} from '../support/factories';
+import {fillField, openSection, pressButton, renderSignedInApp} from '../support/renderApp';
+
+async function openInventory({titles = [], currency = 'GBP'} = {}) {
+  const {server} = await renderSignedInApp({shop: buildShop({currency})});
+  server.setResponse('GET /titles', buildPage(titles));
+  server.setResponse('POST /titles', buildTitle());
+  for (const title of titles) server.setResponse(`GET /titles/${title.id}`, title);
+  await openSection('Inventory');
+  return server;
+}
+
+async function submitNewTitle(price) {
+  await pressButton('Add title');
+  await fillField('Title', 'Emma');
+  await fillField(/^Price/, price);
+  await pressButton('Save title');
+}
+
+describe('Inventory', () => {
+  it.each([
+    ['JPY', '1500', 1500],
+    ['JOD', '4.250', 4250],
+  ])('saves a %s price typed as %s as %i', async (currency, price, priceMinor) => {
+    const server = await openInventory({currency});
+
+    await submitNewTitle(price);
+
+    await waitFor(() => expect(server.getBodies('POST /titles')).toMatchObject([{priceMinor}]));
+  });
+
+  it('refuses decimals in a JPY price', async () => {
+    await openInventory({currency: 'JPY'});
+
+    await submitNewTitle('15.5');
+
+    expect(await screen.findByText('Enter an amount such as 1250.')).toBeOnTheScreen();
+  });
+
+  it("shows the server's refusal and keeps what was typed", async () => {
+    const server = await openInventory();
+    server.setResponse('POST /titles', {
+      statusCode: 409,
+      code: 'DUPLICATE_ISBN',
+      message: '',
+      details: {field: 'isbn'},
+    });
+
+    await submitNewTitle('7.99');
+
+    expect(await screen.findByText(/already has this ISBN/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Emma');
+  });
+
+  it('asks before discarding typed text', async () => {
+    await openInventory();
+    await pressButton('Add title');
+    await fillField('Title', 'Emma');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('sends only the edited fields', async () => {
+    const title = buildTitle();
+    const server = await openInventory({titles: [title]});
+    await pressButton(/^Middlemarch/);
+    await pressButton('Edit');
+
+    await fillField('Location', 'A1');
+    await pressButton('Save title');
+
+    await waitFor(() => expect(server.getBodies(`PATCH /titles/${title.id}`)).toEqual([{location: 'A1'}]));
+  });
+
+  it('needs a reason for a stock adjustment', async () => {
+    await openInventory({titles: [buildTitle()]});
+    await pressButton(/^Middlemarch/);
+    await pressButton('Adjust stock');
+
+    await pressButton('Save adjustment');
+
+    expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
+  });
+});
