@@ -23,6 +23,8 @@ module.exports = {
       13: ['13px', '18px'],
       15: ['15px', '21px'],
       16: ['16px', '22px'],
+      // No line height: iOS misplaces the text of a single-line TextInput that has one.
+      input: '16px',
       20: ['20px', '26px'],
       24: ['24px', '30px'],
       32: ['32px', '40px'],

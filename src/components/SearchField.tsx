@@ -29,7 +29,7 @@ export function SearchField({trailing, className = '', ...props}: SearchFieldPro
         returnKeyType="search"
         maxLength={LIMITS.queryLength}
         placeholderTextColor={colors.textSecondary}
-        className="min-h-12 flex-1 font-regular text-16 text-text"
+        className="min-h-12 flex-1 font-regular text-input text-text"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...props}

@@ -30,7 +30,7 @@ export function TextField({label, hint, error, kind = 'text', ...props}: TextFie
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
-        className={`${CONTROL_CLASS} font-regular text-16 text-text ${error ? 'border-danger' : restingBorderClass} ${kind === 'multiline' ? 'h-28 py-3' : ''} ${props.readOnly ? 'opacity-60' : ''}`}
+        className={`${CONTROL_CLASS} font-regular text-input text-text ${error ? 'border-danger' : restingBorderClass} ${kind === 'multiline' ? 'h-28 py-3' : ''} ${props.readOnly ? 'opacity-60' : ''}`}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...PROPS_BY_KIND[kind]}

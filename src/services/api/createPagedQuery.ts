@@ -56,7 +56,9 @@ export function createPagedQuery<Args extends {cursor?: string}, Item, State>(
   const usePages = endpoints[name]!.useInfiniteQuery;
 
   return function usePagedQuery(args: Omit<Args, 'cursor'>): PagedQuery<Item> {
-    const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} = usePages(args);
+    const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} = usePages(args, {
+      refetchOnMountOrArgChange: true,
+    });
     const items = useMemo(() => data?.pages.flatMap(page => page.items as Item[]), [data]);
     const loadMore = () => {
       if (hasNextPage && !isFetching) void fetchNextPage();

@@ -1,4 +1,3 @@
-import ISBN from 'isbn3';
 import {View} from 'react-native';
 import {calculateIncludedTax, calculateMarginPct} from '#domain/pricing';
 import {FORMAT_LABELS} from '#domain/stock';
@@ -8,6 +7,7 @@ import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useShop} from '../../../hooks/useSession';
 import type {Title} from '../../../services/api';
+import {formatIsbn} from '../../../utils/isbn';
 import {joinDetails} from '../../../utils/text';
 
 export function TitleSummary({title}: {title: Title}) {
@@ -21,10 +21,7 @@ export function TitleSummary({title}: {title: Title}) {
   const hasCost = title.costMinor > 0;
   const detailLines = [
     joinDetails(title.format !== 'other' && FORMAT_LABELS[title.format], title.publisher, title.location),
-    joinDetails(
-      title.isbn && `ISBN ${ISBN.hyphenate(title.isbn) ?? title.isbn}`,
-      title.barcode && `Barcode ${title.barcode}`,
-    ),
+    joinDetails(title.isbn && `ISBN ${formatIsbn(title.isbn)}`, title.barcode && `Barcode ${title.barcode}`),
   ];
   return (
     <View className="flex-row gap-5">
