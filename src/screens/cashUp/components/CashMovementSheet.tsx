@@ -1,0 +1,65 @@
+import {z} from 'zod';
+import {LIMITS} from '#domain/limits';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {ChipGroup} from '../../../components/Chip';
+import {FormTextField} from '../../../components/form/FormFields';
+import {Sheet} from '../../../components/Sheet';
+import {useAppForm} from '../../../hooks/useAppForm';
+import {useClientId} from '../../../hooks/useClientId';
+import {useOfflineReason} from '../../../hooks/useOfflineReason';
+import {useReceiptPrinter} from '../../../hooks/useReceiptPrinter';
+import {useToast} from '../../../hooks/useToast';
+import {useCreateCashMovementMutation} from '../../../services/api';
+import {createTextSchema} from '../../../utils/fieldSchemas';
+import {CashField} from './CashField';
+
+const WORDING = {
+  in: {title: 'Pay in', toast: 'Paid in', reasons: ['Extra change', 'From the safe']},
+  out: {title: 'Pay out', toast: 'Paid out', reasons: ['To the bank', 'Postage', 'Shop supplies']},
+};
+
+const formSchema = z.object({
+  amount: z.number('Enter the amount.').min(1, 'Enter the amount.'),
+  reason: createTextSchema(LIMITS.nameLength, 'Say what it is for.'),
+});
+
+interface CashMovementSheetProps {
+  cashUpId: string;
+  direction: 'in' | 'out';
+  onClose: () => void;
+}
+
+export function CashMovementSheet({cashUpId, direction, onClose}: CashMovementSheetProps) {
+  const {title, toast, reasons} = WORDING[direction];
+  const clientId = useClientId();
+  const showToast = useToast();
+  const offlineReason = useOfflineReason();
+  const {openCashDrawer} = useReceiptPrinter();
+  const [createCashMovement] = useCreateCashMovementMutation();
+  const {form, control, submitForm, isSubmitting, formError} = useAppForm({
+    schema: formSchema,
+    defaultValues: {reason: ''},
+    async onSubmit(values) {
+      await createCashMovement({id: cashUpId, createCashMovementBody: {...values, clientId, direction}}).unwrap();
+      void openCashDrawer();
+      showToast(toast);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={title} isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />}>
+      <CashField control={control} name="amount" label="Amount" />
+      <FormTextField control={control} name="reason" label="Reason" />
+      <ChipGroup
+        options={reasons.map(reason => ({value: reason, label: reason}))}
+        value={form.watch('reason')}
+        onChange={reason => form.setValue('reason', reason, {shouldValidate: true})}
+      />
+      <Banner message={formError} />
+    </Sheet>
+  );
+}

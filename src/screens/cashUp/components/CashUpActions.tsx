@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {useOfflineReason} from '../../../hooks/useOfflineReason';
+import type {CashUp} from '../../../services/api';
+import {CashMovementSheet} from './CashMovementSheet';
+import {CloseCashUpSheet} from './CloseCashUpSheet';
+
+export function CashUpActions({cashUp}: {cashUp: CashUp}) {
+  const offlineReason = useOfflineReason();
+  const [openSheet, setOpenSheet] = useState<'in' | 'out' | 'close' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <View className="gap-3">
+      <View className="flex-row gap-3">
+        <Button
+          variant="secondary"
+          className="flex-1"
+          icon="cash-plus"
+          label="Pay in"
+          isDisabled={Boolean(offlineReason)}
+          onPress={() => setOpenSheet('in')}
+        />
+        <Button
+          variant="secondary"
+          className="flex-1"
+          icon="cash-minus"
+          label="Pay out"
+          isDisabled={Boolean(offlineReason)}
+          onPress={() => setOpenSheet('out')}
+        />
+      </View>
+      <Button label="Count and close" disabledReason={offlineReason} onPress={() => setOpenSheet('close')} />
+      {(openSheet === 'in' || openSheet === 'out') && (
+        <CashMovementSheet cashUpId={cashUp.id} direction={openSheet} onClose={closeSheet} />
+      )}
+      {openSheet === 'close' && <CloseCashUpSheet cashUp={cashUp} onClose={closeSheet} />}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import {View} from 'react-native';
+import {z} from 'zod';
+import {LIMITS} from '#domain/limits';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {FormTextField} from '../../../components/form/FormFields';
+import {Sheet} from '../../../components/Sheet';
+import {StatTile} from '../../../components/StatTile';
+import {useAppForm} from '../../../hooks/useAppForm';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useOfflineReason} from '../../../hooks/useOfflineReason';
+import {useToast} from '../../../hooks/useToast';
+import {useCloseCashUpMutation, type CashUp} from '../../../services/api';
+import {TONES} from '../../../theme/tones';
+import {createTextSchema} from '../../../utils/fieldSchemas';
+import {getVarianceBadge} from '../getVarianceBadge';
+import {CashField} from './CashField';
+import {UnsyncedSalesWarning} from './UnsyncedSalesWarning';
+
+const formSchema = z.object({
+  countedCash: z.number('Count the drawer, including the float.'),
+  note: createTextSchema(LIMITS.noteLength),
+});
+
+export function CloseCashUpSheet({cashUp, onClose}: {cashUp: CashUp; onClose: () => void}) {
+  const showToast = useToast();
+  const offlineReason = useOfflineReason();
+  const {formatMoney} = useFormatters();
+  const [closeCashUp] = useCloseCashUpMutation();
+  const {form, control, submitForm, isSubmitting, formError} = useAppForm({
+    schema: formSchema,
+    defaultValues: {note: ''},
+    async onSubmit(closeCashUpBody) {
+      await closeCashUp({id: cashUp.id, closeCashUpBody}).unwrap();
+      showToast('Cash-up closed');
+      onClose();
+    },
+  });
+  const countedCash: number | undefined = form.watch('countedCash');
+  const variance = countedCash === undefined ? null : getVarianceBadge(countedCash - cashUp.expectedCash, formatMoney);
+  return (
+    <Sheet
+      title="Count and close"
+      subtitle="The count can’t be changed afterwards."
+      onClose={onClose}
+      footer={
+        <Button label="Close cash-up" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
+      }>
+      <UnsyncedSalesWarning tillId={cashUp.tillId} />
+      <CashField control={control} name="countedCash" label="Cash counted" isCountable />
+      {variance && (
+        <View className="flex-row gap-2">
+          <StatTile label="Expected" value={formatMoney(cashUp.expectedCash)} />
+          <StatTile label="Difference" value={variance.label} color={TONES[variance.tone].color} />
+        </View>
+      )}
+      <FormTextField control={control} name="note" label="Note (optional)" />
+      <Banner message={formError} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import {z} from 'zod';
+import {LIMITS} from '#domain/limits';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {FormTextField} from '../../../components/form/FormFields';
+import {Sheet} from '../../../components/Sheet';
+import {useAppForm} from '../../../hooks/useAppForm';
+import {useClientId} from '../../../hooks/useClientId';
+import {useOfflineReason} from '../../../hooks/useOfflineReason';
+import {useAppSelector} from '../../../hooks/useStore';
+import {useToast} from '../../../hooks/useToast';
+import {useOpenCashUpMutation, type CashUp} from '../../../services/api';
+import {createTextSchema} from '../../../utils/fieldSchemas';
+import {CashField} from './CashField';
+
+const formSchema = z.object({
+  tillName: createTextSchema(LIMITS.shortTextLength, 'Give this till a name.'),
+  openingFloat: z.number('Enter the cash that is in the drawer now.'),
+});
+
+interface OpenCashUpSheetProps {
+  /** This till's last cash-up, which supplies the defaults. */
+  previous: CashUp | undefined;
+  onOpened: (cashUpId: string) => void;
+  onClose: () => void;
+}
+
+export function OpenCashUpSheet({previous, onOpened, onClose}: OpenCashUpSheetProps) {
+  const clientId = useClientId();
+  const showToast = useToast();
+  const offlineReason = useOfflineReason();
+  const tillId = useAppSelector(state => state.preferences.tillId);
+  const [openCashUp] = useOpenCashUpMutation();
+  const {control, submitForm, isSubmitting, formError} = useAppForm({
+    schema: formSchema,
+    defaultValues: {tillName: previous?.tillName ?? 'Main till', openingFloat: previous?.openingFloat},
+    async onSubmit(values) {
+      const openCashUpBody = {...values, clientId, tillId, openedAt: new Date().toISOString()};
+      onOpened((await openCashUp({openCashUpBody}).unwrap()).id);
+      showToast('Float recorded');
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Open a float"
+      subtitle="Cash taken from now on is added to it."
+      onClose={onClose}
+      footer={<Button label="Save float" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />}>
+      <FormTextField control={control} name="tillName" label="Name of this till" />
+      <CashField control={control} name="openingFloat" label="Cash in the drawer" isCountable />
+      <Banner message={formError} />
+    </Sheet>
+  );
+}

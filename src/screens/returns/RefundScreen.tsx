@@ -1,0 +1,73 @@
+import {useEffect, useEffectEvent} from 'react';
+import {ScrollView, View} from 'react-native';
+import {calculatePaidAmount} from '#domain/sales';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {IconTile} from '../../components/IconTile';
+import {Money} from '../../components/Money';
+import {SectionLabel} from '../../components/SectionLabel';
+import {Pane} from '../../components/shell/Pane';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useLayout} from '../../hooks/useLayout';
+import type {RouteProps} from '../../navigation/types';
+import {useGetReturnQuery, type SaleReturn} from '../../services/api';
+import {RefundReceipt} from './components/RefundReceipt';
+import {UnfinishedRefund} from './components/UnfinishedRefund';
+import {useRefundPayout} from './useRefundPayout';
+
+function RefundOutcome({saleReturn: {payments, total, refundStatus}}: {saleReturn: SaleReturn}) {
+  const {isPhone} = useLayout();
+  const {formatMoney} = useFormatters();
+  const sumRefunds = (tender: string) => -calculatePaidAmount(payments.filter(payment => payment.tender === tender));
+  const cashAmount = sumRefunds('cash');
+  const voucherAmount = sumRefunds('voucher');
+  const isRefunded = refundStatus === 'refunded';
+  const totalLabel = isRefunded ? 'Refunded' : 'Refund not finished';
+  return (
+    <View className="items-center gap-1">
+      <View className="mb-2 overflow-hidden rounded-full">
+        <IconTile icon={isRefunded ? 'check' : 'clock-outline'} tone={isRefunded ? 'success' : 'warning'} size={64} />
+      </View>
+      <SectionLabel label={cashAmount > 0 ? 'Cash to hand back' : totalLabel} />
+      <Money amount={cashAmount > 0 ? cashAmount : total} variant={isPhone ? 'amount' : 'display'} />
+      {voucherAmount > 0 && (
+        <View className="self-stretch">
+          <Banner tone="primary" icon="ticket-outline" message={`Hand back ${formatMoney(voucherAmount)} in vouchers.`} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function RefundScreen({navigation, route}: RouteProps<'Refund'>) {
+  const {isWide} = useLayout();
+  const recordedReturn = route.params.saleReturn;
+  const {data: saleReturn = recordedReturn} = useGetReturnQuery({id: recordedReturn.id});
+  const payout = useRefundPayout();
+  const startPayout = useEffectEvent(() => payout.payOutRefunds(recordedReturn.payments));
+  useEffect(() => void startPayout(), []);
+  const isRefunded = saleReturn.refundStatus === 'refunded';
+
+  return (
+    <Pane className="flex-1 bg-background">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow items-center justify-center p-4">
+        <View className={`w-full ${isWide ? 'max-w-[908px] flex-row-reverse items-center gap-16' : 'max-w-[488px] gap-6'}`}>
+          <View className={isWide ? 'flex-1 gap-6' : 'gap-4'}>
+            <RefundOutcome saleReturn={saleReturn} />
+            <UnfinishedRefund saleReturn={saleReturn} payout={payout} />
+            <Button
+              size="large"
+              variant={isRefunded ? 'primary' : 'ghost'}
+              label={isRefunded ? 'Done' : 'Leave it for now'}
+              onPress={navigation.goBack}
+            />
+          </View>
+          <View className={isWide ? 'flex-1 gap-3' : 'gap-3'}>
+            <RefundReceipt saleReturn={saleReturn} />
+          </View>
+        </View>
+      </ScrollView>
+      {payout.cardSheet}
+    </Pane>
+  );
+}
