@@ -24,7 +24,7 @@ interface RefundRequest {
   sale: Sale;
   returnId: string;
   allocations: RefundAllocation<PaymentRefundSource>[];
-  body: RefundReturnBody;
+  body: RefundReturnBody & {at?: Date};
 }
 
 /** Pays returns out. A card refund is recorded as pending, and the till or the gateway settles it afterwards. */
@@ -75,7 +75,7 @@ export class ReturnRefundsService {
     await this.creditAccount(manager, actor, request);
     await this.payments.recordPayments(
       manager,
-      {shopId: actor.shop.id, staffId: actor.staff.id, tillId: body.tillId, returnId},
+      {shopId: actor.shop.id, staffId: actor.staff.id, tillId: body.tillId, at: body.at, returnId},
       allocations.map(({source, amount, tender}, allocationIndex) => ({
         ...buildRefundDraft(source.payment, amount, tender),
         clientId: allocationIndex === 0 ? body.clientId : undefined,
@@ -98,6 +98,7 @@ export class ReturnRefundsService {
       amount: -credit,
       staffId: staff.id,
       saleId: sale.id,
+at: body.at,
     });
   }
 }

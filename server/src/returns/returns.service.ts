@@ -47,11 +47,11 @@ export class ReturnsService {
     return loadReturn(this.dataSource.manager, shop.id, id);
   }
 
-  async createReturn(actor: Actor, body: CreateReturnBody): Promise<ReturnDetail> {
+  async createReturn(actor: Actor, body: CreateReturnBody, at = new Date()): Promise<ReturnDetail> {
     const {id} = await createIdempotently<{id: string}>(
       async () => {
         const approver = await this.findApprover(actor, body);
-        return this.dataSource.transaction(manager => this.insertReturn(manager, actor, approver, body));
+        return this.dataSource.transaction(manager => this.insertReturn(manager, actor, approver, {...body, at}));
       },
       () => this.dataSource.manager.findOneBy(Return, {shopId: actor.shop.id, clientId: body.clientId}),
     );
@@ -64,7 +64,7 @@ export class ReturnsService {
     return this.approvals.resolveApprover(actor, approval, 'returns:approve');
   }
 
-  private async insertReturn(manager: EntityManager, actor: Actor, approver: Staff | null, body: CreateReturnBody) {
+  private async insertReturn(manager: EntityManager, actor: Actor, approver: Staff | null, body: CreateReturnBody & {at: Date}) {
     const {shop, staff} = actor;
     const id = crypto.randomUUID();
     const sale = await lockSale(manager, shop.id, body.saleId);
@@ -90,7 +90,7 @@ export class ReturnsService {
     }
 
     await this.refunds.recordRefunds(manager, actor, {sale, returnId: id, allocations, body});
-    await this.takeBackCopies(manager, actor, {id, sale, lines});
+    await this.takeBackCopies(manager, actor, {id, sale, lines, at: body.at});
     await manager.insert(Return, {
       id,
       shopId: shop.id,
@@ -104,7 +104,7 @@ export class ReturnsService {
       refundMethod: body.refundMethod,
       total,
       tax: sumBy(lines, line => line.tax),
-      createdAt: new Date(),
+      createdAt: body.at,
     });
     await manager.insert(ReturnLine, lines);
     return {id};
@@ -113,7 +113,7 @@ export class ReturnsService {
   private async takeBackCopies(
     manager: EntityManager,
     {shop, staff}: Actor,
-    {id, sale, lines}: {id: string; sale: Sale; lines: ReturnLine[]},
+    {id, sale, lines, at}: {id: string; sale: Sale; lines: ReturnLine[]; at: Date},
   ): Promise<void> {
     for (const {saleLineId, qty} of lines) await manager.increment(SaleLine, {id: saleLineId}, 'returnedQty', qty);
     const changes = lines.flatMap(({saleLine: {titleId}, qty, restock}) =>
@@ -126,7 +126,7 @@ export class ReturnsService {
     );
     await this.stock.recordMovements(
       manager,
-      {shopId: shop.id, staffId: staff.id, reason: 'return', refId: id, refNumber: sale.receiptNo ?? undefined},
+      {shopId: shop.id, staffId: staff.id, reason: 'return', refId: id, refNumber: sale.receiptNo ?? undefined, at},
       changes,
     );
   }

@@ -7,7 +7,7 @@ import type {SaleReversal} from './useSaleReversal';
 
 interface UnfinishedPaymentActionsProps {
   payment: Payment;
-  reversal: SaleReversal;
+  reversal: Pick<SaleReversal, 'recoverPayment' | 'overridePayment'>;
   runAction: (action: () => Promise<void>) => unknown;
 }
 

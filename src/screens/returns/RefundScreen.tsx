@@ -42,7 +42,7 @@ function RefundOutcome({saleReturn: {payments, total, refundStatus}}: {saleRetur
 export function RefundScreen({navigation, route}: RouteProps<'Refund'>) {
   const {isWide} = useLayout();
   const recordedReturn = route.params.saleReturn;
-  const {data: saleReturn = recordedReturn} = useGetReturnQuery({id: recordedReturn.id});
+  const {data: saleReturn = recordedReturn, isFetching} = useGetReturnQuery({id: recordedReturn.id});
   const payout = useRefundPayout();
   const startPayout = useEffectEvent(() => payout.payOutRefunds(recordedReturn.payments));
   useEffect(() => void startPayout(), []);
@@ -54,7 +54,7 @@ export function RefundScreen({navigation, route}: RouteProps<'Refund'>) {
         <View className={`w-full ${isWide ? 'max-w-[908px] flex-row-reverse items-center gap-16' : 'max-w-[488px] gap-6'}`}>
           <View className={isWide ? 'flex-1 gap-6' : 'gap-4'}>
             <RefundOutcome saleReturn={saleReturn} />
-            <UnfinishedRefund saleReturn={saleReturn} payout={payout} />
+            <UnfinishedRefund saleReturn={saleReturn} payout={payout} isFetching={isFetching} />
             <Button
               size="large"
               variant={isRefunded ? 'primary' : 'ghost'}

@@ -1,21 +1,32 @@
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCardPayment} from '../../hooks/useCardPayment';
 import {useReceiptPrinter} from '../../hooks/useReceiptPrinter';
-import type {Payment} from '../../services/api';
+import {useSettlePaymentMutation, type Payment} from '../../services/api';
 
 export type RefundPayout = ReturnType<typeof useRefundPayout>;
 
-export function isAwaitingReader({status, isOnline}: Payment): boolean {
-  return status === 'pending' && !isOnline;
-}
-
 /** Moves the money of refunds that the server has recorded. The caller renders `cardSheet`. */
 export function useRefundPayout() {
-  const {runCardPayment, cardSheet} = useCardPayment();
+  const {runCardPayment, recoverCardPayment, cardSheet} = useCardPayment();
   const {openCashDrawer} = useReceiptPrinter();
-  const {runAction: payOutRefunds, isRunning} = useAsyncAction(async (refunds: Payment[]) => {
-    for (const refund of refunds.filter(isAwaitingReader)) await runCardPayment(refund);
+  const [settlePayment] = useSettlePaymentMutation();
+  const {runAction, isRunning} = useAsyncAction((action: () => Promise<void>) => action());
+
+  async function payOutRefunds(refunds: Payment[]): Promise<void> {
+    for (const refund of refunds) await runCardPayment(refund);
     if (refunds.some(refund => refund.tender === 'cash')) await openCashDrawer();
-  });
-  return {payOutRefunds, isRunning, cardSheet};
+  }
+
+  return {
+    runAction,
+    isRunning,
+    cardSheet,
+    payOutRefunds: (refunds: Payment[]) => runAction(() => payOutRefunds(refunds)),
+    async recoverPayment(refund: Payment): Promise<void> {
+      await recoverCardPayment(refund);
+    },
+    async overridePayment({id}: Payment, status: 'succeeded' | 'failed'): Promise<void> {
+      await settlePayment({id, settlePaymentBody: {status, message: 'Entered by a manager.'}}).unwrap();
+    },
+  };
 }

@@ -15,7 +15,7 @@ import {useRefundPayout} from '../useRefundPayout';
 import {RefundReceipt} from './RefundReceipt';
 import {UnfinishedRefund} from './UnfinishedRefund';
 
-function ReturnOverview({saleReturn}: {saleReturn: SaleReturn}) {
+function ReturnOverview({saleReturn, isFetching}: {saleReturn: SaleReturn; isFetching: boolean}) {
   const navigation = useNavigation();
   const payout = useRefundPayout();
   const {lines, approverName, note, saleId} = saleReturn;
@@ -27,7 +27,7 @@ function ReturnOverview({saleReturn}: {saleReturn: SaleReturn}) {
         subtitle={joinDetails(`Taken by ${saleReturn.staffName}`, saleReturn.customerName)}
         badge={REFUND_BADGES[saleReturn.refundStatus]}
       />
-      <UnfinishedRefund saleReturn={saleReturn} payout={payout} />
+      <UnfinishedRefund saleReturn={saleReturn} payout={payout} isFetching={isFetching} />
       <View className="gap-2 rounded-control bg-surfaceElevated p-4">
         <DetailRow label="Reason" value={RETURN_REASON_LABELS[saleReturn.reason]} />
         <DetailRow label="Back in stock" value={`${restockedCount} of ${sumBy(lines, line => line.qty)}`} />
@@ -48,5 +48,5 @@ function ReturnOverview({saleReturn}: {saleReturn: SaleReturn}) {
 
 export function ReturnDetail({returnId}: {returnId: string}) {
   const returnQuery = useGetReturnQuery({id: returnId});
-  return <QueryView query={returnQuery}>{saleReturn => <ReturnOverview saleReturn={saleReturn} />}</QueryView>;
+  return <QueryView query={returnQuery}>{saleReturn => <ReturnOverview saleReturn={saleReturn} isFetching={returnQuery.isFetching} />}</QueryView>;
 }

@@ -1,45 +1,35 @@
 import {View} from 'react-native';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
-import {useAppSelector} from '../../../hooks/useStore';
+import {UnfinishedPaymentActions} from '../../../components/voids/UnfinishedPaymentActions';
 import type {SaleReturn} from '../../../services/api';
-import {isAwaitingReader, type RefundPayout} from '../useRefundPayout';
+import type {RefundPayout} from '../useRefundPayout';
 import {RefundFallback} from './RefundFallback';
+
+const ONLINE_REFUND_MESSAGE =
+  'The refund is on its way to the card used online. Any problem with it shows on the order, under Online.';
 
 interface UnfinishedRefundProps {
   saleReturn: SaleReturn;
   payout: RefundPayout;
+  /** A refund that the reader has just settled is still pending in `saleReturn` meanwhile. */
+  isFetching: boolean;
 }
 
 /** Says what the customer is still owed, and offers the next step. Shows nothing once the refund is complete. */
-export function UnfinishedRefund({saleReturn, payout}: UnfinishedRefundProps) {
-  const offlineReason = useOfflineReason();
-  const tillId = useAppSelector(state => state.preferences.tillId);
+export function UnfinishedRefund({saleReturn, payout, isFetching}: UnfinishedRefundProps) {
   const {refundStatus, payments} = saleReturn;
-  const readerRefunds = payments.filter(isAwaitingReader);
-  const ownRefunds = readerRefunds.filter(refund => refund.tillId === tillId);
-
   if (refundStatus === 'refunded' || payout.isRunning) return null;
   if (refundStatus === 'due') {
     // Each attempt adds a payment, so the key gives the next attempt a new clientId.
     return <RefundFallback key={payments.length} saleReturn={saleReturn} onRecorded={payout.payOutRefunds} />;
   }
-  if (readerRefunds.length === 0) {
-    return <Banner tone="primary" icon="web" message="The refund is on its way to the card used online." />;
-  }
-  if (ownRefunds.length === 0) {
-    return <Banner tone="warning" message="This card refund was started on another till. Finish it there." />;
-  }
+
+  const readerRefund = payments.find(({status, isOnline}) => status === 'pending' && !isOnline);
+  if (!readerRefund) return <Banner tone="primary" icon="web" message={ONLINE_REFUND_MESSAGE} />;
+  if (isFetching) return null;
   return (
     <View className="gap-3">
-      <Banner tone="warning" message="The card refund hasn’t been confirmed yet." />
-      <Button
-        icon="credit-card-refund-outline"
-        label="Finish card refund"
-        disabledReason={offlineReason}
-        onPress={() => payout.payOutRefunds(ownRefunds)}
-      />
+      <UnfinishedPaymentActions payment={readerRefund} reversal={payout} runAction={payout.runAction} />
     </View>
   );
 }
