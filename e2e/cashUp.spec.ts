@@ -18,7 +18,9 @@ test('a bookseller opens a float, sells and counts the drawer', async ({device, 
 
   await device.openSection('Till');
   await device.addToBasket('Middlemarch');
-  await device.payInCash();
+  await device.pressButton('Pay £10.00');
+  await device.pressKeypad('1000');
+  await device.pressButton('Complete sale');
   await device.pressButton('New sale');
 
   await device.openSection('Sales');

@@ -4,6 +4,7 @@ import {calculateLineTotal} from '../../src/domain/pricing.js';
 import type {SaleLineInput} from '../../src/sales/sales.schemas.js';
 import {SalesService} from '../../src/sales/sales.service.js';
 import type {DemoContext} from './demo-context.js';
+import {DEMO_TILL_ID} from './demo-till.js';
 
 const DAY_COUNT = 28;
 /** From Sunday to Saturday. */
@@ -32,6 +33,7 @@ async function seedSale(context: DemoContext, createdAt: Date): Promise<void> {
   await context.app.get(SalesService).createSale(context.random.pickItem(context.actors), {
     clientId: crypto.randomUUID(),
     createdAt,
+    tillId: DEMO_TILL_ID,
     lines,
     payments: [{tender: 'cash', amount, tendered: Math.ceil(amount / 500) * 500}],
   });
