@@ -11,7 +11,10 @@ test('sales history', async ({device, demoOwner}) => {
   await device.openSection('Sales');
   await device.getButton(/Receipt \d+/).waitFor();
   await captureScreen(device, 'sales');
-  await device.page.getByRole('button', {name: /Part returned/}).first().click();
+  await device.page
+    .getByRole('button', {name: /Part returned/})
+    .first()
+    .click();
   await captureScreen(device, 'sale-detail');
   await device.pressButton('Gift receipt');
   await captureScreen(device, 'gift-receipt');
@@ -34,7 +37,10 @@ test('a return', async ({device, demoOwner}) => {
   await captureScreen(device, 'returns');
   await device.pressButton('New return');
   await captureScreen(device, 'find-sale');
-  await device.page.getByRole('button', {name: /Receipt \d+ · Today/}).first().click();
+  await device.page
+    .getByRole('button', {name: /Receipt \d+ · Today/})
+    .first()
+    .click();
   await device.pressButton('Return everything');
   await captureScreen(device, 'new-return');
   await queueCardOutcome(device, 'decline');

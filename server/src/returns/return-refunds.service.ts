@@ -98,7 +98,7 @@ export class ReturnRefundsService {
       amount: -credit,
       staffId: staff.id,
       saleId: sale.id,
-at: body.at,
+      at: body.at,
     });
   }
 }

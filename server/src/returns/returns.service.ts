@@ -64,7 +64,12 @@ export class ReturnsService {
     return this.approvals.resolveApprover(actor, approval, 'returns:approve');
   }
 
-  private async insertReturn(manager: EntityManager, actor: Actor, approver: Staff | null, body: CreateReturnBody & {at: Date}) {
+  private async insertReturn(
+    manager: EntityManager,
+    actor: Actor,
+    approver: Staff | null,
+    body: CreateReturnBody & {at: Date},
+  ) {
     const {shop, staff} = actor;
     const id = crypto.randomUUID();
     const sale = await lockSale(manager, shop.id, body.saleId);

@@ -54,7 +54,9 @@ export class TradingDay {
   }
 
   async createSale(operation) {
-    const lines = operation.lines.map(({titleIndex, ...fields}) => buildLine(pickItem(this.titles, titleIndex), fields));
+    const lines = operation.lines.map(({titleIndex, ...fields}) =>
+      buildLine(pickItem(this.titles, titleIndex), fields),
+    );
     const total = sumBy(lines, calculateLineTotal);
     const customerId = pickItem(this.customers, operation.customerIndex).id;
     const payments = splitAmount(total, operation.tenders);

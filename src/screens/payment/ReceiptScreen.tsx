@@ -5,6 +5,7 @@ import {IconTile} from '../../components/IconTile';
 import {Money} from '../../components/Money';
 import {ReceiptActions} from '../../components/ReceiptActions';
 import {ReceiptCard} from '../../components/ReceiptCard';
+import {SaleReceiptOptions} from '../../components/receipts/SaleReceiptOptions';
 import {SectionLabel} from '../../components/SectionLabel';
 import {Pane} from '../../components/shell/Pane';
 import {Text} from '../../components/Text';
@@ -43,6 +44,7 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   const actions = (
     <View className="gap-3">
       <ReceiptActions receipt={receipt} />
+      <SaleReceiptOptions receipt={receipt} saleClientId={sale.clientId} />
       <Button size="large" label="New sale" onPress={() => navigation.popToTop()} />
     </View>
   );

@@ -32,7 +32,11 @@ function RefundOutcome({saleReturn: {payments, total, refundStatus}}: {saleRetur
       <Money amount={cashAmount > 0 ? cashAmount : total} variant={isPhone ? 'amount' : 'display'} />
       {voucherAmount > 0 && (
         <View className="self-stretch">
-          <Banner tone="primary" icon="ticket-outline" message={`Hand back ${formatMoney(voucherAmount)} in vouchers.`} />
+          <Banner
+            tone="primary"
+            icon="ticket-outline"
+            message={`Hand back ${formatMoney(voucherAmount)} in vouchers.`}
+          />
         </View>
       )}
     </View>
@@ -51,7 +55,8 @@ export function RefundScreen({navigation, route}: RouteProps<'Refund'>) {
   return (
     <Pane className="flex-1 bg-background">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow items-center justify-center p-4">
-        <View className={`w-full ${isWide ? 'max-w-[908px] flex-row-reverse items-center gap-16' : 'max-w-[488px] gap-6'}`}>
+        <View
+          className={`w-full ${isWide ? 'max-w-[908px] flex-row-reverse items-center gap-16' : 'max-w-[488px] gap-6'}`}>
           <View className={isWide ? 'flex-1 gap-6' : 'gap-4'}>
             <RefundOutcome saleReturn={saleReturn} />
             <UnfinishedRefund saleReturn={saleReturn} payout={payout} isFetching={isFetching} />

@@ -8,7 +8,11 @@ export const REFUND_BADGES: Record<RefundStatus, {label: string; tone: Tone}> = 
 };
 
 /** Returns the reasons as one sentence; empty if there are none. */
-export function describeApprovalReasons(reasons: ApprovalReason[], returnsDays: number, formattedLimit: string): string {
+export function describeApprovalReasons(
+  reasons: ApprovalReason[],
+  returnsDays: number,
+  formattedLimit: string,
+): string {
   const phrases: Record<ApprovalReason, string> = {
     pastWindow: `past the ${returnsDays}-day window`,
     aboveLimit: `over the ${formattedLimit} limit`,

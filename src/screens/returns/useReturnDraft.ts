@@ -68,7 +68,10 @@ export function useReturnDraft({sale, refundSources, saleAgeDays}: SaleDetails) 
     refundMethod,
     isReaderUnavailable,
     creditedCustomerName: sale.customerName ?? choices.customer?.name,
-    approvalReasons: getApprovalReasons({saleAgeDays, saleLines: sale.lines, refundTotal: total, isTenderChanged}, shop),
+    approvalReasons: getApprovalReasons(
+      {saleAgeDays, saleLines: sale.lines, refundTotal: total, isTenderChanged},
+      shop,
+    ),
     request: {
       saleId: sale.id,
       reason: choices.reason,

@@ -46,7 +46,9 @@ export function OpenCashUpSheet({previous, onOpened, onClose}: OpenCashUpSheetPr
       title="Open a float"
       subtitle="Cash taken from now on is added to it."
       onClose={onClose}
-      footer={<Button label="Save float" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />}>
+      footer={
+        <Button label="Save float" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
+      }>
       <FormTextField control={control} name="tillName" label="Name of this till" />
       <CashField control={control} name="openingFloat" label="Cash in the drawer" isCountable />
       <Banner message={formError} />

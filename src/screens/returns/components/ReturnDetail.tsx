@@ -48,5 +48,9 @@ function ReturnOverview({saleReturn, isFetching}: {saleReturn: SaleReturn; isFet
 
 export function ReturnDetail({returnId}: {returnId: string}) {
   const returnQuery = useGetReturnQuery({id: returnId});
-  return <QueryView query={returnQuery}>{saleReturn => <ReturnOverview saleReturn={saleReturn} isFetching={returnQuery.isFetching} />}</QueryView>;
+  return (
+    <QueryView query={returnQuery}>
+      {saleReturn => <ReturnOverview saleReturn={saleReturn} isFetching={returnQuery.isFetching} />}
+    </QueryView>
+  );
 }
