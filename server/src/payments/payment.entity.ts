@@ -17,12 +17,14 @@ import {Sale} from '../sales/sale.entity.js';
 import {Shop} from '../shops/shop.entity.js';
 import {Staff} from '../staff/staff.entity.js';
 
+export const CLIENT_ID_CONSTRAINT = 'UQ_087219ebf2a6b056fc42d16f821';
+
 /**
  * A movement of money for a sale, a return, a web order or an account balance.
  * A trigger rejects changes to a settled payment, except linking a web order's payment to its sale.
  */
 @Entity()
-@Unique(['shopId', 'clientId'])
+@Unique(CLIENT_ID_CONSTRAINT, ['shopId', 'clientId'])
 @Index(['shopId', 'at'])
 @Index(['shopId', 'tillId'], {where: "status = 'pending'"})
 @CheckOneOf('tender', TENDERS)

@@ -1,10 +1,11 @@
 import {Injectable} from '@nestjs/common';
 import {Any, DataSource, LessThan, MoreThan, Not, type EntityManager} from 'typeorm';
-import {ConflictError, NotFoundError} from '../common/errors.js';
+import {BadRequestError, ConflictError, NotFoundError} from '../common/errors.js';
 import {loadPage, type Page} from '../common/pagination.js';
+import {isConstraintViolation} from '../database/database-errors.js';
 import {sumBy} from '../domain/money.js';
 import {buildPayment, type PaymentDraft, type PaymentSource} from './build-payment.js';
-import {Payment} from './payment.entity.js';
+import {CLIENT_ID_CONSTRAINT, Payment} from './payment.entity.js';
 import type {SettlePaymentBody, StalePaymentsQuery} from './payments.schemas.js';
 
 const STALE_AGE_MS = 5 * 60_000;
@@ -39,7 +40,10 @@ export class PaymentsService {
 
   async recordPayments(manager: EntityManager, source: PaymentSource, drafts: PaymentDraft[]): Promise<Payment[]> {
     const payments = drafts.map(draft => buildPayment(source, draft));
-    await manager.insert(Payment, payments);
+    await manager.insert(Payment, payments).catch((error: unknown) => {
+      if (!isConstraintViolation(error, CLIENT_ID_CONSTRAINT)) throw error;
+      throw new BadRequestError('CLIENT_ID_IN_USE', 'clientId belongs to another Payment', {field: 'clientId'});
+    });
     for (const payment of payments) {
       const isOnlineRefund = payment.isOnline && payment.amount < 0 && payment.status === 'pending';
       if (isOnlineRefund) await this.onlineRefundHandler?.(manager, payment);

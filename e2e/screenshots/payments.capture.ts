@@ -1,0 +1,74 @@
+import {queueCardOutcome, setReaderAvailable} from '../support/fakeCardReader';
+import {captureScreen, test} from './support';
+
+async function startPayment(device, owner) {
+  await device.signIn(owner);
+  for (const title of ['Middlemarch', 'Tote bag', 'Jane Eyre']) await device.addToBasket(title);
+  await device.pressButton(/^Pay /);
+}
+
+async function payPartByCard(device) {
+  await device.pressButton(/^Pay .*: Card$/);
+  await device.getText(/ of .* paid/).waitFor();
+}
+
+test('card states', async ({device, demoOwner}) => {
+  await startPayment(device, demoOwner);
+  await queueCardOutcome(device, 'decline');
+  await device.pressButton('Card');
+  await device.getText('Not enough funds').waitFor();
+  await captureScreen(device, 'payment-declined');
+  await queueCardOutcome(device, 'timeout', 60_000);
+  await device.pressButton('Try the card again');
+  await device.getText('Waiting for the card').waitFor();
+  await captureScreen(device, 'payment-card-waiting');
+  await device.pressButton('Cancel');
+  await queueCardOutcome(device, 'chargeThenTimeout', 1000);
+  await device.pressButton('Try the card again');
+  await device.getText('Waiting for the card').waitFor();
+  await setReaderAvailable(device, false);
+  await device.getText('Check the card machine').waitFor();
+  await captureScreen(device, 'payment-card-unknown');
+});
+
+test('a split over every tender', async ({device, demoOwner}) => {
+  await startPayment(device, demoOwner);
+  await device.pressButton('Split');
+  await device.pressKeypad('1500');
+  await captureScreen(device, 'payment-split');
+  await payPartByCard(device);
+  await device.pressKeypad('3000');
+  await captureScreen(device, 'payment-part-paid');
+  await device.pressButton('Voucher');
+  await device.pressKeypad('500');
+  await device.getField('Voucher number').fill('BT-00912');
+  await captureScreen(device, 'payment-voucher');
+  await device.pressButton(/by voucher$/);
+  await device.getButton('Complete sale').waitFor();
+  await device.pressButton('Account');
+  await device.pressButton(/St Hilda/);
+  await device.getField('Their order reference (optional)').fill('PO-2291');
+  await captureScreen(device, 'payment-account');
+  await device.pressButton(/on account$/);
+  await device.getButton('New sale').waitFor();
+  await captureScreen(device, 'receipt-split');
+});
+
+test('cancelling a part-paid sale, and paying offline', async ({device, demoOwner}) => {
+  await startPayment(device, demoOwner);
+  await device.pressButton('Split');
+  await device.pressButton('Half');
+  await payPartByCard(device);
+  await device.pressButton('Back to basket');
+  await captureScreen(device, 'payment-cancel');
+  await setReaderAvailable(device, false);
+  await device.pressButton('Cancel the sale');
+  await device.getButton('Refund in cash').waitFor();
+  await captureScreen(device, 'payment-refund-failed');
+  await device.pressButton('Refund in cash');
+  await captureScreen(device, 'payment-refunded');
+  await device.pressButton('Done');
+  await device.page.context().setOffline(true);
+  await device.pressButton(/^Pay /);
+  await captureScreen(device, 'payment-offline');
+});
