@@ -1,7 +1,16 @@
 import {ReservationsService} from '../../src/sales/reservations.service.js';
 import {buildCashSale, buildLine, createTitle} from '../support/factories.js';
 import {createOwnerClient, setUpServer} from '../support/test-server.js';
-import {createAccount, createSale, getBalance, getOnHand, getSale, postPayment, postSale, settleLastPayment} from './payment-requests.js';
+import {
+  createAccount,
+  createSale,
+  getBalance,
+  getOnHand,
+  getSale,
+  postPayment,
+  postSale,
+  settleLastPayment,
+} from './payment-requests.js';
 
 const server = setUpServer();
 let owner;
@@ -30,14 +39,18 @@ describe('POST /sales', () => {
     const response = await postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId});
 
     expect(response.body).toMatchObject({statusCode: 409, code: 'CREDIT_LIMIT_EXCEEDED'});
-    expect(await createSale(owner, 500, [{tender: 'account', amount: 500}], {customerId})).toMatchObject({receiptNo: 1});
+    expect(await createSale(owner, 500, [{tender: 'account', amount: 500}], {customerId})).toMatchObject({
+      receiptNo: 1,
+    });
     expect(await getBalance(owner, customerId)).toBe(5000);
   });
 
   it('accepts only one of two concurrent account sales that together exceed the limit', async () => {
     const customerId = await createAccount(owner, {creditLimitMinor: 1500});
 
-    const responses = await Promise.all([1, 2].map(() => postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId})));
+    const responses = await Promise.all(
+      [1, 2].map(() => postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId})),
+    );
 
     expect(responses.map(response => response.status).toSorted((left, right) => left - right)).toEqual([201, 409]);
   });
@@ -86,7 +99,10 @@ describe('POST /sales/:id/payments', () => {
     expect(response.body).toMatchObject({
       status: 'paid',
       receiptNo: 1,
-      payments: [{tender: 'card', amount: 1500}, {tender: 'cash', amount: 3200, tendered: 5000}],
+      payments: [
+        {tender: 'card', amount: 1500},
+        {tender: 'cash', amount: 3200, tendered: 5000},
+      ],
     });
     expect(await getOnHand(owner, sale)).toBe(2);
   });

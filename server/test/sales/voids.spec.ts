@@ -1,6 +1,14 @@
 import {setTestPin} from '../../dev/test-shops.js';
 import {createOwnerClient, createStaffClient, setUpServer} from '../support/test-server.js';
-import {createAccount, createSale, getBalance, getOnHand, getSale, postPayment, settleLastPayment} from './payment-requests.js';
+import {
+  createAccount,
+  createSale,
+  getBalance,
+  getOnHand,
+  getSale,
+  postPayment,
+  settleLastPayment,
+} from './payment-requests.js';
 
 const server = setUpServer();
 const CASH = [{tender: 'cash', amount: 1800}];
@@ -71,7 +79,15 @@ describe('POST /sales/:id/void', () => {
   it('returns 409 for a sale with a return', async () => {
     const sale = await createSale(owner, 1800, CASH);
     const lines = [{saleLineId: sale.lines[0].id, qty: 1, restock: true}];
-    await owner.post('/returns', {clientId: crypto.randomUUID(), saleId: sale.id, reason: 'unwanted', refundMethod: 'cash', lines}).expect(201);
+    await owner
+      .post('/returns', {
+        clientId: crypto.randomUUID(),
+        saleId: sale.id,
+        reason: 'unwanted',
+        refundMethod: 'cash',
+        lines,
+      })
+      .expect(201);
 
     const response = await owner.post(`/sales/${sale.id}/void`, {});
 

@@ -3,6 +3,7 @@ import {Pane} from '../../components/shell/Pane';
 import {Screen} from '../../components/shell/Screen';
 import {useLayout} from '../../hooks/useLayout';
 import {useScanToBasket} from '../../hooks/useScanToBasket';
+import {useResumePayment} from '../payment/useResumePayment';
 import {BasketBar} from './components/BasketBar';
 import {BasketPanel} from './components/BasketPanel';
 import {BasketPrompts} from './components/BasketPrompts';
@@ -11,6 +12,7 @@ import {TitleSearch} from './components/TitleSearch';
 
 export function TillScreen() {
   const {isPhone, isWide} = useLayout();
+  useResumePayment();
   const scanToBasket = useScanToBasket();
   const basketPane = (
     <Pane className={`border-l border-border bg-surface ${isWide ? 'w-[34%] min-w-[380px]' : 'w-[46%]'}`}>
