@@ -6,7 +6,9 @@ import {SeededRandom} from '../random.js';
 import type {DemoContext} from './demo-context.js';
 import {DEMO_STAFF} from './demo-staff.js';
 import {seedAccounts} from './seed-accounts.js';
+import {seedCashUps} from './seed-cash-ups.js';
 import {seedCustomers} from './seed-customers.js';
+import {seedReturns} from './seed-returns.js';
 import {seedSales} from './seed-sales.js';
 import {seedStaff} from './seed-staff.js';
 import {seedStocktakes} from './seed-stocktakes.js';
@@ -40,6 +42,8 @@ export async function seedDemoShop(server: DevServer): Promise<Actor> {
   await seedCustomers(context);
   await seedAccounts(context);
   await seedSales(context);
+  await seedReturns(context);
+  await seedCashUps(context);
   await seedWebsite(context);
   await seedStocktakes(context);
   return owner;
