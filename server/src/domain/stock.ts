@@ -23,6 +23,21 @@ export const MOVEMENT_REASONS = [
 ] as const;
 export type MovementReason = (typeof MOVEMENT_REASONS)[number];
 
+export const MOVEMENT_REASON_LABELS: Record<MovementReason, string> = {
+  opening: 'Opening stock',
+  sale: 'Sold',
+  void: 'Sale voided',
+  return: 'Returned',
+  receive: 'Received',
+  adjust: 'Adjusted',
+  supplierReturn: 'Returned to supplier',
+  stocktake: 'Stocktake',
+  webReserve: 'Reserved online',
+  webRelease: 'Reservation released',
+  specialOrderReserve: 'Put aside for a customer',
+  specialOrderRelease: 'Reservation released',
+};
+
 export function getAvailableStock({onHand, reserved}: {onHand: number; reserved: number}): number {
   return onHand - reserved;
 }

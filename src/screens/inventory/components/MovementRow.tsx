@@ -1,4 +1,4 @@
-import type {MovementReason} from '#domain/stock';
+import {MOVEMENT_REASON_LABELS, type MovementReason} from '#domain/stock';
 import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
@@ -7,24 +7,25 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import type {StockMovement} from '../../../services/api';
 import {formatSignedNumber, joinDetails} from '../../../utils/text';
 
-const REASON_DISPLAY: Record<MovementReason, {label: string; icon: IconName; referenceLabel?: string}> = {
-  opening: {label: 'Opening stock', icon: 'tray-arrow-down'},
-  sale: {label: 'Sold', icon: 'cash-register', referenceLabel: 'Receipt'},
-  void: {label: 'Sale voided', icon: 'cancel', referenceLabel: 'Receipt'},
-  return: {label: 'Returned', icon: 'keyboard-return', referenceLabel: 'Receipt'},
-  receive: {label: 'Received', icon: 'truck-outline', referenceLabel: 'Order'},
-  adjust: {label: 'Adjusted', icon: 'plus-minus-variant'},
-  supplierReturn: {label: 'Returned to supplier', icon: 'package-up', referenceLabel: 'Return'},
-  stocktake: {label: 'Stocktake', icon: 'clipboard-check-outline'},
-  webReserve: {label: 'Reserved online', icon: 'web', referenceLabel: 'Web order'},
-  webRelease: {label: 'Reservation released', icon: 'web', referenceLabel: 'Web order'},
-  specialOrderReserve: {label: 'Put aside for a customer', icon: 'bookmark-outline'},
-  specialOrderRelease: {label: 'Reservation released', icon: 'bookmark-off-outline'},
+const REASON_DISPLAY: Record<MovementReason, {icon: IconName; referenceLabel?: string}> = {
+  opening: {icon: 'tray-arrow-down'},
+  sale: {icon: 'cash-register', referenceLabel: 'Receipt'},
+  void: {icon: 'cancel', referenceLabel: 'Receipt'},
+  return: {icon: 'keyboard-return', referenceLabel: 'Receipt'},
+  receive: {icon: 'truck-outline', referenceLabel: 'Order'},
+  adjust: {icon: 'plus-minus-variant'},
+  supplierReturn: {icon: 'package-up', referenceLabel: 'Return'},
+  stocktake: {icon: 'clipboard-check-outline'},
+  webReserve: {icon: 'web', referenceLabel: 'Web order'},
+  webRelease: {icon: 'web', referenceLabel: 'Web order'},
+  specialOrderReserve: {icon: 'bookmark-outline'},
+  specialOrderRelease: {icon: 'bookmark-off-outline'},
 };
 
 export function MovementRow({movement}: {movement: StockMovement}) {
   const {formatRelativeTime} = useFormatters();
-  const {label, icon, referenceLabel} = REASON_DISPLAY[movement.reason];
+  const label = MOVEMENT_REASON_LABELS[movement.reason];
+  const {icon, referenceLabel} = REASON_DISPLAY[movement.reason];
   const reference = referenceLabel && movement.refNumber !== null && `${referenceLabel} ${movement.refNumber}`;
   return (
     <ListRow

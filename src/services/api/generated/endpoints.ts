@@ -11,6 +11,7 @@ export const addTagTypes = [
   "SpecialOrders",
   "Returns",
   "WebOrders",
+  "Imports",
   "PurchaseOrders",
   "ParkedBaskets",
   "Stocktakes",
@@ -297,10 +298,109 @@ const injectedRtkApi = api
           "SpecialOrders",
         ],
       }),
+      exportTitles: build.query<ExportTitlesApiResponse, ExportTitlesApiArg>({
+        query: () => ({ url: `/exports/titles` }),
+        providesTags: [],
+      }),
+      exportCustomers: build.query<
+        ExportCustomersApiResponse,
+        ExportCustomersApiArg
+      >({
+        query: () => ({ url: `/exports/customers` }),
+        providesTags: [],
+      }),
+      exportSales: build.query<ExportSalesApiResponse, ExportSalesApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/sales`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: [],
+      }),
+      exportMovements: build.query<
+        ExportMovementsApiResponse,
+        ExportMovementsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports/movements`,
+          params: {
+            from: queryArg["from"],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: [],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
       }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: () => ({ url: `/imports` }),
+        providesTags: ["Imports"],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.body,
+            params: {
+              kind: queryArg.kind,
+            },
+          }),
+          invalidatesTags: ["Imports"],
+        },
+      ),
+      previewImport: build.mutation<
+        PreviewImportApiResponse,
+        PreviewImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.id}/preview`,
+          method: "POST",
+          body: queryArg.previewImportBody,
+        }),
+        invalidatesTags: ["Imports"],
+      }),
+      listImportRows: build.query<
+        ListImportRowsApiResponse,
+        ListImportRowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.id}/rows`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            filter: queryArg.filter,
+          },
+        }),
+        providesTags: ["Imports"],
+      }),
+      exportRefusedRows: build.query<
+        ExportRefusedRowsApiResponse,
+        ExportRefusedRowsApiArg
+      >({
+        query: (queryArg) => ({ url: `/imports/${queryArg.id}/refused-rows` }),
+        providesTags: [],
+      }),
+      startImport: build.mutation<StartImportApiResponse, StartImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.id}/start`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Imports"],
+      }),
+      deleteImport: build.mutation<DeleteImportApiResponse, DeleteImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Imports"],
+        },
+      ),
       listReturns: build.query<ListReturnsApiResponse, ListReturnsApiArg>({
         query: (queryArg) => ({
           url: `/returns`,
@@ -612,6 +712,31 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["SpecialOrders", "Titles"],
+      }),
+      importOnix: build.mutation<ImportOnixApiResponse, ImportOnixApiArg>({
+        query: (queryArg) => ({
+          url: `/reference-titles/onix`,
+          method: "POST",
+          body: queryArg.body,
+          params: {
+            defaultCurrency: queryArg.defaultCurrency,
+          },
+        }),
+        invalidatesTags: ["Imports"],
+      }),
+      countReferenceTitles: build.query<
+        CountReferenceTitlesApiResponse,
+        CountReferenceTitlesApiArg
+      >({
+        query: () => ({ url: `/reference-titles/count` }),
+        providesTags: ["Imports"],
+      }),
+      findReferenceTitle: build.query<
+        FindReferenceTitleApiResponse,
+        FindReferenceTitleApiArg
+      >({
+        query: (queryArg) => ({ url: `/reference-titles/${queryArg.isbn}` }),
+        providesTags: ["Imports"],
       }),
       listParkedBaskets: build.query<
         ListParkedBasketsApiResponse,
@@ -1390,9 +1515,62 @@ export type SettlePaymentApiArg = {
   id: string;
   settlePaymentBody: SettlePaymentBody;
 };
+export type ExportTitlesApiResponse = unknown;
+export type ExportTitlesApiArg = void;
+export type ExportCustomersApiResponse = unknown;
+export type ExportCustomersApiArg = void;
+export type ExportSalesApiResponse = unknown;
+export type ExportSalesApiArg = {
+  from?: string;
+  to?: string;
+};
+export type ExportMovementsApiResponse = unknown;
+export type ExportMovementsApiArg = {
+  from?: string;
+  to?: string;
+};
 export type GetHealthApiResponse =
   /** status 200 Check that the database answers */ Empty;
 export type GetHealthApiArg = void;
+export type ListImportsApiResponse =
+  /** status 200 List the current import of each kind */ ImportJobPage;
+export type ListImportsApiArg = void;
+export type CreateImportApiResponse =
+  /** status 201 Upload a CSV, TSV or XLSX file and match its columns */ ImportJob;
+export type CreateImportApiArg = {
+  kind: "titles" | "customers";
+  body: {
+    file: Blob;
+  };
+};
+export type PreviewImportApiResponse =
+  /** status 200 Validate every row with a mapping */ ImportJob;
+export type PreviewImportApiArg = {
+  id: string;
+  previewImportBody: PreviewImportBody;
+};
+export type ListImportRowsApiResponse =
+  /** status 200 List the rows that have an outcome or a notice */ ImportRowPage;
+export type ListImportRowsApiArg = {
+  id: string;
+  cursor?: string;
+  limit?: number;
+  filter: "create" | "update" | "unchanged" | "refused" | "notice";
+};
+export type ExportRefusedRowsApiResponse = unknown;
+export type ExportRefusedRowsApiArg = {
+  id: string;
+};
+export type StartImportApiResponse =
+  /** status 200 Write the previewed rows in the background */ ImportJob;
+export type StartImportApiArg = {
+  id: string;
+};
+export type DeleteImportApiResponse =
+  /** status 200 Discard or stop an import */ Empty;
+export type DeleteImportApiArg = {
+  id: string;
+};
 export type ListReturnsApiResponse =
   /** status 200 List returns, newest first */ SaleReturnPage;
 export type ListReturnsApiArg = {
@@ -1566,6 +1744,22 @@ export type CancelSpecialOrderApiResponse =
   /** status 200 Cancel a special order and release its copies */ SpecialOrder;
 export type CancelSpecialOrderApiArg = {
   id: string;
+};
+export type ImportOnixApiResponse =
+  /** status 200 Read an ONIX 2.1 or 3 feed into reference titles */ OnixSummary;
+export type ImportOnixApiArg = {
+  defaultCurrency?: string;
+  body: {
+    file: Blob;
+  };
+};
+export type CountReferenceTitlesApiResponse =
+  /** status 200 Count the reference titles */ ReferenceCount;
+export type CountReferenceTitlesApiArg = void;
+export type FindReferenceTitleApiResponse =
+  /** status 200 Look up an ISBN in the reference titles */ ReferenceLookup;
+export type FindReferenceTitleApiArg = {
+  isbn: string;
 };
 export type ListParkedBasketsApiResponse =
   /** status 200 List parked baskets, newest first */ ParkedBasketPage;
@@ -2197,6 +2391,133 @@ export type SettlePaymentBody = {
   cardLastFour?: string | null;
   message?: string;
 };
+export type ImportJob = {
+  id: string;
+  kind: "titles" | "customers";
+  status: "uploaded" | "previewed" | "importing" | "failed" | "completed";
+  fileName: string;
+  sheetName: string;
+  sourceName: string;
+  headers: string[];
+  samples: string[];
+  mapping: {
+    [key: string]: number;
+  };
+  updatesExisting: boolean;
+  allowsMissingPrice: boolean;
+  rowCount: number;
+  createCount: number;
+  updateCount: number;
+  unchangedCount: number;
+  refusedCount: number;
+  noticeCount: number;
+  writtenCount: number;
+};
+export type ImportJobPage = {
+  items: ImportJob[];
+  nextCursor: string | null;
+};
+export type PreviewImportBody = {
+  mapping?: {
+    [key: string]: number;
+  };
+  updatesExisting?: boolean;
+  allowsMissingPrice?: boolean;
+};
+export type ImportRow = {
+  rowNumber: number;
+  outcome: "create" | "update" | "unchanged" | "refused";
+  record: {
+    title?: string;
+    author?: string;
+    isbn?: string;
+    barcode?: string;
+    priceMinor?: number;
+    openPrice?: boolean;
+    onHand?: number;
+    name?: string;
+    email?: string;
+    creditLimitMinor?: number;
+    balanceMinor?: number;
+  };
+  changes: {
+    field:
+      | "title"
+      | "author"
+      | "isbn"
+      | "barcode"
+      | "sku"
+      | "priceMinor"
+      | "costMinor"
+      | "onHand"
+      | "supplier"
+      | "publisher"
+      | "format"
+      | "location"
+      | "reorderLevel"
+      | "taxRatePct"
+      | "description"
+      | "trackStock"
+      | "openPrice"
+      | "quickKey"
+      | "onWeb"
+      | "archived"
+      | "name"
+      | "firstName"
+      | "lastName"
+      | "company"
+      | "email"
+      | "phone"
+      | "address"
+      | "town"
+      | "postcode"
+      | "creditLimitMinor"
+      | "balanceMinor"
+      | "discountPct"
+      | "notes";
+    from: (string | number | boolean) | null;
+    to: (string | number | boolean) | null;
+  }[];
+  problems: {
+    code:
+      | "MISSING_NAME"
+      | "MISSING_PRICE"
+      | "TOO_LONG"
+      | "NOT_A_NUMBER"
+      | "AMBIGUOUS_NUMBER"
+      | "AMBIGUOUS_PERCENT"
+      | "TOO_MANY_DECIMALS"
+      | "NOT_WHOLE_NUMBER"
+      | "NEGATIVE_NUMBER"
+      | "NUMBER_TOO_LARGE"
+      | "INVALID_PERCENT"
+      | "NOT_YES_OR_NO"
+      | "ROUNDED_CODE"
+      | "INVALID_ISBN"
+      | "INVALID_BARCODE"
+      | "INVALID_EMAIL"
+      | "DUPLICATE_ROW"
+      | "CONFLICTING_CODES"
+      | "SEVERAL_MATCHES"
+      | "EXTRA_CELLS"
+      | "TOTAL_ROW"
+      | "CHANGED_MEANWHILE"
+      | "SHORTENED"
+      | "COST_ROUNDED"
+      | "OTHER_CURRENCY"
+      | "UNKNOWN_FORMAT"
+      | "UNUSABLE_SKU"
+      | "NEGATIVE_STOCK"
+      | "UNTRACKED_STOCK";
+    column: string;
+    value: string;
+    detail: string;
+  }[];
+};
+export type ImportRowPage = {
+  items: ImportRow[];
+  nextCursor: string | null;
+};
 export type ReturnLine = {
   saleLineId: string;
   title: string;
@@ -2578,6 +2899,31 @@ export type CreateSpecialOrderBody = {
 };
 export type SpecialOrderCount = {
   openCount: number;
+};
+export type OnixSummary = {
+  savedCount: number;
+  deletedCount: number;
+  digitalCount: number;
+  incompleteCount: number;
+  unpricedCount: number;
+  unknownCurrencyCount: number;
+};
+export type ReferenceCount = {
+  count: number;
+};
+export type ReferenceTitle = {
+  isbn: string;
+  title: string;
+  author: string;
+  publisher: string;
+  format: "hardback" | "paperback" | "other";
+  description: string;
+  priceMinor: number | null;
+  priceExcludesTax: boolean;
+  taxRatePct: number | null;
+};
+export type ReferenceLookup = {
+  referenceTitle: ReferenceTitle | null;
 };
 export type ParkedBasket = {
   id: string;
@@ -3193,8 +3539,26 @@ export const {
   useListStalePaymentsQuery,
   useLazyListStalePaymentsQuery,
   useSettlePaymentMutation,
+  useExportTitlesQuery,
+  useLazyExportTitlesQuery,
+  useExportCustomersQuery,
+  useLazyExportCustomersQuery,
+  useExportSalesQuery,
+  useLazyExportSalesQuery,
+  useExportMovementsQuery,
+  useLazyExportMovementsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useListImportsQuery,
+  useLazyListImportsQuery,
+  useCreateImportMutation,
+  usePreviewImportMutation,
+  useListImportRowsQuery,
+  useLazyListImportRowsQuery,
+  useExportRefusedRowsQuery,
+  useLazyExportRefusedRowsQuery,
+  useStartImportMutation,
+  useDeleteImportMutation,
   useListReturnsQuery,
   useLazyListReturnsQuery,
   useCreateReturnMutation,
@@ -3238,6 +3602,11 @@ export const {
   useLazyGetSpecialOrderQuery,
   useReserveSpecialOrderMutation,
   useCancelSpecialOrderMutation,
+  useImportOnixMutation,
+  useCountReferenceTitlesQuery,
+  useLazyCountReferenceTitlesQuery,
+  useFindReferenceTitleQuery,
+  useLazyFindReferenceTitleQuery,
   useListParkedBasketsQuery,
   useLazyListParkedBasketsQuery,
   useParkBasketMutation,
