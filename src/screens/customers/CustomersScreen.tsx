@@ -14,6 +14,7 @@ import {useLayout} from '../../hooks/useLayout';
 import type {RouteProps} from '../../navigation/types';
 import {useCountCustomersQuery} from '../../services/api';
 import {formatCount, formatNumber} from '../../utils/text';
+import {ImportButton} from '../imports/components/ImportButton';
 import {CustomerDetail} from './components/CustomerDetail';
 
 const FILTER_OPTIONS = createOptions({all: 'All', owing: 'Owing', overLimit: 'Over limit', inCredit: 'In credit'});
@@ -43,6 +44,7 @@ export function CustomersScreen({navigation, route}: RouteProps<'Customers'>) {
         title="Add an account customer"
         message="Schools, libraries and regulars can buy now and pay against a statement.">
         <Button icon="plus" label="Add a customer" onPress={openAddCustomer} />
+        <ImportButton kind="customers" label="Import a file" />
       </EmptyState>
     ) : (
       <EmptyState

@@ -16,6 +16,7 @@ import type {RouteProps} from '../../navigation/types';
 import {api, useCountTitlesQuery, type TitleCounts} from '../../services/api';
 import {createPagedQuery} from '../../services/api/createPagedQuery';
 import {formatNumber} from '../../utils/text';
+import {ImportButton} from '../imports/components/ImportButton';
 import {TitleDetail} from './components/TitleDetail';
 import {WebTitlePicker} from './components/WebTitlePicker';
 
@@ -56,6 +57,7 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
         title="Add your first book"
         message="Type in a title or scan its barcode, and it is ready to sell.">
         <Button icon="plus" label="Add a book" onPress={openAddTitle} />
+        <ImportButton kind="titles" label="Import a file" />
       </EmptyState>
     ) : (
       <EmptyState
@@ -78,6 +80,7 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
             isIconOnly={isPhone}
             onPress={() => navigation.navigate('Stocktakes')}
           />
+          <ImportButton kind="titles" label="Import" isIconOnly={isPhone} />
           <Button icon="plus" label="Add title" isIconOnly={isPhone} onPress={openAddTitle} />
         </>
       }

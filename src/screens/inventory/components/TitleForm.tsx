@@ -10,6 +10,7 @@ import {useAppForm} from '../../../hooks/useAppForm';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {usePermission, useShop} from '../../../hooks/useSession';
 import {createTitleFormSchema, type TitleFormInput, type TitleFormOutput} from '../titleForm';
+import {ReferenceFill} from './ReferenceFill';
 
 const FORMAT_OPTIONS = createOptions(FORMAT_LABELS);
 const MANAGER_ONLY_HINT = 'Only a manager can change this.';
@@ -25,7 +26,7 @@ export function TitleForm({isNew, defaultValues, onSubmit}: TitleFormProps) {
   const offlineReason = useOfflineReason();
   const isPriceLocked = !usePermission('prices:write') && !isNew;
   const isWebLocked = !usePermission('website:write');
-  const {control, submitForm, isSubmitting, hasUnsavedChanges, formError} = useAppForm({
+  const {form, control, submitForm, isSubmitting, hasUnsavedChanges, formError} = useAppForm({
     schema: createTitleFormSchema(currency),
     defaultValues,
     onSubmit,
@@ -41,6 +42,7 @@ export function TitleForm({isNew, defaultValues, onSubmit}: TitleFormProps) {
           <Button label="Save title" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
         </>
       }>
+      {isNew && <ReferenceFill form={form} />}
       <FormSection title="The book">
         <FormTextField control={control} name="title" kind="name" label="Title" />
         <FieldRow>
