@@ -5,6 +5,7 @@ test('customers', async ({device, demoOwner}) => {
   await device.addToBasket('Middlemarch');
   await device.pressButton('Attach customer');
   await captureScreen(device, 'customer-picker');
+  await device.pressButton('Attach customer');
   await device.pressButton(/^St Hilda/);
   await captureScreen(device, 'till-customer');
 

@@ -21,6 +21,7 @@ export function createTestServices(overrides = {}) {
     ...createFakeTransport(),
     files: {
       shareFile: jest.fn(),
+      shareLink: jest.fn(),
       pickFile: jest.fn(),
       readFont: async name => new Uint8Array(await readFile(`src/assets/fonts/${name}.ttf`)),
     },

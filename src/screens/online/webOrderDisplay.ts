@@ -4,7 +4,7 @@ import type {Tone} from '../../theme/tones';
 export const STATUS_BADGES: Record<WebOrderStatus, {label: string; tone: Tone}> = {
   new: {label: 'New', tone: 'neutral'},
   paid: {label: 'Paid', tone: 'warning'},
-  picking: {label: 'Picking', tone: 'primary'},
+  picking: {label: 'Picking', tone: 'warning'},
   ready: {label: 'Ready', tone: 'success'},
   shipped: {label: 'Shipped', tone: 'neutral'},
   collected: {label: 'Collected', tone: 'neutral'},

@@ -26,7 +26,7 @@ export function AccountEntryRow({customerId, entry}: {customerId: string; entry:
   const isReversible = usePermission('customers:credit') && entry.kind === 'payment' && entry.amount < 0;
   const [isReversing, setIsReversing] = useState(false);
   const {sale} = entry;
-  const openSale = sale ? () => navigation.navigate('Sales') : undefined;
+  const openSale = sale ? () => navigation.navigate('Sales', {saleId: sale.id}) : undefined;
   return (
     <>
       <ListRow

@@ -43,7 +43,7 @@ export function WebOrderActions({order}: {order: WebOrder}) {
             className="grow"
             icon="receipt-text-outline"
             label="View sale"
-            onPress={() => navigation.navigate('Sales')}
+            onPress={() => navigation.navigate('Sales', {saleId})}
           />
         )}
         {isActionAllowed(order, 'cancel') && (

@@ -1,0 +1,51 @@
+import {importServerModule} from '../support/fixtures';
+import {captureScreen, test} from './support';
+
+test('web orders', async ({device, demoOwner}) => {
+  await device.signIn(demoOwner);
+  await device.openSection('Online');
+  await captureScreen(device, 'web-orders');
+  await device.pressButton(/^Felix Warner/);
+  await captureScreen(device, 'web-order');
+  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Packing slip')]);
+  await download.saveAs('screenshots/packing-slip.pdf');
+  await device.pressButton('Cancel order');
+  await captureScreen(device, 'web-order-cancel');
+  await device.pressButton('Keep order');
+  await device.pressButton(/^Nadia Rahman/);
+  await device.getButton('Take payment').waitFor();
+  await device.page.context().setOffline(true);
+  await captureScreen(device, 'web-order-offline');
+});
+
+test('website settings and titles', async ({device, demoOwner}) => {
+  await device.signIn(demoOwner);
+  await device.openSection('Online');
+  await device.pressButton('Website');
+  await captureScreen(device, 'website-settings');
+  await device.getField('Tuesday closes').fill('8');
+  await device.pressButton('Save');
+  await captureScreen(device, 'website-hours');
+  await device.getField('Tuesday closes').fill('17:30');
+  await device.pressButton('Save');
+  await device.getText('Website settings saved').waitFor();
+  await device.openSection('Inventory');
+  await device.pressButton('Choose titles for the website');
+  await device.pressButton(/^A Little Princess/);
+  await captureScreen(device, 'inventory-web');
+});
+
+test('no orders, then a failed refund', async ({device, owner, server}) => {
+  await device.signIn(owner);
+  await device.openSection('Online');
+  await captureScreen(device, 'web-orders-empty');
+
+  const {createPaidOrder} = await importServerModule('dev/test-web-orders.js');
+  const title = await owner.post('/titles', {title: 'Middlemarch', priceMinor: 1000, onHand: 1, onWeb: true});
+  const order = await createPaidOrder(server, owner.shop, {titles: [title]});
+  server.gateway.refundStatus = 'failed';
+  await owner.post(`/web-orders/${order.id}/cancel`, {});
+  await device.pressButton('Show');
+  await device.pressButton(/^Ada Reader/);
+  await captureScreen(device, 'web-order-failed-refund');
+});
