@@ -1,6 +1,10 @@
-import {useState} from 'react';
-import {TextInput, View} from 'react-native';
-import type {BarcodeViewProps, Camera, CameraPermission} from '../../src/platform/Camera';
+import {useImperativeHandle, useState} from 'react';
+import {Image, TextInput, View} from 'react-native';
+import type {BarcodeViewProps, Camera, CameraPermission, PhotoViewProps} from '../../src/platform/Camera';
+
+/** Three horizontal bands, as a PNG of 2 by 3 pixels. */
+const PHOTO_URI =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAIAAAADCAIAAAA2iEnWAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAGUlEQVQImWOQs4qXs4pnuLLe/Mp6cwYIDwBCkwZR5ZRDIQAAAABJRU5ErkJggg==';
 
 /** Reports whatever is typed into it, five times, as a camera does while a barcode stays in view. */
 function FakeBarcodeView({onRead}: BarcodeViewProps) {
@@ -24,9 +28,22 @@ function FakeBarcodeView({onRead}: BarcodeViewProps) {
   );
 }
 
+async function takeFakePhoto() {
+  const blob = await (await fetch(PHOTO_URI)).blob();
+  return {name: 'photo.png', size: blob.size, formDataPart: blob};
+}
+
+function FakePhotoView({ref}: PhotoViewProps) {
+  useImperativeHandle(ref, () => ({takePhoto: takeFakePhoto}), []);
+  return (
+    <Image aria-label="Simulated camera picture" source={{uri: PHOTO_URI}} resizeMode="contain" style={{flex: 1}} />
+  );
+}
+
 export function createFakeCamera(permission: CameraPermission): Camera {
   return {
     BarcodeView: FakeBarcodeView,
+    PhotoView: FakePhotoView,
     requestPermission: async () => permission,
     checkPermission: async () => permission,
   };

@@ -1,16 +1,21 @@
-import {Text as NativeText, View} from 'react-native';
-import {getCoverColors, getCoverInitial} from '#domain/covers';
+import {Image, Text as NativeText, StyleSheet, View} from 'react-native';
+import {getCoverColors, getCoverInitial, getCoverPath} from '#domain/covers';
+import {useAppSelector} from '../hooks/useStore';
 
 const ASPECT_RATIO = 1.46;
 const FULL_TITLE_MIN_WIDTH = 100;
 
 interface BookCoverProps {
-  book: {title: string; author?: string};
+  book: {title: string; author?: string; coverId?: string | null};
   width?: number;
 }
 
-/** A generated cover: the title's initial when small, the title and author when large. */
-export function BookCover({book: {title, author}, width = 42}: BookCoverProps) {
+/**
+ * A generated cover: the title's initial when small, the title and author when large.
+ * An uploaded picture lies over it, so the generated one shows while that loads and when it cannot.
+ */
+export function BookCover({book: {title, author, coverId}, width = 42}: BookCoverProps) {
+  const serverUrl = useAppSelector(state => state.session.serverUrl);
   const {background, foreground} = getCoverColors(title);
   const isLarge = width >= FULL_TITLE_MIN_WIDTH;
   const spineWidth = Math.max(3, width * 0.05);
@@ -42,6 +47,13 @@ export function BookCover({book: {title, author}, width = 42}: BookCoverProps) {
           style={{color: foreground, fontSize: 9}}>
           {author}
         </NativeText>
+      ) : null}
+      {coverId ? (
+        <Image
+          source={{uri: serverUrl + getCoverPath(coverId, isLarge ? 'large' : 'small')}}
+          resizeMode="cover"
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

@@ -1,4 +1,5 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, Ref} from 'react';
+import type {PickedFile} from './Files';
 
 export type CameraPermission = 'granted' | 'denied' | 'unavailable';
 
@@ -7,8 +8,17 @@ export interface BarcodeViewProps {
   onRead: (code: string) => void;
 }
 
+export interface PhotoCapture {
+  takePhoto: () => Promise<PickedFile>;
+}
+
+export interface PhotoViewProps {
+  ref: Ref<PhotoCapture>;
+}
+
 export interface Camera {
   BarcodeView: ComponentType<BarcodeViewProps>;
+  PhotoView: ComponentType<PhotoViewProps>;
   /** Shows the system prompt if the user has not answered it yet. */
   requestPermission: () => Promise<CameraPermission>;
   checkPermission: () => Promise<CameraPermission>;

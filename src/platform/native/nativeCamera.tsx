@@ -1,7 +1,8 @@
+import {useImperativeHandle, useRef} from 'react';
 import {Platform, StyleSheet} from 'react-native';
-import {Camera as CameraKitView} from 'react-native-camera-kit';
+import {Camera as CameraKitView, type CameraApi} from 'react-native-camera-kit';
 import {check, PERMISSIONS, request, RESULTS, type PermissionStatus} from 'react-native-permissions';
-import type {BarcodeViewProps, Camera, CameraPermission} from '../Camera';
+import type {BarcodeViewProps, Camera, CameraPermission, PhotoViewProps} from '../Camera';
 
 const CAMERA_PERMISSION = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 /** camera-kit's default of 2 s would delay the next book. */
@@ -25,8 +26,25 @@ function BarcodeView({onRead}: BarcodeViewProps) {
   );
 }
 
+function PhotoView({ref}: PhotoViewProps) {
+  const cameraRef = useRef<CameraApi>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      async takePhoto() {
+        if (!cameraRef.current) throw new Error('The camera view is not mounted');
+        const {uri, name, size = null} = await cameraRef.current.capture();
+        return {name, size, formDataPart: {uri, name, type: 'image/jpeg'}};
+      },
+    }),
+    [],
+  );
+  return <CameraKitView ref={cameraRef} style={StyleSheet.absoluteFill} resizeMode="contain" />;
+}
+
 export const nativeCamera: Camera = {
   BarcodeView,
+  PhotoView,
   requestPermission: () => request(CAMERA_PERMISSION).then(convertStatus),
   checkPermission: () => check(CAMERA_PERMISSION).then(convertStatus),
 };

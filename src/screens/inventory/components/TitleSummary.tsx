@@ -2,13 +2,13 @@ import {View} from 'react-native';
 import {calculateIncludedTax, calculateMarginPct} from '#domain/pricing';
 import {FORMAT_LABELS} from '#domain/stock';
 import {Badge} from '../../../components/Badge';
-import {BookCover} from '../../../components/BookCover';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useShop} from '../../../hooks/useSession';
 import type {Title} from '../../../services/api';
 import {formatIsbn} from '../../../utils/isbn';
 import {joinDetails} from '../../../utils/text';
+import {CoverButton} from './CoverButton';
 
 export function TitleSummary({title}: {title: Title}) {
   const shop = useShop();
@@ -25,7 +25,7 @@ export function TitleSummary({title}: {title: Title}) {
   ];
   return (
     <View className="flex-row gap-5">
-      <BookCover book={title} width={120} />
+      <CoverButton title={title} />
       <View className="flex-1 gap-1">
         <Text role="heading" variant="bookHeading" numberOfLines={4}>
           {title.title}

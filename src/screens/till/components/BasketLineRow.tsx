@@ -11,6 +11,7 @@ import {useShopSync} from '../../../context/ShopSyncContext';
 import type {PricedBasketLine} from '../../../features/basket/basketSelectors';
 import {lineChanged} from '../../../features/basket/basketSlice';
 import {requestBasketChange} from '../../../features/basket/basketThunks';
+import {useCatalogue} from '../../../hooks/useCatalogue';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppDispatch} from '../../../hooks/useStore';
 
@@ -19,7 +20,8 @@ const DISCOUNT_PRESETS = [0, 10, 20, 50];
 export function BasketLineRow({line}: {line: PricedBasketLine}) {
   const dispatch = useAppDispatch();
   const {formatMoney} = useFormatters();
-  const {catalogue, saleQueue} = useShopSync();
+  const {saleQueue} = useShopSync();
+  const title = useCatalogue().index.findById(line.titleId);
   const [openSheet, setOpenSheet] = useState<'qty' | 'discount' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const hasDiscount = line.discountPct > 0;
@@ -27,7 +29,6 @@ export function BasketLineRow({line}: {line: PricedBasketLine}) {
 
   function changeQty(qty: number) {
     closeSheet();
-    const title = catalogue.getSnapshot().index.findById(line.titleId);
     const lineChange = {id: line.id, qty};
     if (title) dispatch(requestBasketChange({title, unitPrice: line.unitPrice, lineChange}, saleQueue));
     else dispatch(lineChanged(lineChange));
@@ -40,7 +41,7 @@ export function BasketLineRow({line}: {line: PricedBasketLine}) {
 
   return (
     <View role="listitem" className="flex-row gap-3 border-b border-border py-3">
-      <BookCover book={line} />
+      <BookCover book={title ?? line} />
       <View className="flex-1 gap-2">
         <View className="flex-row gap-3">
           <Text variant="bookTitle" numberOfLines={2} className="flex-1">
