@@ -9,7 +9,12 @@ async function connectReader(device) {
   await device.pressButton('Connect');
 }
 
-test('a second till is refused a card reader until a manager moves it', async ({device, secondDevice, owner, createStaff}) => {
+test('a second till is refused a card reader until a manager moves it', async ({
+  device,
+  secondDevice,
+  owner,
+  createStaff,
+}) => {
   await device.signIn(owner, {reader: 'standalone'});
   await connectReader(device);
   await expect(device.getButton('Test reader')).toBeVisible();

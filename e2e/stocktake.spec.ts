@@ -7,7 +7,12 @@ async function openStocktakes(device) {
   await device.pressButton('Stocktake');
 }
 
-test('two devices count a title, one of them offline across a restart, and a manager posts it', async ({device, secondDevice, owner, createStaff}) => {
+test('two devices count a title, one of them offline across a restart, and a manager posts it', async ({
+  device,
+  secondDevice,
+  owner,
+  createStaff,
+}) => {
   const title = await owner.post('/titles', {title: 'Ariel', isbn: ISBN, priceMinor: 1000, costMinor: 600, onHand: 5});
   await device.signIn(owner);
   await openStocktakes(device);

@@ -3,7 +3,13 @@ import {buildPage, buildStaff, buildTitle} from '../support/factories';
 import {openSection, pressButton, renderSignedInApp} from '../support/renderApp';
 
 const ISBN = '9780306406157';
-const STOCKTAKE = {id: 'st-1', location: 'Poetry', status: 'counting', createdAt: '2027-01-11T09:00:00Z', closedAt: null};
+const STOCKTAKE = {
+  id: 'st-1',
+  location: 'Poetry',
+  status: 'counting',
+  createdAt: '2027-01-11T09:00:00Z',
+  closedAt: null,
+};
 const COUNTS_ROUTE = 'POST /stocktakes/st-1/counts';
 
 async function openStocktake({location = 'Poetry', ...options} = {}) {
@@ -53,7 +59,12 @@ describe('Stocktake', () => {
   it('tells a bookseller that a manager posts it', async () => {
     const server = await openStocktake({staff: buildStaff({role: 'bookseller'})});
     const titleCounts = {difference: 0, uncounted: 0, match: 0, elsewhere: 0};
-    server.setResponse('GET /stocktakes/st-1/review', {titleCounts, missingValue: 0, surplusValue: 0, uncountedValue: 0});
+    server.setResponse('GET /stocktakes/st-1/review', {
+      titleCounts,
+      missingValue: 0,
+      surplusValue: 0,
+      uncountedValue: 0,
+    });
 
     await pressButton('Review');
 

@@ -14,7 +14,8 @@ const RECEIPT = {
 const CP437_POUND = '\x9c';
 const DRAWER_PULSE = '\x1bp';
 
-const encodeAsText = (receipt, paperWidthMm = 80) => Buffer.from(encodeReceipt(receipt, paperWidthMm)).toString('latin1');
+const encodeAsText = (receipt, paperWidthMm = 80) =>
+  Buffer.from(encodeReceipt(receipt, paperWidthMm)).toString('latin1');
 
 describe('encodeReceipt', () => {
   it.each([
@@ -42,7 +43,9 @@ describe('encodeReceipt', () => {
 
   it("gives the same bytes with the device's structuredClone polyfill", () => {
     const expectedText = encodeAsText(RECEIPT);
-    const spy = jest.spyOn(globalThis, 'structuredClone').mockImplementation(value => structuredClonePolyfill(value, {lossy: true}));
+    const spy = jest
+      .spyOn(globalThis, 'structuredClone')
+      .mockImplementation(value => structuredClonePolyfill(value, {lossy: true}));
 
     expect(encodeAsText(RECEIPT)).toBe(expectedText);
     spy.mockRestore();

@@ -14,7 +14,11 @@ describe('commands', () => {
   it.each([
     ['registration', commands.createRegistration(), '1002 060008 000000 18 0978 0600 1003 B707'],
     ['authorisation', commands.createAuthorisation(11_000), '1002 06010A 04 00000001101000 490978 1003 F2FF'],
-    ['authorisation with DLE in the checksum', commands.createAuthorisation(230), '1002 06010A 04 000000000230 490978 1003 10FE'],
+    [
+      'authorisation with DLE in the checksum',
+      commands.createAuthorisation(230),
+      '1002 06010A 04 000000000230 490978 1003 10FE',
+    ],
     ['refund', commands.createRefund(900), '1002 06310D 000000 04 000000000900 490978 1003 2931'],
     ['reversal', commands.createReversal(470, 2040), '1002 06301010 000000 870470 04 000000002040 490978 1003 E54D'],
     ['repeat receipt', commands.createRepeatReceipt(), '1002 062005 000000 0303 1003 DB15'],
@@ -47,7 +51,10 @@ describe('decodeFields', () => {
 });
 
 describe('fuzzing', () => {
-  const byteArbitrary = fc.oneof(fc.nat(0xff), fc.constantFrom(0x02, 0x03, 0x06, 0x10, 0x15, 0x1f, 0x22, 0x82, 0x87, 0xf0, 0xff));
+  const byteArbitrary = fc.oneof(
+    fc.nat(0xff),
+    fc.constantFrom(0x02, 0x03, 0x06, 0x10, 0x15, 0x1f, 0x22, 0x82, 0x87, 0xf0, 0xff),
+  );
   const bytesArbitrary = fc.array(byteArbitrary, {maxLength: 400, size: 'max'});
 
   it('round-trips any APDU through a frame that is split anywhere', () => {

@@ -15,7 +15,8 @@ class TerminalConnection {
   readonly inbox = new AsyncQueue();
   isOpen = true;
   private readonly decoder = new FrameDecoder();
-  private lastFrame = [];
+  /** The first frame is waiting for its ACK. */
+  private readonly outgoingFrames = [];
 
   constructor(
     private readonly terminal,
@@ -31,15 +32,20 @@ class TerminalConnection {
   sendApdu(command, data = []) {
     const apdu = encodeApdu({command, data});
     if (!this.isSerial) return this.sendBytes(apdu);
-    this.lastFrame = encodeFrame(apdu);
-    for (const bytes of this.terminal.distortFrame(this.lastFrame)) this.sendBytes(bytes);
+    if (this.outgoingFrames.push(encodeFrame(apdu)) === 1) this.sendFirstFrame();
+  }
+
+  private sendFirstFrame() {
+    const [frame] = this.outgoingFrames;
+    for (const bytes of frame ? this.terminal.distortFrame(frame) : []) this.sendBytes(bytes);
   }
 
   receiveBytes(bytes) {
     if (!this.passStep()) return;
     if (!this.isSerial) return this.receiveApdu([...bytes]);
     for (const event of this.decoder.decodeBytes(bytes)) {
-      if (event.kind === 'nak') this.sendBytes(this.lastFrame);
+      if (event.kind === 'nak') this.sendBytes(this.outgoingFrames[0]);
+      if (event.kind === 'ack' && this.outgoingFrames.shift()) this.sendFirstFrame();
       if (event.kind !== 'frame') continue;
       const reply = this.terminal.chooseReply(decodeApdu(event.payload).apdu);
       if (reply !== null) this.sendBytes([reply]);
@@ -141,7 +147,8 @@ export class SimulatedZvtTerminal {
     if (command === 0x0601) ending = await this.runPayment(connection, readNumber(1, 7));
     if (command === 0x0631) ending = await this.runPayment(connection, -readNumber(4, 10));
     if (command === 0x0630) ending = this.runReversal(readNumber(4, 6));
-    if (command === 0x0650) await this.sendCommand(connection, 0x040f, [0x27, 0, 0x04, ...encodeBcd(this.chargedAmount, 6)]);
+    if (command === 0x0650)
+      await this.sendCommand(connection, 0x040f, [0x27, 0, 0x04, ...encodeBcd(this.chargedAmount, 6)]);
     this.isBusy = false;
     connection.sendApdu(...ending);
   }
@@ -172,7 +179,11 @@ export class SimulatedZvtTerminal {
     const transaction = this.transactions.find(({number}) => number === receiptNumber);
     if (transaction.isReversed) return [0x061e, [0xb4]];
     transaction.isReversed = true;
-    this.latestStatus = [...this.buildStatus(0, transaction.amount, ++this.lastNumber), 0x37, ...encodeBcd(receiptNumber, 3)];
+    this.latestStatus = [
+      ...this.buildStatus(0, transaction.amount, ++this.lastNumber),
+      0x37,
+      ...encodeBcd(receiptNumber, 3),
+    ];
     return [0x060f, []];
   }
 

@@ -3,6 +3,7 @@ import {Pane} from '../../components/shell/Pane';
 import {Screen} from '../../components/shell/Screen';
 import {useLayout} from '../../hooks/useLayout';
 import {useScanToBasket} from '../../hooks/useScanToBasket';
+import {ReaderChip} from '../devices/components/ReaderChip';
 import {useResumePayment} from '../payment/useResumePayment';
 import {BasketBar} from './components/BasketBar';
 import {BasketPanel} from './components/BasketPanel';
@@ -20,7 +21,15 @@ export function TillScreen() {
     </Pane>
   );
   return (
-    <Screen title="Till" actions={<ParkedBasketsChip />} trailingPane={!isPhone && basketPane}>
+    <Screen
+      title="Till"
+      actions={
+        <>
+          <ReaderChip />
+          <ParkedBasketsChip />
+        </>
+      }
+      trailingPane={!isPhone && basketPane}>
       <TitleSearch />
       {isPhone && <BasketBar />}
       <BasketPrompts />
