@@ -21,7 +21,11 @@ beforeAll(async () => {
   for (const {tableName, columns} of server.dataSource.entityMetadatas) {
     if (!columns.some(column => column.propertyName === 'id' && column.type === 'uuid')) continue;
     const rows = await server.dataSource.query(`SELECT id FROM "${tableName}" LIMIT 30`);
-    if (rows.length > 0) idsByTable.set(tableName.replaceAll('_', ''), rows.map(row => row.id));
+    if (rows.length > 0)
+      idsByTable.set(
+        tableName.replaceAll('_', ''),
+        rows.map(row => row.id),
+      );
   }
 });
 

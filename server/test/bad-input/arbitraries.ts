@@ -28,19 +28,40 @@ export const HOSTILE_TEXTS = [
   Buffer.from('["x","y"]').toString('base64url'),
 ];
 
-const hostileValue = fc.constantFrom(...HOSTILE_TEXTS, null, true, 0, -1, 0.5, 2 ** 31, 2 ** 53, -1e308, [], [null], {}, {toString: 1});
+const hostileValue = fc.constantFrom(
+  ...HOSTILE_TEXTS,
+  null,
+  true,
+  0,
+  -1,
+  0.5,
+  2 ** 31,
+  2 ** 53,
+  -1e308,
+  [],
+  [null],
+  {},
+  {toString: 1},
+);
 
 function createStringArbitrary(schema, name, idsByName) {
-  if (schema.format === 'uuid') return name === 'clientId' ? fc.uuid() : fc.oneof({weight: 8, arbitrary: idsByName(name)}, fc.uuid());
+  if (schema.format === 'uuid')
+    return name === 'clientId' ? fc.uuid() : fc.oneof({weight: 8, arbitrary: idsByName(name)}, fc.uuid());
   if (schema.format === 'date') return fc.constantFrom('2020-01-01', '2026-12-31', '2099-01-01');
   if (schema.format === 'date-time') return fc.constantFrom('2020-01-01T00:00:00Z', '2099-01-01T00:00:00+13:00');
   if (schema.format === 'email') return fc.emailAddress();
   if (schema.pattern) return fc.stringMatching(new RegExp(schema.pattern));
-  return fc.oneof(fc.string({minLength: schema.minLength, maxLength: 20}), fc.constant('字'.repeat(schema.maxLength ?? 1)));
+  return fc.oneof(
+    fc.string({minLength: schema.minLength, maxLength: 20}),
+    fc.constant('字'.repeat(schema.maxLength ?? 1)),
+  );
 }
 
 function createNumberArbitrary({minimum = 0, maximum = 1000}) {
-  return fc.oneof(fc.constantFrom(minimum, maximum), fc.integer({min: Math.max(minimum, Math.min(1, maximum)), max: Math.max(minimum, Math.min(3, maximum))}));
+  return fc.oneof(
+    fc.constantFrom(minimum, maximum),
+    fc.integer({min: Math.max(minimum, Math.min(1, maximum)), max: Math.max(minimum, Math.min(3, maximum))}),
+  );
 }
 
 function createValidArbitrary(schema, name, idsByName) {
@@ -53,9 +74,15 @@ function createValidArbitrary(schema, name, idsByName) {
   if (schema.type === 'integer' || schema.type === 'number') return createNumberArbitrary(schema);
   if (schema.type === 'boolean') return fc.boolean();
   if (schema.type === 'array') {
-    return fc.array(createChild(schema.items), {minLength: schema.minItems ?? 0, maxLength: Math.max(schema.minItems ?? 0, 3)});
+    return fc.array(createChild(schema.items), {
+      minLength: schema.minItems ?? 0,
+      maxLength: Math.max(schema.minItems ?? 0, 3),
+    });
   }
-  const properties = Object.entries(schema.properties ?? {}).map(([key, property]) => [key, createChild(property, key)]);
+  const properties = Object.entries(schema.properties ?? {}).map(([key, property]) => [
+    key,
+    createChild(property, key),
+  ]);
   return fc.record(Object.fromEntries(properties), {requiredKeys: schema.required ?? [], noNullPrototype: true});
 }
 
@@ -64,5 +91,8 @@ function createValidArbitrary(schema, name, idsByName) {
  * services. One value in twelve, at any depth, is hostile. `idsByName` returns an arbitrary of the ids for a field.
  */
 export function createArbitrary(schema, name, idsByName) {
-  return fc.oneof({weight: 11, arbitrary: createValidArbitrary(schema, name, idsByName)}, {weight: 1, arbitrary: hostileValue});
+  return fc.oneof(
+    {weight: 11, arbitrary: createValidArbitrary(schema, name, idsByName)},
+    {weight: 1, arbitrary: hostileValue},
+  );
 }
