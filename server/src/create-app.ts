@@ -4,6 +4,7 @@ import {NodeAdapter, type NestNodeApplication} from '@nestjs/platform-node';
 import {Logger} from 'nestjs-pino';
 import {AppModule} from './app.module.js';
 import type {Settings} from './settings/settings.js';
+import {configureWebsite} from './website/configure-website.js';
 
 /** Creates the application without listening. `extraModules` are mounted beside the product's own. */
 export async function createApp(settings: Settings, extraModules: Type[] = []): Promise<NestNodeApplication> {
@@ -14,5 +15,6 @@ export async function createApp(settings: Settings, extraModules: Type[] = []): 
   );
   app.useLogger(app.get(Logger));
   app.useBodyParser('json', {limit: '1mb'});
+  configureWebsite(app, settings);
   return app;
 }
