@@ -74,7 +74,8 @@ export async function tourWebsite({page, server, owner}, visitPage) {
     title: 'The Life and Opinions of Tristram Shandy, Gentleman',
     author: 'Laurence Sterne',
     publisher: 'Oxford University Press',
-    description: 'Tristram sets out to tell the story of his life, and is so given to digression that he is barely born.',
+    description:
+      'Tristram sets out to tell the story of his life, and is so given to digression that he is barely born.',
     priceMinor: 1099,
     onWeb: true,
   });

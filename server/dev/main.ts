@@ -18,6 +18,7 @@ server.mailCatcher.on('mail', mail => console.log(`Mail to ${mail.to}: ${mail.su
 const logins = DEMO_STAFF.map(({email, pin}) => `${email} (PIN ${pin})`).join('\n          ');
 console.log(`
 API       ${server.url}
+Website   ${server.url}/
 Inbox     ${server.url}/dev/inbox
 Sign in   ${isDemo ? logins : 'with any e-mail address'}
           The code appears here and in the inbox.

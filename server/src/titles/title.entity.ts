@@ -5,11 +5,16 @@ import {TITLE_FORMATS, type TitleFormat} from '../domain/stock.js';
 import {Shop} from '../shops/shop.entity.js';
 import {Supplier} from '../suppliers/supplier.entity.js';
 
+const ON_WEBSITE = {where: 'on_web AND NOT archived'};
+
 @Entity()
 @Index('title_isbn_key', ['shopId', 'isbn'], {unique: true, where: 'isbn IS NOT NULL'})
 @Index('title_barcode_key', ['shopId', 'barcode'], {unique: true, where: 'barcode IS NOT NULL'})
 @Index(['shopId', 'sortTitle', 'id'])
 @Index(['shopId', 'changeVersion', 'id'])
+@Index('title_web_sort_index', ['shopId', 'sortTitle', 'id'], ON_WEBSITE)
+@Index('title_web_created_index', ['shopId', 'createdAt'], ON_WEBSITE)
+@Index('title_web_author_index', ['shopId', 'author'], ON_WEBSITE)
 @Index('title_search_index', {synchronize: false})
 @CheckOneOf('format', TITLE_FORMATS)
 @Check('price_minor >= 0 AND cost_minor >= 0 AND reserved >= 0')

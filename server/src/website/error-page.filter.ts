@@ -7,7 +7,10 @@ const NOT_FOUND = {
   title: 'We can’t find that page',
   explanation: 'The address may be mistyped, or the page may have been taken down.',
 };
-const TOO_MANY_REQUESTS = {title: 'One moment, please', explanation: 'That was a lot at once. Try again in a few minutes.'};
+const TOO_MANY_REQUESTS = {
+  title: 'One moment, please',
+  explanation: 'That was a lot at once. Try again in a few minutes.',
+};
 const FAILURE = {title: 'Something went wrong', explanation: 'Sorry, that didn’t work. Please go back and try again.'};
 const CONTENT_BY_STATUS: Record<number, typeof FAILURE> = {404: NOT_FOUND, 429: TOO_MANY_REQUESTS};
 
