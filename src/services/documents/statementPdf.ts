@@ -8,8 +8,8 @@ import {startLetter} from './letterhead';
 import type {Cell} from './PdfWriter';
 
 const ENTRY_COLUMNS: Cell[] = [
-  {text: 'Date', flex: 1.05},
-  {text: 'Details', flex: 3},
+  {text: 'Date', flex: 1.2},
+  {text: 'Details', flex: 3.8},
   {text: 'Charges', align: 'right'},
   {text: 'Credits', align: 'right'},
   {text: 'Balance', align: 'right', flex: 1.1},

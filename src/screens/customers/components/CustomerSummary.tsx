@@ -3,10 +3,40 @@ import {getAvailableCredit} from '#domain/accounts';
 import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
 import {Banner} from '../../../components/Banner';
-import {StatTile} from '../../../components/StatTile';
+import {DetailRow} from '../../../components/DetailRow';
+import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Customer} from '../../../services/api';
+
+function BalanceCard({customer}: {customer: Customer}) {
+  const {formatMoney} = useFormatters();
+  const {balanceMinor, creditLimitMinor} = customer;
+  const label = balanceMinor < 0 ? 'In credit' : 'Balance';
+  const amountText = formatMoney(Math.abs(balanceMinor));
+  return (
+    <View className="gap-2 rounded-control bg-surfaceElevated p-4">
+      <View accessible aria-label={`${label} ${amountText}`}>
+        <Text variant="footnote" color="textSecondary">
+          {label}
+        </Text>
+        <Text
+          variant="amount"
+          color={balanceMinor < 0 ? 'success' : 'text'}
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit>
+          {amountText}
+        </Text>
+      </View>
+      {creditLimitMinor > 0 && <ProgressBar label="Credit used" fraction={balanceMinor / creditLimitMinor} />}
+      <View className="gap-0.5">
+        <DetailRow label="Credit limit" value={creditLimitMinor > 0 ? formatMoney(creditLimitMinor) : 'None'} />
+        <DetailRow label="Left to spend" value={formatMoney(getAvailableCredit(customer))} />
+      </View>
+    </View>
+  );
+}
 
 export function CustomerSummary({customer}: {customer: Customer}) {
   const {formatMoney, formatDate} = useFormatters();
@@ -32,17 +62,7 @@ export function CustomerSummary({customer}: {customer: Customer}) {
       </View>
       {customer.notes ? <Text color="textSecondary">{customer.notes}</Text> : null}
       {excessMinor > 0 && <Banner tone="warning" message={`${formatMoney(excessMinor)} over their credit limit.`} />}
-      <View className="flex-row">
-        <StatTile
-          label={balanceMinor < 0 ? 'In credit' : 'Balance'}
-          value={formatMoney(Math.abs(balanceMinor))}
-          color={balanceMinor < 0 ? 'success' : 'text'}
-        />
-      </View>
-      <View className="-mt-2 flex-row gap-2">
-        <StatTile label="Credit limit" value={creditLimitMinor > 0 ? formatMoney(creditLimitMinor) : 'None'} />
-        <StatTile label="Left to spend" value={formatMoney(getAvailableCredit(customer))} />
-      </View>
+      <BalanceCard customer={customer} />
     </>
   );
 }
