@@ -4,17 +4,17 @@ import {createTextSchema, idSchema, timestampSchema} from '../common/schemas.js'
 import {LIMITS} from '../domain/limits.js';
 import {PAYMENT_STATUSES, TENDERS} from '../domain/sales.js';
 
-export const settlePaymentSchema = z
-  .object({
-    status: z.enum(['succeeded', 'failed']),
-    processorRef: createTextSchema(LIMITS.nameLength).nullish(),
-    cardName: createTextSchema(LIMITS.shortTextLength).nullish(),
-    cardLastFour: z
-      .string()
-      .regex(/^\d{4}$/)
-      .nullish(),
-    message: createTextSchema(LIMITS.noteLength).optional(),
-  })
+export const cardDetailsSchema = z.object({
+  processorRef: createTextSchema(LIMITS.nameLength).nullish(),
+  cardName: createTextSchema(LIMITS.shortTextLength).nullish(),
+  cardLastFour: z
+    .string()
+    .regex(/^\d{4}$/)
+    .nullish(),
+});
+
+export const settlePaymentSchema = cardDetailsSchema
+  .extend({status: z.enum(['succeeded', 'failed']), message: createTextSchema(LIMITS.noteLength).optional()})
   .meta({id: 'SettlePaymentBody'});
 export type SettlePaymentBody = z.infer<typeof settlePaymentSchema>;
 

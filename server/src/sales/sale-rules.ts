@@ -17,12 +17,14 @@ export const SALE_DEFAULTS = {
   voidReason: '',
 } satisfies Partial<Sale>;
 
-export function convertToDraft({clientId, tender, amount, tendered, isPending, reference}: PaymentInput) {
+export function convertToDraft(input: PaymentInput) {
+  const {clientId, tender, amount, tendered, isPending, reference, processorRef, cardName, cardLastFour} = input;
   return {
     clientId,
     tender,
     amount,
     reference,
+    ...(tender === 'card' && {processorRef, cardName, cardLastFour}),
     tendered: tender === 'cash' ? Math.max(tendered ?? amount, amount) : null,
     status: tender === 'card' && isPending ? 'pending' : 'succeeded',
   } satisfies PaymentDraft;

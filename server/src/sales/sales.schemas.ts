@@ -10,7 +10,7 @@ import {
 } from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
 import {RESERVATION_KINDS, SALE_STATUSES, SALE_TENDERS} from '../domain/sales.js';
-import {paymentSchema} from '../payments/payments.schemas.js';
+import {cardDetailsSchema, paymentSchema} from '../payments/payments.schemas.js';
 import {approvalSchema} from '../staff/staff.schemas.js';
 
 const referenceSchema = createTextSchema(LIMITS.shortTextLength);
@@ -24,7 +24,7 @@ const saleLineInputSchema = z.object({
 });
 export type SaleLineInput = z.infer<typeof saleLineInputSchema>;
 
-const paymentInputSchema = z.object({
+const paymentInputSchema = cardDetailsSchema.extend({
   clientId: idSchema.optional(),
   tender: z.enum(SALE_TENDERS),
   amount: amountSchema,

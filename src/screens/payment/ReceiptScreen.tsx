@@ -6,12 +6,14 @@ import {Money} from '../../components/Money';
 import {ReceiptActions} from '../../components/ReceiptActions';
 import {ReceiptCard} from '../../components/ReceiptCard';
 import {SaleReceiptOptions} from '../../components/receipts/SaleReceiptOptions';
+import {HardwareScanner} from '../../components/scanner/HardwareScanner';
 import {SectionLabel} from '../../components/SectionLabel';
 import {Pane} from '../../components/shell/Pane';
 import {Text} from '../../components/Text';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLayout} from '../../hooks/useLayout';
 import {useSaleQueue} from '../../hooks/useSaleQueue';
+import {useScanToBasket} from '../../hooks/useScanToBasket';
 import {useShop} from '../../hooks/useSession';
 import type {RouteProps} from '../../navigation/types';
 import {useAutomaticPrint} from './useAutomaticPrint';
@@ -20,6 +22,7 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   const shop = useShop();
   const {isWide, isPhone} = useLayout();
   const {formatDateTime} = useFormatters();
+  const scanToBasket = useScanToBasket();
   const {lastSyncedSale} = useSaleQueue();
   const isSynced = lastSyncedSale?.clientId === route.params.sale.clientId && lastSyncedSale.status === 'paid';
   const sale = isSynced ? lastSyncedSale : route.params.sale;
@@ -27,6 +30,11 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   // Change from an earlier part of a split has already been handed over.
   const change = calculateChange(route.params.sale.payments.slice(-1));
   useAutomaticPrint(receipt, sale.receiptNo !== null);
+
+  function startSaleWithScan(code: string) {
+    navigation.popToTop();
+    scanToBasket(code);
+  }
 
   const outcome = (
     <View className="items-center gap-1">
@@ -62,6 +70,7 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
           {actions}
         </View>
       </View>
+      <HardwareScanner onScan={startSaleWithScan} />
     </Pane>
   );
 }

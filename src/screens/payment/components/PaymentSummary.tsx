@@ -27,7 +27,8 @@ interface PaymentSummaryProps {
 }
 
 export function PaymentSummary({amountDue, sale, onBack}: PaymentSummaryProps) {
-  const {isWide} = useLayout();
+  const {isWide, isPhone} = useLayout();
+  const tabletSizeClass = isWide ? 'w-[35%]' : 'h-[36%]';
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {formatMoney} = useFormatters();
@@ -37,10 +38,12 @@ export function PaymentSummary({amountDue, sale, onBack}: PaymentSummaryProps) {
   const paidAmount = total - amountDue;
   return (
     <View
-      className={isWide ? 'w-[35%]' : ''}
+      className={isPhone ? '' : tabletSizeClass}
       style={{backgroundColor: colors.navigationBackground, paddingTop: insets.top}}>
       <DarkStatusBar />
-      <ThemeScope scheme="dark" className={isWide ? 'flex-1 gap-5 px-8 py-6' : 'px-4 pb-4'}>
+      <ThemeScope
+        scheme="dark"
+        className={isPhone ? 'px-4 pb-4' : `flex-1 px-8 ${isWide ? 'gap-5 py-6' : 'gap-1 py-3'}`}>
         <Button
           variant="ghost"
           className="-ml-5 self-start"
@@ -53,17 +56,17 @@ export function PaymentSummary({amountDue, sale, onBack}: PaymentSummaryProps) {
           <Money amount={amountDue} variant={isWide ? 'display' : 'amount'} numberOfLines={1} adjustsFontSizeToFit />
         </View>
         {paidAmount > 0 && (
-          <View className={isWide ? 'gap-3' : 'gap-2 pt-2'}>
+          <View className={isWide ? 'gap-3' : 'gap-2 py-2'}>
             <ProgressBar label="Paid so far" fraction={paidAmount / total} />
             <Text color="textSecondary">
               {joinDetails(
                 `${formatMoney(paidAmount)} of ${formatMoney(total)} paid`,
-                !isWide && payments.map(describeTender).join(', '),
+                isPhone && payments.map(describeTender).join(', '),
               )}
             </Text>
           </View>
         )}
-        {isWide && (
+        {!isPhone && (
           <>
             <FlatList
               data={lines}

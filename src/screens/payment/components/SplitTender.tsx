@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {scaleAmount} from '#domain/money';
 import {SALE_TENDERS} from '#domain/sales';
 import {Button} from '../../../components/Button';
+import {SectionLabel} from '../../../components/SectionLabel';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {AmountKeypad} from './AmountKeypad';
 import {AmountTile} from './AmountTile';
@@ -14,16 +15,32 @@ const SHARES = [
   {label: 'A quarter', divisor: 4},
 ];
 
-interface SplitTenderProps {
-  amountDue: number;
-  onSelect: (method: PaymentMethod, amount: number) => void;
+interface SplitEntry {
+  digits: string;
+  shareAmount?: number;
 }
 
-export function SplitTender({amountDue, onSelect}: SplitTenderProps) {
+function getEntryAmount({digits, shareAmount}: SplitEntry): number {
+  return shareAmount ?? Number(digits);
+}
+
+interface SplitTenderProps {
+  amountDue: number;
+  onAmountChange: (amount: number) => void;
+  onSelect: (method: PaymentMethod) => void;
+}
+
+export function SplitTender({amountDue, onAmountChange, onSelect}: SplitTenderProps) {
   const {formatMoney} = useFormatters();
-  const [entry, setEntry] = useState<{digits: string; shareAmount?: number}>({digits: ''});
-  const amount = entry.shareAmount ?? Number(entry.digits);
+  const [entry, setEntry] = useState<SplitEntry>({digits: ''});
+  const amount = getEntryAmount(entry);
   const isExcessive = amount > amountDue;
+
+  function changeEntry(newEntry: SplitEntry) {
+    setEntry(newEntry);
+    onAmountChange(getEntryAmount(newEntry));
+  }
+
   return (
     <>
       <View className="flex-row gap-3">
@@ -41,16 +58,17 @@ export function SplitTender({amountDue, onSelect}: SplitTenderProps) {
             variant="tinted"
             className="grow"
             label={label}
-            onPress={() => setEntry({digits: '', shareAmount: scaleAmount(amountDue, 1, divisor)})}
+            onPress={() => changeEntry({digits: '', shareAmount: scaleAmount(amountDue, 1, divisor)})}
           />
         ))}
       </View>
-      <AmountKeypad digits={entry.digits} onChange={digits => setEntry({digits})} />
+      <AmountKeypad digits={entry.digits} onChange={digits => changeEntry({digits})} />
+      <SectionLabel label={amount === 0 ? 'Enter an amount, then choose' : `Pay ${formatMoney(amount)} by`} />
       <MethodTiles
         methods={SALE_TENDERS}
         labelPrefix={`Pay ${formatMoney(amount)}: `}
         isDisabled={() => amount === 0 || isExcessive}
-        onSelect={method => onSelect(method, amount)}
+        onSelect={onSelect}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {SALE_TENDERS} from '#domain/sales';
 import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import type {Checkout} from '../useCheckout';
@@ -34,9 +35,10 @@ export function TenderPanel({checkout}: {checkout: Checkout}) {
   const isPart = amount < amountDue;
   const tenderProps = {amount, isSubmitting: isRunning, onSubmit: takePayment};
 
-  function selectMethod(newMethod: PaymentMethod, partAmount?: number) {
-    setSelection({method: newMethod, partAmount, paymentCount});
-    if (newMethod === 'card') void takePayment({tender: 'card', amount: partAmount ?? amountDue});
+  function selectMethod(newMethod: PaymentMethod) {
+    if (newMethod === 'split' && method === 'split') return;
+    setSelection({method: newMethod, partAmount: isPart && newMethod !== 'split' ? amount : undefined, paymentCount});
+    if (newMethod === 'card') void takePayment({tender: 'card', amount});
   }
 
   return (
@@ -47,18 +49,32 @@ export function TenderPanel({checkout}: {checkout: Checkout}) {
         isDisabled={other => isRunning || (other !== 'cash' && (isCashOnly || amountDue === 0))}
         onSelect={selectMethod}
       />
-      {isPart && (
+      {isPart && method !== 'split' && (
         <Banner
           tone="primary"
           icon="call-split"
           message={`Paying ${formatMoney(amount)} of ${formatMoney(amountDue)}`}
+          trailing={
+            <Button
+              variant="ghost"
+              label="Pay it all"
+              isDisabled={isRunning}
+              onPress={() => setSelection({method, paymentCount})}
+            />
+          }
         />
       )}
       {method === 'card' && <CardTender {...tenderProps} />}
       {method === 'cash' && <CashTender key={`${paymentCount}/${amount}`} {...tenderProps} isPart={isPart} />}
       {method === 'account' && <AccountTender {...tenderProps} sale={sale} />}
       {method === 'voucher' && <VoucherTender {...tenderProps} />}
-      {method === 'split' && <SplitTender amountDue={amountDue} onSelect={selectMethod} />}
+      {method === 'split' && (
+        <SplitTender
+          amountDue={amountDue}
+          onAmountChange={partAmount => setSelection({method, partAmount, paymentCount})}
+          onSelect={selectMethod}
+        />
+      )}
     </>
   );
 }

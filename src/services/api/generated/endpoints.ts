@@ -2385,10 +2385,10 @@ export type PaymentPage = {
   nextCursor: string | null;
 };
 export type SettlePaymentBody = {
-  status: "succeeded" | "failed";
   processorRef?: string | null;
   cardName?: string | null;
   cardLastFour?: string | null;
+  status: "succeeded" | "failed";
   message?: string;
 };
 export type ImportJob = {
@@ -2676,6 +2676,9 @@ export type CreateSaleBody = {
     taxRatePct?: number;
   }[];
   payments: {
+    processorRef?: string | null;
+    cardName?: string | null;
+    cardLastFour?: string | null;
     clientId?: string;
     tender: "card" | "cash" | "account" | "voucher";
     amount: number;
@@ -3064,6 +3067,9 @@ export type AddSalePaymentBody = {
   createdAt?: string;
   staffId?: string;
   tillId?: string;
+  processorRef?: string | null;
+  cardName?: string | null;
+  cardLastFour?: string | null;
   clientId: string;
   tender: "card" | "cash" | "account" | "voucher";
   amount: number;
