@@ -86,11 +86,13 @@ export class SpecialOrderStockService {
     status: 'collected' | 'cancelled',
     staffId: string,
   ): Promise<void> {
-    const {id, shopId, titleId, reservedQty} = order;
-    await manager.update(SpecialOrder, id, {status, reservedQty: 0, closedAt: new Date()});
-    await this.stock.recordMovements(manager, {shopId, staffId, reason: 'specialOrderRelease', refId: id}, [
-      {titleId, qty: 0, reservedQty: -reservedQty},
-    ]);
+    await manager.update(SpecialOrder, order.id, {status, reservedQty: 0, closedAt: new Date()});
+    await this.releaseCopies(manager, order, order.reservedQty, staffId);
+  }
+
+  /** Lowers the title's `reserved`. The caller updates the order. */
+  releaseCopies(manager: EntityManager, {id, shopId, titleId}: SpecialOrder, qty: number, staffId: string): Promise<void> {
+    return this.stock.recordMovements(manager, {shopId, staffId, reason: 'specialOrderRelease', refId: id}, [{titleId, qty: 0, reservedQty: -qty}]);
   }
 
   private async reserveCopies(

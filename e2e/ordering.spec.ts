@@ -1,0 +1,91 @@
+import {readFile} from 'node:fs/promises';
+import {expect, test} from './support/fixtures';
+
+const ISBN = '9780306406157';
+const MIDDLEMARCH = {title: 'Middlemarch', isbn: ISBN, priceMinor: 1000};
+
+test('acceptance check 9: a suggested title is ordered, and 5 of 10 are received', async ({device, owner}) => {
+  const {id} = await owner.post('/titles', {...MIDDLEMARCH, onHand: 2, reorderLevel: 2});
+  await owner.post('/suppliers', {name: 'Northgate', discountPct: 40});
+  await device.signIn(owner);
+  await device.openSection('Ordering');
+  await device.pressButton('New order');
+  await device.getField('Supplier').selectOption({label: 'Northgate'});
+
+  await device.pressButton('Auto-suggest');
+  await device.pressButton('Quantity of Middlemarch: 1');
+  await device.pressKeypad('10');
+  await device.pressButton('Done');
+  await device.pressButton('Save order');
+  await device.pressButton('Send order');
+  await device.pressButton('CSV');
+  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Share CSV')]);
+  await device.pressButton('Receive');
+  await device.pressButton('Quantity of Middlemarch: 0');
+  await device.pressKeypad('5');
+  await device.pressButton('Done');
+  await device.pressButton('Book in');
+  await device.pressButton('Done');
+
+  await expect(device.getField('Received 5')).toBeVisible();
+  expect(await readFile(await download.path(), 'utf8')).toContain(`${ISBN},10,Middlemarch,,6.00`);
+  expect((await owner.get('/purchase-orders')).items).toMatchObject([{status: 'partReceived'}]);
+  expect(await owner.get(`/titles/${id}`)).toMatchObject({onHand: 7});
+});
+
+test('a special order is taken at the till, scanned in and collected', async ({device, owner}) => {
+  await owner.post('/titles', MIDDLEMARCH);
+  await owner.post('/suppliers', {name: 'Northgate'});
+  await device.signIn(owner);
+  await device.pressButton('Special orders');
+  await device.pressButton('Order for a customer');
+  await device.pressButton('Title: Search or scan');
+  await device.getField('Find by title, author or ISBN').fill('middle');
+  await device.pressButton(/^Middlemarch/);
+  await device.getField('Name').fill('Ida Marsh');
+  await device.getField('Phone').fill('01632 960 001');
+  await device.pressButton('Save special order');
+  await expect(device.getHeading('Till')).toBeVisible();
+
+  await device.openSection('Ordering');
+  await device.pressButton('Book in');
+  await device.getField('Supplier').selectOption({label: 'Northgate'});
+  await expect(device.getField('Barcode reader input')).toBeFocused();
+  await device.page.keyboard.type(`${ISBN}\n`);
+  await expect(device.getText('Middlemarch: 1 copy')).toBeVisible();
+  await device.pressButton('Book in');
+  await expect(device.getText('1 copy for Ida Marsh · Ring them on 01632 960 001')).toBeVisible();
+  await device.pressButton('Done');
+
+  await device.pressButton('Special orders 1');
+  await device.pressButton(/^Middlemarch/);
+  await device.pressButton('Add to basket');
+  await device.pressButton('Pay £10.00');
+  await device.pressKeypad('1000');
+  await device.pressButton('Complete sale');
+
+  await expect.poll(async () => (await owner.get('/special-orders?status=collected')).items).toMatchObject([{title: {onHand: 0, reserved: 0}}]);
+});
+
+test('a scanned copy is returned to its supplier and credited', async ({device, owner}) => {
+  const {id} = await owner.post('/titles', {...MIDDLEMARCH, costMinor: 600, onHand: 3});
+  await owner.post('/suppliers', {name: 'Northgate'});
+  await device.signIn(owner);
+  await device.openSection('Ordering');
+  await device.pressButton('Returns');
+  await device.pressButton('New return');
+  await device.getField('Supplier').selectOption({label: 'Northgate'});
+
+  await device.pressButton('Scan');
+  await device.scanWithCamera(ISBN);
+  await device.pressButton('Done');
+  await device.pressButton('Save return');
+  await device.pressButton('Send back');
+  await device.getField('Authorisation number').fill('RA-1');
+  await device.pressButton('Take out of stock');
+  await device.pressButton('Record credit');
+  await device.pressButton('Save credit');
+
+  await expect(device.getField('Credited £6.00')).toBeVisible();
+  expect(await owner.get(`/titles/${id}`)).toMatchObject({onHand: 2});
+});

@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {FlatList, View} from 'react-native';
+import {Badge} from '../../../components/Badge';
+import {BookCover} from '../../../components/BookCover';
+import type {IconName} from '../../../components/Icon';
+import {IconTile} from '../../../components/IconTile';
+import {ListRow} from '../../../components/ListRow';
+import {Money} from '../../../components/Money';
+import {SectionLabel} from '../../../components/SectionLabel';
+import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayout} from '../../../hooks/useLayout';
+import type {LineTitle} from '../../../services/api';
+import {formatCount, joinDetails} from '../../../utils/text';
+import type {StatusBadge} from '../orderingText';
+
+interface DocumentRowProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  badge: StatusBadge;
+  amount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function DocumentRow({icon, badge, amount, ...rowProps}: DocumentRowProps) {
+  const {isPhone} = useLayout();
+  return (
+    <ListRow
+      {...rowProps}
+      leading={!isPhone && <IconTile icon={icon} tone={badge.tone} size={44} />}
+      trailing={
+        <View className={isPhone ? 'flex-col-reverse items-end gap-1' : 'flex-row items-center gap-3'}>
+          <Badge {...badge} />
+          <Money amount={amount} className="min-w-20 text-right" />
+        </View>
+      }
+    />
+  );
+}
+
+interface DocumentDetailProps<Line> {
+  heading: string;
+  subheading: string;
+  badge: StatusBadge;
+  lines: Line[];
+  renderQty: (line: Line) => ReactNode;
+  /** Figures and actions, between the heading and the lines. */
+  children: ReactNode;
+}
+
+/** The detail pane of a purchase order or supplier return. */
+export function DocumentDetail<Line extends {title: LineTitle; unitCost: number}>(props: DocumentDetailProps<Line>) {
+  const {heading, subheading, badge, lines, renderQty, children} = props;
+  const {formatMoney} = useFormatters();
+  return (
+    <FlatList
+      data={lines}
+      keyExtractor={line => line.title.id}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="p-6"
+      ListHeaderComponent={
+        <View className="gap-4 pb-1">
+          <View className="gap-1">
+            <View className="flex-row items-center justify-between gap-3">
+              <Text role="heading" variant="title" className="shrink">
+                {heading}
+              </Text>
+              <Badge {...badge} />
+            </View>
+            <Text color="textSecondary">{subheading}</Text>
+          </View>
+          {children}
+          <SectionLabel label={formatCount(lines.length, 'title')} />
+        </View>
+      }
+      renderItem={({item}) => (
+        <ListRow
+          isFlush
+          title={item.title.title}
+          titleVariant="bookTitle"
+          subtitle={joinDetails(item.title.author, item.title.location, `${formatMoney(item.unitCost)} each`)}
+          leading={<BookCover book={item.title} width={34} />}
+          trailing={renderQty(item)}
+        />
+      )}
+    />
+  );
+}

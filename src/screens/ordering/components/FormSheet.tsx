@@ -1,0 +1,41 @@
+import {useState, type ReactNode} from 'react';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {Sheet} from '../../../components/Sheet';
+import {useOfflineReason} from '../../../hooks/useOfflineReason';
+
+/** The part of `useAppForm`'s result that does not depend on the form's fields. */
+export interface FormStatus {
+  submitForm: () => unknown;
+  isSubmitting: boolean;
+  hasUnsavedChanges: boolean;
+  formError?: string;
+}
+
+interface FormSheetProps {
+  title: string;
+  subtitle?: string;
+  form: FormStatus;
+  submitLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet whose form needs the server, and which asks before it discards typed text. */
+export function FormSheet({form, submitLabel, onClose, children, ...sheetProps}: FormSheetProps) {
+  const offlineReason = useOfflineReason();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={<Button label={submitLabel} isLoading={form.isSubmitting} disabledReason={offlineReason} onPress={form.submitForm} />}
+      onClose={form.hasUnsavedChanges ? () => setIsConfirming(true) : onClose}>
+      {children}
+      <Banner message={form.formError} />
+      {isConfirming && (
+        <ConfirmSheet isDestructive title="Discard changes?" message="What you entered here hasn’t been saved." cancelLabel="Keep editing" confirmLabel="Discard" onConfirm={onClose} onClose={() => setIsConfirming(false)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {Avatar} from '../../../components/Avatar';
+import {Badge} from '../../../components/Badge';
+import {Button} from '../../../components/Button';
+import {ListRow} from '../../../components/ListRow';
+import {QueryView} from '../../../components/QueryView';
+import {SectionLabel} from '../../../components/SectionLabel';
+import {DETAIL_CONTENT_CLASS} from '../../../components/shell/ListDetailScreen';
+import {StatTile} from '../../../components/StatTile';
+import {Text} from '../../../components/Text';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {usePermission, useShop} from '../../../hooks/useSession';
+import {useGetSupplierQuery, useListPurchaseOrdersQuery, type Supplier} from '../../../services/api';
+import {formatCount, joinDetails} from '../../../utils/text';
+import {formatCopies, getOrderBadge} from '../orderingText';
+import {SupplierSheet} from './SupplierSheet';
+
+const RECENT_ORDER_COUNT = 10;
+
+function RecentOrders({supplierId}: {supplierId: string}) {
+  const navigation = useNavigation();
+  const {timeZone} = useShop();
+  const {formatMoney, formatRelativeTime} = useFormatters();
+  const ordersQuery = useListPurchaseOrdersQuery({supplierId, limit: RECENT_ORDER_COUNT});
+  return (
+    <QueryView query={ordersQuery}>
+      {({items}) => (
+        <View>
+          {items.length === 0 && <Text color="textSecondary">Nothing has been ordered yet.</Text>}
+          {items.map(order => (
+            <ListRow
+              key={order.id}
+              isFlush
+              title={`Order ${order.number}`}
+              titleVariant="bodyMedium"
+              subtitle={joinDetails(formatRelativeTime(order.createdAt), formatCopies(order.qtyOrdered), formatMoney(order.total))}
+              trailing={<Badge {...getOrderBadge(order, timeZone)} />}
+              onPress={() => navigation.navigate('Ordering', {tab: 'orders', selectedId: order.id})}
+            />
+          ))}
+        </View>
+      )}
+    </QueryView>
+  );
+}
+
+function SupplierView({supplier}: {supplier: Supplier}) {
+  const navigation = useNavigation();
+  const canEdit = usePermission('suppliers:write');
+  const [isEditing, setIsEditing] = useState(false);
+  const {id, name, email, accountRef, leadDays, discountPct} = supplier;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={DETAIL_CONTENT_CLASS}>
+      <View className="flex-row items-center gap-4">
+        <Avatar name={name} size={64} />
+        <View className="flex-1">
+          <Text role="heading" variant="title">
+            {name}
+          </Text>
+          <Text selectable color="textSecondary">
+            {[email, accountRef && `Account ${accountRef}`].filter(Boolean).join('\n')}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row gap-2">
+        <StatTile label="Usual discount" value={`${discountPct}%`} />
+        <StatTile label="Delivers in" value={formatCount(leadDays, 'day')} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {canEdit && <Button variant="secondary" className="grow" icon="pencil-outline" label="Edit" onPress={() => setIsEditing(true)} />}
+        <Button variant="tinted" className="grow" icon="truck-outline" label="Start an order" onPress={() => navigation.navigate('OrderForm', {supplierId: id})} />
+      </View>
+      <SectionLabel label="Recent orders" />
+      <RecentOrders supplierId={id} />
+      {isEditing && <SupplierSheet supplier={supplier} onClose={() => setIsEditing(false)} />}
+    </ScrollView>
+  );
+}
+
+export function SupplierDetail({id}: {id: string}) {
+  const supplierQuery = useGetSupplierQuery({id});
+  return <QueryView query={supplierQuery}>{supplier => <SupplierView supplier={supplier} />}</QueryView>;
+}
