@@ -64,7 +64,9 @@ test('a special order is taken at the till, scanned in and collected', async ({d
   await device.pressKeypad('1000');
   await device.pressButton('Complete sale');
 
-  await expect.poll(async () => (await owner.get('/special-orders?status=collected')).items).toMatchObject([{title: {onHand: 0, reserved: 0}}]);
+  await expect
+    .poll(async () => (await owner.get('/special-orders?status=collected')).items)
+    .toMatchObject([{title: {onHand: 0, reserved: 0}}]);
 });
 
 test('a scanned copy is returned to its supplier and credited', async ({device, owner}) => {

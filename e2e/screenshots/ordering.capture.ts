@@ -85,7 +85,12 @@ test('empty and offline states, and a 300-line order', async ({device, owner}) =
     ),
   );
   const lines = titles.map((title, index) => ({titleId: title.id, qtyOrdered: (index % 12) + 1}));
-  await owner.post('/purchase-orders', {clientId: crypto.randomUUID(), supplierId: supplier.id, note: 'Please deliver before noon.', lines});
+  await owner.post('/purchase-orders', {
+    clientId: crypto.randomUUID(),
+    supplierId: supplier.id,
+    note: 'Please deliver before noon.',
+    lines,
+  });
   await device.pressButton(/Order 1 ·/);
   await device.pressButton('Send order');
   await saveSharedFile(device, 'Share PDF', 'purchase-order.pdf');

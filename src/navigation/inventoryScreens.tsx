@@ -4,8 +4,8 @@ import {SECTION_OPTIONS, Stack} from './Stack';
 
 export type InventoryRoutes = {
   Inventory: {titleId?: string} | undefined;
-  /** `code` is a scanned ISBN or barcode. */
-  AddTitle: {code?: string; addsToBasket?: boolean} | undefined;
+  /** `code` is a scanned ISBN or barcode. `hasNoStock` is for a title that is yet to be ordered or received. */
+  AddTitle: {code?: string; addsToBasket?: boolean; hasNoStock?: boolean} | undefined;
   EditTitle: {titleId: string};
 };
 

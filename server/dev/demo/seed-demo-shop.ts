@@ -8,6 +8,7 @@ import {DEMO_STAFF} from './demo-staff.js';
 import {seedAccounts} from './seed-accounts.js';
 import {seedCashUps} from './seed-cash-ups.js';
 import {seedCustomers} from './seed-customers.js';
+import {seedOrdering} from './seed-ordering.js';
 import {seedReturns} from './seed-returns.js';
 import {seedSales} from './seed-sales.js';
 import {seedStaff} from './seed-staff.js';
@@ -45,6 +46,7 @@ export async function seedDemoShop(server: DevServer): Promise<Actor> {
   await seedReturns(context);
   await seedCashUps(context);
   await seedWebsite(context);
+  await seedOrdering(context);
   await seedStocktakes(context);
   return owner;
 }

@@ -114,7 +114,7 @@ export class SuggestionsService {
          FROM shelf ${source === 'titleIds' ? 'LEFT' : 'FULL'} JOIN requested USING (title_id)
          LEFT JOIN incoming USING (title_id)
        ), listed AS (
-         SELECT title.id, isbn, barcode, title.title, author, location, price_minor AS "priceMinor",
+         SELECT title.id, isbn, barcode, title.title, author, location, cover_id AS "coverId", price_minor AS "priceMinor",
                 cost_minor AS "costMinor", supplier_id AS "supplierId", on_hand AS "onHand", reserved,
                 reorder_level AS "reorderLevel", "specialOrderQty", "draftQty", "onOrderQty",
                 least(greatest(shortfall, 0), ${LIMITS.qty}) AS "suggestedQty", count(*) OVER () AS "matchCount"

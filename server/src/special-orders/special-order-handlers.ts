@@ -29,7 +29,10 @@ export class SpecialOrderHandlers implements OnModuleInit {
   }
 
   async lockReservation(manager: EntityManager, shopId: string, id: string): Promise<ReservedLine[] | null> {
-    const order = await manager.findOne(SpecialOrder, {where: {id, shopId, status: 'ready'}, lock: {mode: 'for_no_key_update'}});
+    const order = await manager.findOne(SpecialOrder, {
+      where: {id, shopId, status: 'ready'},
+      lock: {mode: 'for_no_key_update'},
+    });
     return order && [{titleId: order.titleId}];
   }
 

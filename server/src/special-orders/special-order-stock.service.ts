@@ -91,8 +91,15 @@ export class SpecialOrderStockService {
   }
 
   /** Lowers the title's `reserved`. The caller updates the order. */
-  releaseCopies(manager: EntityManager, {id, shopId, titleId}: SpecialOrder, qty: number, staffId: string): Promise<void> {
-    return this.stock.recordMovements(manager, {shopId, staffId, reason: 'specialOrderRelease', refId: id}, [{titleId, qty: 0, reservedQty: -qty}]);
+  releaseCopies(
+    manager: EntityManager,
+    {id, shopId, titleId}: SpecialOrder,
+    qty: number,
+    staffId: string,
+  ): Promise<void> {
+    return this.stock.recordMovements(manager, {shopId, staffId, reason: 'specialOrderRelease', refId: id}, [
+      {titleId, qty: 0, reservedQty: -qty},
+    ]);
   }
 
   private async reserveCopies(

@@ -12,7 +12,14 @@ import {SpecialOrdersController} from './special-orders.controller.js';
 import {SpecialOrdersService} from './special-orders.service.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([SpecialOrder]), CustomersModule, LiveUpdatesModule, MailModule, SalesModule, StockModule],
+  imports: [
+    TypeOrmModule.forFeature([SpecialOrder]),
+    CustomersModule,
+    LiveUpdatesModule,
+    MailModule,
+    SalesModule,
+    StockModule,
+  ],
   controllers: [SpecialOrdersController],
   providers: [SpecialOrderHandlers, SpecialOrdersService, SpecialOrderStockService],
   exports: [SpecialOrdersService, SpecialOrderStockService],

@@ -54,6 +54,7 @@ export const lineTitleSchema = z
     barcode: z.string().nullable(),
     title: z.string(),
     author: z.string(),
+    coverId: z.string().nullable(),
     location: z.string(),
     priceMinor: z.int(),
     costMinor: z.int(),

@@ -31,7 +31,11 @@ export function AddTitleScreen({navigation, route}: RouteProps<'AddTitle'>) {
 
   return (
     <Screen title="Add title" onBack={() => navigation.goBack()}>
-      <TitleForm isNew defaultValues={getNewTitleInput(route.params?.code)} onSubmit={saveTitle} />
+      <TitleForm
+        isNew
+        defaultValues={getNewTitleInput(route.params?.code, route.params?.hasNoStock)}
+        onSubmit={saveTitle}
+      />
     </Screen>
   );
 }

@@ -28,6 +28,7 @@ export function createTitleFormSchema(currency: string) {
     taxRatePct: allowBlank(percentSchema),
     onHand: stockSchema.transform(qty => qty ?? 0),
     reorderLevel: stockSchema,
+    supplierId: allowBlank(z.string()),
     location: createTextSchema(LIMITS.shortTextLength),
     description: createTextSchema(LIMITS.descriptionLength),
     onWeb: z.boolean(),
@@ -40,8 +41,8 @@ export function createTitleFormSchema(currency: string) {
 export type TitleFormInput = z.input<ReturnType<typeof createTitleFormSchema>>;
 export type TitleFormOutput = z.output<ReturnType<typeof createTitleFormSchema>>;
 
-/** `code` is a scanned ISBN or barcode: the copy in hand makes the opening stock 1. */
-export function getNewTitleInput(code = ''): TitleFormInput {
+/** `code` is a scanned ISBN or barcode: the copy in hand makes the opening stock 1, unless `hasNoStock`. */
+export function getNewTitleInput(code = '', hasNoStock = false): TitleFormInput {
   const isbn = normalizeIsbn(code);
   const barcode = isbn ? '' : code;
   return {
@@ -54,8 +55,9 @@ export function getNewTitleInput(code = ''): TitleFormInput {
     priceMinor: '',
     costMinor: '',
     taxRatePct: '',
-    onHand: code ? '1' : '',
+    onHand: code && !hasNoStock ? '1' : '',
     reorderLevel: '',
+    supplierId: '',
     location: '',
     description: '',
     onWeb: false,
@@ -75,5 +77,6 @@ export function convertTitleToInput(title: Title, currency: string): TitleFormIn
     taxRatePct: String(title.taxRatePct ?? ''),
     onHand: '',
     reorderLevel: String(title.reorderLevel ?? ''),
+    supplierId: title.supplierId ?? '',
   };
 }

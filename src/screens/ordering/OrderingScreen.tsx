@@ -35,7 +35,11 @@ const TABS: Record<OrderingTab, TabContent> = {
     Actions: SpecialOrderListActions,
     List: SpecialOrderList,
     Detail: SpecialOrderDetail,
-    placeholder: {icon: 'bookmark-outline', title: 'Choose a special order', message: 'See who it is for and where it is.'},
+    placeholder: {
+      icon: 'bookmark-outline',
+      title: 'Choose a special order',
+      message: 'See who it is for and where it is.',
+    },
   },
   returns: {
     Actions: ReturnListActions,
@@ -69,7 +73,11 @@ export function OrderingScreen({navigation, route}: RouteProps<'Ordering'>) {
       detail={selectedId && <Detail key={selectedId} id={selectedId} />}
       placeholder={<EmptyState tone="neutral" {...placeholder} />}
       onCloseDetail={() => selection.onSelect(undefined)}>
-      <ChipGroup options={tabOptions} value={tab} onChange={value => navigation.setParams({tab: value, selectedId: undefined})} />
+      <ChipGroup
+        options={tabOptions}
+        value={tab}
+        onChange={value => navigation.setParams({tab: value, selectedId: undefined})}
+      />
       <List {...selection} />
     </ListDetailScreen>
   );

@@ -4,6 +4,7 @@ import {Screen} from '../../components/shell/Screen';
 import {useLayout} from '../../hooks/useLayout';
 import {useScanToBasket} from '../../hooks/useScanToBasket';
 import {ReaderChip} from '../devices/components/ReaderChip';
+import {SpecialOrdersButton} from '../ordering/specialOrders/SpecialOrdersButton';
 import {useResumePayment} from '../payment/useResumePayment';
 import {BasketBar} from './components/BasketBar';
 import {BasketPanel} from './components/BasketPanel';
@@ -27,6 +28,7 @@ export function TillScreen() {
         <>
           <ReaderChip />
           <ParkedBasketsChip />
+          <SpecialOrdersButton />
         </>
       }
       trailingPane={!isPhone && basketPane}>

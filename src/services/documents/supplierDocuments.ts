@@ -52,11 +52,29 @@ async function createDocumentPdf(files: Files, shop: Shop, content: SupplierDocu
       {text: 'Cost', flex: 11, size: 9, align: 'right'},
       {text: 'Total', flex: 13, size: 9, align: 'right'},
     ],
-    lines.map(({title, qty, unitCost}) => [getCode(title), title.title, title.author, formatNumber(qty), formatAmount(unitCost), formatAmount(qty * unitCost)]),
+    lines.map(({title, qty, unitCost}) => [
+      getCode(title),
+      title.title,
+      title.author,
+      formatNumber(qty),
+      formatAmount(unitCost),
+      formatAmount(qty * unitCost),
+    ]),
   );
   writer.writeRow([
-    {text: `${formatCount(lines.length, 'title')}, ${formatCount(sumBy(lines, line => line.qty), 'copy', 'copies')}`, isSecondary: true},
-    {text: `${totalLabel} ${formatAmount(sumBy(lines, line => line.qty * line.unitCost))}`, font: 'strong', align: 'right'},
+    {
+      text: `${formatCount(lines.length, 'title')}, ${formatCount(
+        sumBy(lines, line => line.qty),
+        'copy',
+        'copies',
+      )}`,
+      isSecondary: true,
+    },
+    {
+      text: `${totalLabel} ${formatAmount(sumBy(lines, line => line.qty * line.unitCost))}`,
+      font: 'strong',
+      align: 'right',
+    },
   ]);
   writer.writePageNumbers();
   return writer.createFile(fileName);
@@ -79,7 +97,15 @@ export function createPurchaseOrderCsv({currency}: Shop, order: PurchaseOrder): 
   return createCsvFile(
     `order-${order.number}.csv`,
     ['ISBN', 'Quantity', 'Title', 'Author', `Unit cost (${currency})`, 'Order', 'Account'],
-    listOrderedLines(order).map(({title, qty, unitCost}) => [getCode(title), qty, title.title, title.author, formatDecimal(unitCost, currency), order.number, order.supplier.accountRef]),
+    listOrderedLines(order).map(({title, qty, unitCost}) => [
+      getCode(title),
+      qty,
+      title.title,
+      title.author,
+      formatDecimal(unitCost, currency),
+      order.number,
+      order.supplier.accountRef,
+    ]),
   );
 }
 

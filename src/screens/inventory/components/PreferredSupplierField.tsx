@@ -23,12 +23,19 @@ export function PreferredSupplierField({form: {control, setValue}, isCostLocked}
   const proposedCost = discountPct && price ? applyDiscount(price, discountPct) : null;
   return (
     <View className="gap-2">
-      <FormSelectField control={control} name="supplierId" label="Preferred supplier" options={[{value: '', label: 'None'}, ...options]} />
+      <FormSelectField
+        control={control}
+        name="supplierId"
+        label="Preferred supplier"
+        options={[{value: '', label: 'None'}, ...options]}
+      />
       {!isCostLocked && proposedCost !== null && proposedCost !== parseMoney(costText, currency) && (
         <Button
           variant="tinted"
           label={`Use ${formatMoney(proposedCost, currency)} as the cost (${discountPct}% off)`}
-          onPress={() => setValue('costMinor', formatDecimal(proposedCost, currency), {shouldDirty: true, shouldValidate: true})}
+          onPress={() =>
+            setValue('costMinor', formatDecimal(proposedCost, currency), {shouldDirty: true, shouldValidate: true})
+          }
         />
       )}
     </View>

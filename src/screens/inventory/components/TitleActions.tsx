@@ -5,13 +5,14 @@ import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {usePermission} from '../../../hooks/useSession';
 import {useUpdateTitleMutation, type Title} from '../../../services/api';
+import {OrderTitleSheet} from '../../ordering/orders/OrderTitleSheet';
 import {AdjustStockSheet} from './AdjustStockSheet';
 
 export function TitleActions({title}: {title: Title}) {
   const navigation = useNavigation();
   const canArchive = usePermission('titles:archive');
   const [updateTitle] = useUpdateTitleMutation();
-  const [openSheet, setOpenSheet] = useState<'adjust' | 'archive' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'adjust' | 'order' | 'archive' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const archiveLabel = title.archived ? 'Restore' : 'Archive';
   return (
@@ -32,6 +33,15 @@ export function TitleActions({title}: {title: Title}) {
           onPress={() => setOpenSheet('adjust')}
         />
       )}
+      {title.trackStock && !title.archived && (
+        <Button
+          variant="tinted"
+          className="grow"
+          icon="truck-outline"
+          label="Order"
+          onPress={() => setOpenSheet('order')}
+        />
+      )}
       {canArchive && (
         <Button
           variant="secondary"
@@ -42,6 +52,7 @@ export function TitleActions({title}: {title: Title}) {
         />
       )}
       {openSheet === 'adjust' && <AdjustStockSheet title={title} onClose={closeSheet} />}
+      {openSheet === 'order' && <OrderTitleSheet title={title} onClose={closeSheet} />}
       {openSheet === 'archive' && (
         <ConfirmSheet
           title={`${archiveLabel} ${title.title}?`}

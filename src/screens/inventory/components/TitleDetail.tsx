@@ -9,6 +9,7 @@ import {Text} from '../../../components/Text';
 import {api, useGetTitleQuery, type Title} from '../../../services/api';
 import {createPagedQuery} from '../../../services/api/createPagedQuery';
 import {formatNumber} from '../../../utils/text';
+import {OnOrderTile, OpenOrderList} from '../../ordering/orders/OpenOrders';
 import {MovementRow} from './MovementRow';
 import {TitleActions} from './TitleActions';
 import {TitleSummary} from './TitleSummary';
@@ -26,12 +27,14 @@ function TitleOverview({title}: {title: Title}) {
         <View className="flex-row gap-2">
           <StatTile label="On hand" value={formatNumber(title.onHand)} />
           <StatTile label="Reserved" value={formatNumber(title.reserved)} />
+          <OnOrderTile titleId={title.id} />
           <StatTile
             label="Reorder at"
             value={title.reorderLevel === null ? 'Never' : formatNumber(title.reorderLevel)}
           />
         </View>
       )}
+      <OpenOrderList titleId={title.id} />
       <TitleActions title={title} />
       {title.description ? (
         <Text color="textSecondary" numberOfLines={6}>

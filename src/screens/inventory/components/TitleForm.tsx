@@ -10,6 +10,7 @@ import {useAppForm} from '../../../hooks/useAppForm';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {usePermission, useShop} from '../../../hooks/useSession';
 import {createTitleFormSchema, type TitleFormInput, type TitleFormOutput} from '../titleForm';
+import {PreferredSupplierField} from './PreferredSupplierField';
 import {ReferenceFill} from './ReferenceFill';
 
 const FORMAT_OPTIONS = createOptions(FORMAT_LABELS);
@@ -77,6 +78,7 @@ export function TitleForm({isNew, defaultValues, onSubmit}: TitleFormProps) {
             hint={`Blank uses the shop’s ${taxRatePct}%.`}
           />
         </FieldRow>
+        <PreferredSupplierField form={form} isCostLocked={isPriceLocked} />
         <FormSwitchField
           control={control}
           name="openPrice"

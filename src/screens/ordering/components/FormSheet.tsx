@@ -29,12 +29,27 @@ export function FormSheet({form, submitLabel, onClose, children, ...sheetProps}:
   return (
     <Sheet
       {...sheetProps}
-      footer={<Button label={submitLabel} isLoading={form.isSubmitting} disabledReason={offlineReason} onPress={form.submitForm} />}
+      footer={
+        <Button
+          label={submitLabel}
+          isLoading={form.isSubmitting}
+          disabledReason={offlineReason}
+          onPress={form.submitForm}
+        />
+      }
       onClose={form.hasUnsavedChanges ? () => setIsConfirming(true) : onClose}>
       {children}
       <Banner message={form.formError} />
       {isConfirming && (
-        <ConfirmSheet isDestructive title="Discard changes?" message="What you entered here hasn’t been saved." cancelLabel="Keep editing" confirmLabel="Discard" onConfirm={onClose} onClose={() => setIsConfirming(false)} />
+        <ConfirmSheet
+          isDestructive
+          title="Discard changes?"
+          message="What you entered here hasn’t been saved."
+          cancelLabel="Keep editing"
+          confirmLabel="Discard"
+          onConfirm={onClose}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </Sheet>
   );

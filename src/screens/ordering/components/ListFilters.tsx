@@ -26,7 +26,12 @@ interface ListFiltersProps<Status extends string> {
   statusOptions?: {value: Status; label: string}[];
 }
 
-export function ListFilters<Status extends string>({filters, placeholder, defaultLabel = 'All', statusOptions}: ListFiltersProps<Status>) {
+export function ListFilters<Status extends string>({
+  filters,
+  placeholder,
+  defaultLabel = 'All',
+  statusOptions,
+}: ListFiltersProps<Status>) {
   return (
     <View>
       <SearchField placeholder={placeholder} value={filters.searchText} onChangeText={filters.setSearchText} />

@@ -34,8 +34,12 @@ export function SupplierField<Input extends FieldValues, Output>(props: Supplier
         hint={isEmpty && !canAdd ? 'Ask a manager to add your suppliers.' : undefined}
         error={error && !suppliers ? getErrorMessage(error) : fieldState.error?.message}
       />
-      {isEmpty && canAdd && <Button variant="tinted" icon="plus" label="Add your first supplier" onPress={() => setIsAdding(true)} />}
-      {isAdding && <SupplierSheet onSaved={supplier => field.onChange(supplier.id)} onClose={() => setIsAdding(false)} />}
+      {isEmpty && canAdd && (
+        <Button variant="tinted" icon="plus" label="Add your first supplier" onPress={() => setIsAdding(true)} />
+      )}
+      {isAdding && (
+        <SupplierSheet onSaved={supplier => field.onChange(supplier.id)} onClose={() => setIsAdding(false)} />
+      )}
     </View>
   );
 }

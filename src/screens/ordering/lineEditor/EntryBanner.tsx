@@ -4,7 +4,13 @@ import {formatCopies} from '../orderingText';
 import type {Draft} from './useDraftLines';
 
 /** Confirms the last scan or search, whose line may be off screen. */
-export function EntryBanner({draft: {lastEntry, lines}, onCreateTitle}: {draft: Draft; onCreateTitle: (code: string) => void}) {
+export function EntryBanner({
+  draft: {lastEntry, lines},
+  onCreateTitle,
+}: {
+  draft: Draft;
+  onCreateTitle: (code: string) => void;
+}) {
   if (lastEntry?.kind === 'failed') return <Banner message={lastEntry.message} />;
   if (lastEntry?.kind === 'unknown') {
     return (

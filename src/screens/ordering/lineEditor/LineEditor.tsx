@@ -43,7 +43,17 @@ interface LineEditorProps {
 }
 
 /** Edits the lines of an order, delivery or return, by search, camera or hardware scanner. */
-export function LineEditor({draft, supplier, form, describeLine, tools, emptyMessage, submitLabel, isSaved, children}: LineEditorProps) {
+export function LineEditor({
+  draft,
+  supplier,
+  form,
+  describeLine,
+  tools,
+  emptyMessage,
+  submitLabel,
+  isSaved,
+  children,
+}: LineEditorProps) {
   const navigation = useNavigation();
   const {isPhone} = useLayout();
   const offlineReason = useOfflineReason();
@@ -72,23 +82,47 @@ export function LineEditor({draft, supplier, form, describeLine, tools, emptyMes
           <View className="gap-4 pb-4">
             {children}
             <View className="flex-row flex-wrap gap-2">
-              <Button variant="secondary" className="grow" icon="magnify" label="Add title" onPress={() => setOpenSheet('picker')} />
-              <Button variant="secondary" className="grow" icon="barcode-scan" label="Scan" onPress={() => setOpenSheet('camera')} />
+              <Button
+                variant="secondary"
+                className="grow"
+                icon="magnify"
+                label="Add title"
+                onPress={() => setOpenSheet('picker')}
+              />
+              <Button
+                variant="secondary"
+                className="grow"
+                icon="barcode-scan"
+                label="Scan"
+                onPress={() => setOpenSheet('camera')}
+              />
               {tools}
             </View>
           </View>
         }
         ListEmptyComponent={<EmptyState icon="book-plus-outline" title="No titles yet" message={emptyMessage} />}
-        renderRow={line => <DraftLineRow line={line} unitCost={getUnitCost(line, supplier)} onChange={draft.changeLine} {...describeLine(line)} />}
+        renderRow={line => (
+          <DraftLineRow
+            line={line}
+            unitCost={getUnitCost(line, supplier)}
+            onChange={draft.changeLine}
+            {...describeLine(line)}
+          />
+        )}
       />
       <View className="gap-2 border-t border-border pb-4 pt-3">
         {openSheet !== 'camera' && entryBanner}
-        <Banner message={isTooLong ? `Keep to ${formatNumber(MAX_DOCUMENT_LINE_COUNT)} titles at a time.` : form.formError} />
+        <Banner
+          message={isTooLong ? `Keep to ${formatNumber(MAX_DOCUMENT_LINE_COUNT)} titles at a time.` : form.formError}
+        />
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
             <Money variant="title" amount={sumBy(requestLines, line => line.qty * line.unitCost)} />
             <Text variant="footnote" color="textSecondary">
-              {joinDetails(formatCount(requestLines.length, 'title'), formatCopies(sumBy(requestLines, line => line.qty)))}
+              {joinDetails(
+                formatCount(requestLines.length, 'title'),
+                formatCopies(sumBy(requestLines, line => line.qty)),
+              )}
             </Text>
           </View>
           <Button
@@ -109,14 +143,24 @@ export function LineEditor({draft, supplier, form, describeLine, tools, emptyMes
           isTrackedOnly
           title="Add a title"
           renderNoMatchActions={query => (
-            <Button variant="secondary" icon="plus" label="Create title" onPress={() => openAddTitle(normalizeIsbn(query) ?? undefined)} />
+            <Button
+              variant="secondary"
+              icon="plus"
+              label="Create title"
+              onPress={() => openAddTitle(normalizeIsbn(query) ?? undefined)}
+            />
           )}
           onSelect={selectTitle}
           onClose={closeSheet}
         />
       )}
       {openSheet === 'camera' && (
-        <Sheet hasList title="Scan" subtitle="Each scan adds one copy." footer={<Button label="Done" onPress={closeSheet} />} onClose={closeSheet}>
+        <Sheet
+          hasList
+          title="Scan"
+          subtitle="Each scan adds one copy."
+          footer={<Button label="Done" onPress={closeSheet} />}
+          onClose={closeSheet}>
           <CameraScanner onScan={draft.addCode} />
           {entryBanner}
         </Sheet>

@@ -25,7 +25,9 @@ export function getUnitCost(line: DraftLine, supplier: Supplier | undefined): nu
 
 /** Returns the lines that have copies, in the form that requests take. */
 export function listRequestLines(lines: DraftLine[], supplier: Supplier | undefined) {
-  return lines.filter(line => line.qty > 0).map(line => ({titleId: line.id, qty: line.qty, unitCost: getUnitCost(line, supplier)}));
+  return lines
+    .filter(line => line.qty > 0)
+    .map(line => ({titleId: line.id, qty: line.qty, unitCost: getUnitCost(line, supplier)}));
 }
 
 /** Adds one copy to the title's line, or puts `newLine` first if there is none. */

@@ -5,7 +5,8 @@ import {useLookUpTitleDemandMutation} from '../../../services/api';
 import {createDraftLine, incrementLine, type DraftLine} from './draftLines';
 
 /** The outcome of the last scan or search. */
-export type EntryResult = {kind: 'added'; titleId: string} | {kind: 'unknown'; code: string} | {kind: 'failed'; message: string};
+export type EntryResult =
+  {kind: 'added'; titleId: string} | {kind: 'unknown'; code: string} | {kind: 'failed'; message: string};
 
 export type Draft = ReturnType<typeof useDraftLines>;
 
@@ -55,5 +56,15 @@ export function useDraftLines(initialLines: DraftLine[], excludedOrderId?: strin
     );
   }
 
-  return {lines, originalLines, isChanged: lines !== originalLines, isAdding: pendingCount > 0, lastEntry, setLines, addCopy, addCode, changeLine};
+  return {
+    lines,
+    originalLines,
+    isChanged: lines !== originalLines,
+    isAdding: pendingCount > 0,
+    lastEntry,
+    setLines,
+    addCopy,
+    addCode,
+    changeLine,
+  };
 }

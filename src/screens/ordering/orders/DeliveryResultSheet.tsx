@@ -15,12 +15,23 @@ function describeNextStep({status, qty, reservedQty, email, phone}: SpecialOrder
   return phone ? `Ring them on ${phone}` : 'Let them know';
 }
 
-export function DeliveryResultSheet({result: {qty, purchaseOrder, allocations}, onClose}: {result: DeliveryResult; onClose: () => void}) {
+export function DeliveryResultSheet({
+  result: {qty, purchaseOrder, allocations},
+  onClose,
+}: {
+  result: DeliveryResult;
+  onClose: () => void;
+}) {
   const {number, qtyOutstanding} = purchaseOrder;
   return (
-    <Sheet title={`${formatCopies(qty)} booked in`} footer={<Button label="Done" onPress={onClose} />} onClose={onClose}>
+    <Sheet
+      title={`${formatCopies(qty)} booked in`}
+      footer={<Button label="Done" onPress={onClose} />}
+      onClose={onClose}>
       <Text color="textSecondary">
-        {qtyOutstanding > 0 ? `Order ${number} is still waiting for ${formatCopies(qtyOutstanding)}.` : `Order ${number} is complete.`}
+        {qtyOutstanding > 0
+          ? `Order ${number} is still waiting for ${formatCopies(qtyOutstanding)}.`
+          : `Order ${number} is complete.`}
       </Text>
       {allocations.length > 0 && (
         <View className="gap-2">
@@ -31,7 +42,10 @@ export function DeliveryResultSheet({result: {qty, purchaseOrder, allocations}, 
               isFlush
               title={specialOrder.title.title}
               titleVariant="bookTitle"
-              subtitle={joinDetails(`${formatCopies(reservedQty)} for ${specialOrder.name}`, describeNextStep(specialOrder))}
+              subtitle={joinDetails(
+                `${formatCopies(reservedQty)} for ${specialOrder.name}`,
+                describeNextStep(specialOrder),
+              )}
               leading={<BookCover book={specialOrder.title} width={34} />}
             />
           ))}

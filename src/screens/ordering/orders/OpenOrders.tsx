@@ -9,8 +9,12 @@ import {formatNumber, joinDetails} from '../../../utils/text';
 import {formatCopies} from '../orderingText';
 
 export function OnOrderTile({titleId}: {titleId: string}) {
-  const sentLines = useListOpenOrderLinesQuery({id: titleId}).currentData?.items.filter(line => line.status !== 'draft');
-  return <StatTile label="On order" value={sentLines ? formatNumber(sumBy(sentLines, line => line.qtyOutstanding)) : '–'} />;
+  const sentLines = useListOpenOrderLinesQuery({id: titleId}).currentData?.items.filter(
+    line => line.status !== 'draft',
+  );
+  return (
+    <StatTile label="On order" value={sentLines ? formatNumber(sumBy(sentLines, line => line.qtyOutstanding)) : '–'} />
+  );
 }
 
 /** Says which orders include a title, and when they are due. Without any, it shows `emptyMessage`, if given. */
@@ -25,7 +29,11 @@ export function OpenOrderList({titleId, emptyMessage}: {titleId: string; emptyMe
         <View key={purchaseOrderId} className="flex-row items-center gap-2">
           <Icon name="truck-outline" size={18} color="primaryText" />
           <Text variant="footnote" color="textSecondary" className="flex-1">
-            {joinDetails(`${formatCopies(qtyOutstanding)} ${dueDate ? `due ${formatDate(dueDate)}` : 'on a draft'}`, supplierName, `Order ${number}`)}
+            {joinDetails(
+              `${formatCopies(qtyOutstanding)} ${dueDate ? `due ${formatDate(dueDate)}` : 'on a draft'}`,
+              supplierName,
+              `Order ${number}`,
+            )}
           </Text>
         </View>
       ))}

@@ -22,15 +22,44 @@ export function OrderActions({order}: {order: PurchaseOrder}) {
 
   return (
     <View className="gap-2">
-      {isAllowed('send') && <Button icon="send-outline" label="Send order" disabledReason={offlineReason} onPress={() => setOpenSheet('send')} />}
+      {isAllowed('send') && (
+        <Button
+          icon="send-outline"
+          label="Send order"
+          disabledReason={offlineReason}
+          onPress={() => setOpenSheet('send')}
+        />
+      )}
       {isAllowed('receive') && (
-        <Button icon="tray-arrow-down" label="Receive" disabledReason={offlineReason} onPress={() => navigation.navigate('Receive', {orderId: id})} />
+        <Button
+          icon="tray-arrow-down"
+          label="Receive"
+          disabledReason={offlineReason}
+          onPress={() => navigation.navigate('Receive', {orderId: id})}
+        />
       )}
       <View className="flex-row flex-wrap gap-2">
-        {isAllowed('edit') && <Button {...secondaryProps} icon="pencil-outline" label="Edit" onPress={() => navigation.navigate('OrderForm', {orderId: id})} />}
-        {order.sentAt && <Button {...secondaryProps} isDisabled={false} icon="share-variant-outline" label="Share" onPress={() => setOpenSheet('send')} />}
+        {isAllowed('edit') && (
+          <Button
+            {...secondaryProps}
+            icon="pencil-outline"
+            label="Edit"
+            onPress={() => navigation.navigate('OrderForm', {orderId: id})}
+          />
+        )}
+        {order.sentAt && (
+          <Button
+            {...secondaryProps}
+            isDisabled={false}
+            icon="share-variant-outline"
+            label="Share"
+            onPress={() => setOpenSheet('send')}
+          />
+        )}
         {isAllowed('close') && <Button {...secondaryProps} label="Close short" onPress={() => setOpenSheet('close')} />}
-        {isAllowed('cancel') && <Button {...secondaryProps} label="Cancel order" onPress={() => setOpenSheet('cancel')} />}
+        {isAllowed('cancel') && (
+          <Button {...secondaryProps} label="Cancel order" onPress={() => setOpenSheet('cancel')} />
+        )}
       </View>
       {openSheet === 'send' && <SendOrderSheet order={order} onClose={closeSheet} />}
       {openSheet === 'close' && (
@@ -47,7 +76,11 @@ export function OrderActions({order}: {order: PurchaseOrder}) {
         <ConfirmSheet
           isDestructive
           title={`Cancel order ${order.number}?`}
-          message={order.sentAt ? `Tell ${order.supplier.name} yourself. Anything that has arrived stays in stock.` : 'It hasn’t been sent, so nothing else changes.'}
+          message={
+            order.sentAt
+              ? `Tell ${order.supplier.name} yourself. Anything that has arrived stays in stock.`
+              : 'It hasn’t been sent, so nothing else changes.'
+          }
           cancelLabel="Keep order"
           confirmLabel="Cancel order"
           onConfirm={() => cancelOrder({id}).unwrap()}

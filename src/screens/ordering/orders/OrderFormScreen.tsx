@@ -15,7 +15,13 @@ import {useClientId} from '../../../hooks/useClientId';
 import {useSuppliers} from '../../../hooks/useSuppliers';
 import {useToast} from '../../../hooks/useToast';
 import type {RouteProps} from '../../../navigation/types';
-import {useCreatePurchaseOrderMutation, useGetPurchaseOrderQuery, useUpdatePurchaseOrderMutation, type PurchaseOrder, type Supplier} from '../../../services/api';
+import {
+  useCreatePurchaseOrderMutation,
+  useGetPurchaseOrderQuery,
+  useUpdatePurchaseOrderMutation,
+  type PurchaseOrder,
+  type Supplier,
+} from '../../../services/api';
 import {createTextSchema} from '../../../utils/fieldSchemas';
 import {joinDetails} from '../../../utils/text';
 import {SupplierField, supplierIdSchema} from '../components/SupplierField';
@@ -49,7 +55,10 @@ function listLineChanges({lines, originalLines}: Draft, supplier: Supplier | und
   const unchangedLines = new Set(originalLines);
   const remainingIds = new Set(lines.map(line => line.id));
   return {
-    lines: listRequestLines(lines.filter(line => !unchangedLines.has(line)), supplier).map(({qty, ...line}) => ({...line, qtyOrdered: qty})),
+    lines: listRequestLines(
+      lines.filter(line => !unchangedLines.has(line)),
+      supplier,
+    ).map(({qty, ...line}) => ({...line, qtyOrdered: qty})),
     removedTitleIds: originalLines.map(line => line.id).filter(id => !remainingIds.has(id)),
   };
 }
@@ -85,7 +94,11 @@ function OrderForm({order, defaultSupplierId = '', onSaved}: OrderFormProps) {
     },
   });
   const supplier = findSupplier(useWatch({control: form.control, name: 'supplierId'}));
-  const query = {supplierId: supplier?.id, scope: isSupplierOnly ? 'supplier' : 'shop', excludedOrderId: order?.id} as const;
+  const query = {
+    supplierId: supplier?.id,
+    scope: isSupplierOnly ? 'supplier' : 'shop',
+    excludedOrderId: order?.id,
+  } as const;
 
   return (
     <LineEditor
@@ -105,7 +118,13 @@ function OrderForm({order, defaultSupplierId = '', onSaved}: OrderFormProps) {
         <SupplierField control={form.control} name="supplierId" />
         <FormTextField control={form.control} name="note" label="Note to the supplier (optional)" />
       </FieldRow>
-      {supplier && <SwitchField label={`Suggest only titles you usually buy from ${supplier.name}`} value={isSupplierOnly} onChange={setIsSupplierOnly} />}
+      {supplier && (
+        <SwitchField
+          label={`Suggest only titles you usually buy from ${supplier.name}`}
+          value={isSupplierOnly}
+          onChange={setIsSupplierOnly}
+        />
+      )}
     </LineEditor>
   );
 }

@@ -22,7 +22,13 @@ export function OrderListActions() {
   const {isPhone} = useLayout();
   return (
     <>
-      <Button variant="secondary" icon="tray-arrow-down" label="Book in" isIconOnly={isPhone} onPress={() => navigation.navigate('Receive')} />
+      <Button
+        variant="secondary"
+        icon="tray-arrow-down"
+        label="Book in"
+        isIconOnly={isPhone}
+        onPress={() => navigation.navigate('Receive')}
+      />
       <Button icon="plus" label="New order" isIconOnly={isPhone} onPress={() => navigation.navigate('OrderForm')} />
     </>
   );
@@ -35,7 +41,10 @@ export function OrderList({selectedId, onSelect}: SelectionProps) {
   const filters = useListFilters<PurchaseOrderStatus>();
   const ordersQuery = useOrderPages({q: filters.q, status: filters.status});
   const emptyState = (
-    <EmptyState icon="truck-outline" title="No orders yet" message="Start one, and let auto-suggest fill it with what is running low.">
+    <EmptyState
+      icon="truck-outline"
+      title="No orders yet"
+      message="Start one, and let auto-suggest fill it with what is running low.">
       <Button icon="plus" label="Start an order" onPress={() => navigation.navigate('OrderForm')} />
     </EmptyState>
   );
@@ -49,7 +58,11 @@ export function OrderList({selectedId, onSelect}: SelectionProps) {
           <DocumentRow
             icon="truck-outline"
             title={order.supplier.name}
-            subtitle={joinDetails(`Order ${order.number}`, formatCopies(order.qtyOrdered), formatRelativeTime(order.sentAt ?? order.createdAt))}
+            subtitle={joinDetails(
+              `Order ${order.number}`,
+              formatCopies(order.qtyOrdered),
+              formatRelativeTime(order.sentAt ?? order.createdAt),
+            )}
             badge={getOrderBadge(order, timeZone)}
             amount={order.total}
             isSelected={order.id === selectedId}

@@ -9,7 +9,12 @@ import {useAppForm} from '../../../hooks/useAppForm';
 import {useClientId} from '../../../hooks/useClientId';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useToast} from '../../../hooks/useToast';
-import {useCreatePurchaseOrderMutation, useLazyListPurchaseOrdersQuery, useUpdatePurchaseOrderMutation, type Title} from '../../../services/api';
+import {
+  useCreatePurchaseOrderMutation,
+  useLazyListPurchaseOrdersQuery,
+  useUpdatePurchaseOrderMutation,
+  type Title,
+} from '../../../services/api';
 import {createIntegerSchema} from '../../../utils/fieldSchemas';
 import {SupplierField, supplierIdSchema} from '../components/SupplierField';
 import {formatCopies} from '../orderingText';
@@ -53,13 +58,30 @@ export function OrderTitleSheet({title, onClose}: {title: Title; onClose: () => 
       onClose={onClose}
       footer={
         <>
-          <Button label="Put on the next order" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-          <Button variant="secondary" icon="bookmark-outline" label="Order for a customer" onPress={openSpecialOrderForm} />
+          <Button
+            label="Put on the next order"
+            isLoading={isSubmitting}
+            disabledReason={offlineReason}
+            onPress={submitForm}
+          />
+          <Button
+            variant="secondary"
+            icon="bookmark-outline"
+            label="Order for a customer"
+            onPress={openSpecialOrderForm}
+          />
         </>
       }>
       <OpenOrderList titleId={title.id} />
       <SupplierField control={control} name="supplierId" />
-      <FormTextField control={control} name="qtyOrdered" kind="integer" label="Copies" hint="Replaces any quantity on this supplier’s draft." selectTextOnFocus />
+      <FormTextField
+        control={control}
+        name="qtyOrdered"
+        kind="integer"
+        label="Copies"
+        hint="Replaces any quantity on this supplier’s draft."
+        selectTextOnFocus
+      />
       <Banner message={formError} />
     </Sheet>
   );

@@ -16,7 +16,13 @@ import {useClientId} from '../../../hooks/useClientId';
 import {usePermission} from '../../../hooks/useSession';
 import {useSuppliers} from '../../../hooks/useSuppliers';
 import type {RouteProps} from '../../../navigation/types';
-import {useGetPurchaseOrderQuery, useReceivePurchaseOrderMutation, useReceiveWithoutOrderMutation, type DeliveryResult, type PurchaseOrder} from '../../../services/api';
+import {
+  useGetPurchaseOrderQuery,
+  useReceivePurchaseOrderMutation,
+  useReceiveWithoutOrderMutation,
+  type DeliveryResult,
+  type PurchaseOrder,
+} from '../../../services/api';
 import {parseApiError} from '../../../services/api/apiError';
 import {createTextSchema} from '../../../utils/fieldSchemas';
 import {joinDetails} from '../../../utils/text';
@@ -28,12 +34,22 @@ import {useDraftLines} from '../lineEditor/useDraftLines';
 import {formatCopies} from '../orderingText';
 import {DeliveryResultSheet} from './DeliveryResultSheet';
 
-const formSchema = z.object({supplierId: supplierIdSchema, reference: createTextSchema(LIMITS.shortTextLength), updatesCosts: z.boolean()});
+const formSchema = z.object({
+  supplierId: supplierIdSchema,
+  reference: createTextSchema(LIMITS.shortTextLength),
+  updatesCosts: z.boolean(),
+});
 type FormValues = z.infer<typeof formSchema>;
 
 /** Lines that are still due come first. */
 function listExpectedLines(order: PurchaseOrder | undefined): DraftLine[] {
-  const lines = (order?.lines ?? []).map(line => ({id: line.titleId, title: line.title, qty: 0, unitCost: line.unitCost, outstandingQty: getOutstandingQty(line)}));
+  const lines = (order?.lines ?? []).map(line => ({
+    id: line.titleId,
+    title: line.title,
+    qty: 0,
+    unitCost: line.unitCost,
+    outstandingQty: getOutstandingQty(line),
+  }));
   return [...lines.filter(line => line.outstandingQty > 0), ...lines.filter(line => line.outstandingQty === 0)];
 }
 
@@ -75,7 +91,8 @@ function DeliveryForm({order, onFinished}: {order?: PurchaseOrder; onFinished: (
   });
   const {control} = form;
   const supplier = findSupplier(useWatch({control, name: 'supplierId'}));
-  const fillOutstanding = () => draft.setLines(lines => lines.map(line => ({...line, qty: Math.max(line.qty, line.outstandingQty ?? 0)})));
+  const fillOutstanding = () =>
+    draft.setLines(lines => lines.map(line => ({...line, qty: Math.max(line.qty, line.outstandingQty ?? 0)})));
 
   return (
     <>
@@ -87,12 +104,24 @@ function DeliveryForm({order, onFinished}: {order?: PurchaseOrder; onFinished: (
         describeLine={line => (order ? describeOrderLine(line) : {...describeOrderLine(line), badges: []})}
         emptyMessage="Scan each copy in the box. If you sent an order for these, open that order and choose Receive instead."
         submitLabel="Book in"
-        tools={order && <Button variant="tinted" className="grow" icon="check-all" label="Everything arrived" onPress={fillOutstanding} />}>
+        tools={
+          order && (
+            <Button
+              variant="tinted"
+              className="grow"
+              icon="check-all"
+              label="Everything arrived"
+              onPress={fillOutstanding}
+            />
+          )
+        }>
         <FieldRow>
           {!order && <SupplierField control={control} name="supplierId" />}
           <FormTextField control={control} name="reference" kind="code" label="Delivery note number (optional)" />
         </FieldRow>
-        {canUpdateCosts && <FormSwitchField control={control} name="updatesCosts" label="Save these costs to the titles" />}
+        {canUpdateCosts && (
+          <FormSwitchField control={control} name="updatesCosts" label="Save these costs to the titles" />
+        )}
       </LineEditor>
       {unconfirmedValues && !result && (
         <ConfirmSheet
@@ -113,7 +142,9 @@ export function ReceiveScreen({navigation, route}: RouteProps<'Receive'>) {
   const orderQuery = useGetPurchaseOrderQuery(route.params ? {id: route.params.orderId} : skipToken);
   const showOrder = (selectedId: string) => navigation.popTo('Ordering', {tab: 'orders', selectedId});
   return (
-    <Screen title={orderQuery.data ? `Receive order ${orderQuery.data.number}` : 'Book in a delivery'} onBack={() => navigation.goBack()}>
+    <Screen
+      title={orderQuery.data ? `Receive order ${orderQuery.data.number}` : 'Book in a delivery'}
+      onBack={() => navigation.goBack()}>
       {route.params ? (
         <QueryView query={orderQuery}>{order => <DeliveryForm order={order} onFinished={showOrder} />}</QueryView>
       ) : (

@@ -44,9 +44,19 @@ export function SendOrderSheet({order, onClose}: {order: PurchaseOrder; onClose:
     <Sheet
       title={`${isDraft ? 'Send' : 'Share'} order ${order.number}`}
       subtitle={joinDetails(order.supplier.name, order.supplier.email)}
-      footer={<Button label={format === 'none' ? 'Mark as sent' : `Share ${format.toUpperCase()}`} isLoading={isRunning} onPress={runAction} />}
+      footer={
+        <Button
+          label={format === 'none' ? 'Mark as sent' : `Share ${format.toUpperCase()}`}
+          isLoading={isRunning}
+          onPress={runAction}
+        />
+      }
       onClose={onClose}>
-      <ChipGroup options={FORMAT_OPTIONS.filter(option => isDraft || option.value !== 'none')} value={format} onChange={setFormat} />
+      <ChipGroup
+        options={FORMAT_OPTIONS.filter(option => isDraft || option.value !== 'none')}
+        value={format}
+        onChange={setFormat}
+      />
       <Text color="textSecondary">
         {FORMAT_HINTS[format]}
         {isDraft && ' Once it is sent, the order can’t be edited.'}

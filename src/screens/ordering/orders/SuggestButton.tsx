@@ -28,5 +28,7 @@ export function SuggestButton({draft, query, basis}: SuggestButtonProps) {
     const remainderText = remainingCount > 0 ? '. Save this order, then start another for the rest.' : '';
     return showToast(`${formatCount(items.length, 'title')} suggested${remainderText}`);
   });
-  return <Button variant="tinted" className="grow" icon={icon} label={label} isLoading={isRunning} onPress={runAction} />;
+  return (
+    <Button variant="tinted" className="grow" icon={icon} label={label} isLoading={isRunning} onPress={runAction} />
+  );
 }

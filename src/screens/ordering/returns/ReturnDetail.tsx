@@ -26,26 +26,63 @@ function ReturnActions({supplierReturn}: {supplierReturn: SupplierReturn}) {
   const shareNote = useShareFile(files => createReturnsNotePdf(files, shop, supplierReturn));
   const [openSheet, setOpenSheet] = useState<'ship' | 'credit' | 'cancel' | null>(null);
   const sheetProps = {supplierReturn, onClose: () => setOpenSheet(null)};
-  const isAllowed = (action: keyof typeof SUPPLIER_RETURN_ACTIONS) => hasStatus(supplierReturn, SUPPLIER_RETURN_ACTIONS[action]);
+  const isAllowed = (action: keyof typeof SUPPLIER_RETURN_ACTIONS) =>
+    hasStatus(supplierReturn, SUPPLIER_RETURN_ACTIONS[action]);
   const secondaryProps = {variant: 'secondary', className: 'grow', isDisabled: Boolean(offlineReason)} as const;
   const {id, number, status} = supplierReturn;
 
   if (status === 'cancelled') return null;
   return (
     <View className="gap-2">
-      {isAllowed('ship') && <Button icon="package-up" label="Send back" disabledReason={offlineReason} onPress={() => setOpenSheet('ship')} />}
+      {isAllowed('ship') && (
+        <Button
+          icon="package-up"
+          label="Send back"
+          disabledReason={offlineReason}
+          onPress={() => setOpenSheet('ship')}
+        />
+      )}
       {isAllowed('credit') && (
-        <Button variant={status === 'credited' ? 'secondary' : 'primary'} icon="cash-plus" label="Record credit" disabledReason={offlineReason} onPress={() => setOpenSheet('credit')} />
+        <Button
+          variant={status === 'credited' ? 'secondary' : 'primary'}
+          icon="cash-plus"
+          label="Record credit"
+          disabledReason={offlineReason}
+          onPress={() => setOpenSheet('credit')}
+        />
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button variant="secondary" className="grow" icon="share-variant-outline" label="Returns note" isLoading={shareNote.isRunning} onPress={shareNote.runAction} />
-        {isAllowed('edit') && <Button {...secondaryProps} label="Edit" onPress={() => navigation.navigate('EditSupplierReturn', {returnId: id})} />}
-        {isAllowed('cancel') && <Button {...secondaryProps} label="Cancel return" onPress={() => setOpenSheet('cancel')} />}
+        <Button
+          variant="secondary"
+          className="grow"
+          icon="share-variant-outline"
+          label="Returns note"
+          isLoading={shareNote.isRunning}
+          onPress={shareNote.runAction}
+        />
+        {isAllowed('edit') && (
+          <Button
+            {...secondaryProps}
+            label="Edit"
+            onPress={() => navigation.navigate('EditSupplierReturn', {returnId: id})}
+          />
+        )}
+        {isAllowed('cancel') && (
+          <Button {...secondaryProps} label="Cancel return" onPress={() => setOpenSheet('cancel')} />
+        )}
       </View>
       {openSheet === 'ship' && <ShipReturnSheet {...sheetProps} />}
       {openSheet === 'credit' && <CreditSheet {...sheetProps} />}
       {openSheet === 'cancel' && (
-        <ConfirmSheet isDestructive title={`Cancel return ${number}?`} message="The copies stay in stock." cancelLabel="Keep return" confirmLabel="Cancel return" onConfirm={() => cancelReturn({id}).unwrap()} onClose={sheetProps.onClose} />
+        <ConfirmSheet
+          isDestructive
+          title={`Cancel return ${number}?`}
+          message="The copies stay in stock."
+          cancelLabel="Keep return"
+          confirmLabel="Cancel return"
+          onConfirm={() => cancelReturn({id}).unwrap()}
+          onClose={sheetProps.onClose}
+        />
       )}
     </View>
   );
@@ -53,7 +90,8 @@ function ReturnActions({supplierReturn}: {supplierReturn: SupplierReturn}) {
 
 function ReturnView({supplierReturn}: {supplierReturn: SupplierReturn}) {
   const {formatMoney, formatDate} = useFormatters();
-  const {number, status, supplier, authorisationRef, creditRef, qty, expectedCredit, receivedCredit, shippedAt} = supplierReturn;
+  const {number, status, supplier, authorisationRef, creditRef, qty, expectedCredit, receivedCredit, shippedAt} =
+    supplierReturn;
   const details = joinDetails(
     shippedAt ? `Sent ${formatDate(shippedAt)}` : `Started ${formatDate(supplierReturn.createdAt)}`,
     authorisationRef && `Authorisation ${authorisationRef}`,
@@ -73,7 +111,13 @@ function ReturnView({supplierReturn}: {supplierReturn: SupplierReturn}) {
       <View className="flex-row gap-2">
         <StatTile label="Copies" value={formatNumber(qty)} />
         <StatTile label="Expected" value={formatMoney(expectedCredit)} />
-        {shippedAt && <StatTile label="Credited" value={formatMoney(receivedCredit)} color={receivedCredit < expectedCredit ? 'warning' : 'success'} />}
+        {shippedAt && (
+          <StatTile
+            label="Credited"
+            value={formatMoney(receivedCredit)}
+            color={receivedCredit < expectedCredit ? 'warning' : 'success'}
+          />
+        )}
       </View>
       <ReturnActions supplierReturn={supplierReturn} />
     </DocumentDetail>

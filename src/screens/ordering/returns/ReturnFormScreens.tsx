@@ -12,7 +12,13 @@ import {useClientId} from '../../../hooks/useClientId';
 import {useSuppliers} from '../../../hooks/useSuppliers';
 import {useToast} from '../../../hooks/useToast';
 import type {RouteProps} from '../../../navigation/types';
-import {useCreateSupplierReturnMutation, useGetSupplierReturnQuery, useLookUpTitleDemandMutation, useReplaceSupplierReturnMutation, type SupplierReturn} from '../../../services/api';
+import {
+  useCreateSupplierReturnMutation,
+  useGetSupplierReturnQuery,
+  useLookUpTitleDemandMutation,
+  useReplaceSupplierReturnMutation,
+  type SupplierReturn,
+} from '../../../services/api';
 import {createTextSchema} from '../../../utils/fieldSchemas';
 import {joinDetails} from '../../../utils/text';
 import {SupplierField, supplierIdSchema} from '../components/SupplierField';
@@ -29,7 +35,10 @@ function describeLine({title, qty}: DraftLine, supplierId: string): LineDescript
     subtitle: joinDetails(title.author, title.location, `${availableQty} in stock`),
     badges: [
       qty > availableQty && {tone: 'danger', label: 'More than you have'},
-      Boolean(supplierId && title.supplierId && title.supplierId !== supplierId) && {tone: 'warning', label: 'Usually another supplier'},
+      Boolean(supplierId && title.supplierId && title.supplierId !== supplierId) && {
+        tone: 'warning',
+        label: 'Usually another supplier',
+      },
     ],
   };
 }
@@ -55,10 +64,15 @@ function ReturnForm({supplierReturn, initialLines, onSaved}: ReturnFormProps) {
   const draft = useDraftLines(initialLines);
   const form = useAppForm({
     schema: formSchema,
-    defaultValues: {supplierId: supplierReturn?.supplierId ?? findCommonSupplierId(initialLines), authorisationRef: supplierReturn?.authorisationRef ?? ''},
+    defaultValues: {
+      supplierId: supplierReturn?.supplierId ?? findCommonSupplierId(initialLines),
+      authorisationRef: supplierReturn?.authorisationRef ?? '',
+    },
     async onSubmit(fields) {
       const body = {...fields, lines: listRequestLines(draft.lines, findSupplier(fields.supplierId))};
-      const request = supplierReturn ? replaceReturn({id: supplierReturn.id, supplierReturnDraft: body}) : createReturn({createSupplierReturnBody: {...body, clientId}});
+      const request = supplierReturn
+        ? replaceReturn({id: supplierReturn.id, supplierReturnDraft: body})
+        : createReturn({createSupplierReturnBody: {...body, clientId}});
       const {id, number} = await request.unwrap();
       showToast(`Return ${number} saved`);
       onSaved(id);
@@ -75,7 +89,12 @@ function ReturnForm({supplierReturn, initialLines, onSaved}: ReturnFormProps) {
       submitLabel="Save return">
       <FieldRow>
         <SupplierField control={form.control} name="supplierId" />
-        <FormTextField control={form.control} name="authorisationRef" kind="code" label="Authorisation number (optional)" />
+        <FormTextField
+          control={form.control}
+          name="authorisationRef"
+          kind="code"
+          label="Authorisation number (optional)"
+        />
       </FieldRow>
     </LineEditor>
   );
@@ -110,7 +129,13 @@ export function EditSupplierReturnScreen({navigation, route}: RouteProps<'EditSu
   return (
     <Screen title="Edit return" onBack={goBack}>
       <QueryView query={returnQuery}>
-        {supplierReturn => <ReturnForm supplierReturn={supplierReturn} initialLines={supplierReturn.lines.map(line => ({...line, id: line.titleId}))} onSaved={goBack} />}
+        {supplierReturn => (
+          <ReturnForm
+            supplierReturn={supplierReturn}
+            initialLines={supplierReturn.lines.map(line => ({...line, id: line.titleId}))}
+            onSaved={goBack}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -19,7 +19,14 @@ const useReturnPages = createPagedQuery(api.endpoints.listSupplierReturns, ['Sup
 export function ReturnListActions() {
   const navigation = useNavigation();
   const {isPhone} = useLayout();
-  return <Button icon="plus" label="New return" isIconOnly={isPhone} onPress={() => navigation.navigate('NewSupplierReturn')} />;
+  return (
+    <Button
+      icon="plus"
+      label="New return"
+      isIconOnly={isPhone}
+      onPress={() => navigation.navigate('NewSupplierReturn')}
+    />
+  );
 }
 
 export function ReturnList({selectedId, onSelect}: SelectionProps) {
@@ -28,7 +35,10 @@ export function ReturnList({selectedId, onSelect}: SelectionProps) {
   const filters = useListFilters<SupplierReturnStatus>();
   const returnsQuery = useReturnPages({q: filters.q, status: filters.status});
   const emptyState = (
-    <EmptyState icon="package-up" title="Nothing sent back yet" message="Scan unsold books to return them to their supplier for credit.">
+    <EmptyState
+      icon="package-up"
+      title="Nothing sent back yet"
+      message="Scan unsold books to return them to their supplier for credit.">
       <Button icon="plus" label="Start a return" onPress={() => navigation.navigate('NewSupplierReturn')} />
     </EmptyState>
   );

@@ -7,7 +7,11 @@ import {useAppForm} from '../../../hooks/useAppForm';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useShop} from '../../../hooks/useSession';
 import {useToast} from '../../../hooks/useToast';
-import {useRecordSupplierCreditMutation, useShipSupplierReturnMutation, type SupplierReturn} from '../../../services/api';
+import {
+  useRecordSupplierCreditMutation,
+  useShipSupplierReturnMutation,
+  type SupplierReturn,
+} from '../../../services/api';
 import {createMoneySchema, createTextSchema} from '../../../utils/fieldSchemas';
 import {FormSheet} from '../components/FormSheet';
 import {formatCopies} from '../orderingText';
@@ -33,8 +37,16 @@ export function ShipReturnSheet({supplierReturn: {id, qty, supplier, authorisati
   });
   return (
     <FormSheet title="Send back" subtitle={supplier.name} form={form} submitLabel="Take out of stock" onClose={onClose}>
-      <Text color="textSecondary">This takes {formatCopies(qty)} out of stock. Afterwards the return can’t be edited.</Text>
-      <FormTextField control={form.control} name="authorisationRef" kind="code" label="Authorisation number" hint="From the supplier. It is printed on the returns note." />
+      <Text color="textSecondary">
+        This takes {formatCopies(qty)} out of stock. Afterwards the return can’t be edited.
+      </Text>
+      <FormTextField
+        control={form.control}
+        name="authorisationRef"
+        kind="code"
+        label="Authorisation number"
+        hint="From the supplier. It is printed on the returns note."
+      />
     </FormSheet>
   );
 }
@@ -47,7 +59,11 @@ export function CreditSheet({supplierReturn, onClose}: ReturnSheetProps) {
   const [recordCredit] = useRecordSupplierCreditMutation();
   const form = useAppForm({
     schema: z.object({receivedCredit: createMoneySchema(currency), creditRef: referenceSchema, isFinal: z.boolean()}),
-    defaultValues: {receivedCredit: formatDecimal(receivedCredit || expectedCredit, currency), creditRef, isFinal: status === 'credited'},
+    defaultValues: {
+      receivedCredit: formatDecimal(receivedCredit || expectedCredit, currency),
+      creditRef,
+      isFinal: status === 'credited',
+    },
     async onSubmit(supplierCreditBody) {
       await recordCredit({id, supplierCreditBody}).unwrap();
       showToast('Credit recorded');
@@ -56,10 +72,27 @@ export function CreditSheet({supplierReturn, onClose}: ReturnSheetProps) {
   });
   const {control} = form;
   return (
-    <FormSheet title="Record credit" subtitle={`${formatMoney(expectedCredit)} expected`} form={form} submitLabel="Save credit" onClose={onClose}>
-      <FormTextField control={control} name="receivedCredit" kind="decimal" label={`Credited so far (${currency})`} hint="The total of every credit note for this return." selectTextOnFocus />
+    <FormSheet
+      title="Record credit"
+      subtitle={`${formatMoney(expectedCredit)} expected`}
+      form={form}
+      submitLabel="Save credit"
+      onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="receivedCredit"
+        kind="decimal"
+        label={`Credited so far (${currency})`}
+        hint="The total of every credit note for this return."
+        selectTextOnFocus
+      />
       <FormTextField control={control} name="creditRef" kind="code" label="Credit note number (optional)" />
-      <FormSwitchField control={control} name="isFinal" label="No more credit is coming" hint="Closes the return even if it is short." />
+      <FormSwitchField
+        control={control}
+        name="isFinal"
+        label="No more credit is coming"
+        hint="Closes the return even if it is short."
+      />
     </FormSheet>
   );
 }

@@ -19,7 +19,12 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useToast} from '../../../hooks/useToast';
-import {useCancelSpecialOrderMutation, useGetSpecialOrderQuery, useReserveSpecialOrderMutation, type SpecialOrder} from '../../../services/api';
+import {
+  useCancelSpecialOrderMutation,
+  useGetSpecialOrderQuery,
+  useReserveSpecialOrderMutation,
+  type SpecialOrder,
+} from '../../../services/api';
 import {joinDetails} from '../../../utils/text';
 import {formatCopies, SPECIAL_ORDER_BADGES} from '../orderingText';
 import {OpenOrderList} from '../orders/OpenOrders';
@@ -44,11 +49,29 @@ function SpecialOrderActions({order}: {order: SpecialOrder}) {
   if (!isAllowed('cancel')) return null;
   return (
     <View className="gap-2">
-      {isAllowed('collect') && <Button icon="basket-plus-outline" label="Add to basket" isLoading={collection.isRunning} onPress={() => collection.runAction(order)} />}
-      {isAllowed('reserve') && isInStock && (
-        <Button icon="bookmark-outline" label="Put aside from stock" isLoading={reservation.isRunning} disabledReason={offlineReason} onPress={reservation.runAction} />
+      {isAllowed('collect') && (
+        <Button
+          icon="basket-plus-outline"
+          label="Add to basket"
+          isLoading={collection.isRunning}
+          onPress={() => collection.runAction(order)}
+        />
       )}
-      <Button variant="secondary" label="Cancel order" disabledReason={offlineReason} onPress={() => setIsCancelling(true)} />
+      {isAllowed('reserve') && isInStock && (
+        <Button
+          icon="bookmark-outline"
+          label="Put aside from stock"
+          isLoading={reservation.isRunning}
+          disabledReason={offlineReason}
+          onPress={reservation.runAction}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label="Cancel order"
+        disabledReason={offlineReason}
+        onPress={() => setIsCancelling(true)}
+      />
       {isCancelling && (
         <ConfirmSheet
           isDestructive
@@ -76,21 +99,37 @@ function SpecialOrderView({order}: {order: SpecialOrder}) {
           <Text role="heading" variant="bookHeading" numberOfLines={4}>
             {title.title}
           </Text>
-          <Text color="textSecondary">{joinDetails(title.author, formatCopies(qty), status === 'waiting' && reservedQty > 0 && `${reservedQty} put aside`)}</Text>
+          <Text color="textSecondary">
+            {joinDetails(
+              title.author,
+              formatCopies(qty),
+              status === 'waiting' && reservedQty > 0 && `${reservedQty} put aside`,
+            )}
+          </Text>
           <Money variant="title" amount={qty * title.priceMinor} />
           <Badge {...badge} />
         </View>
       </View>
-      {status === 'waiting' && <OpenOrderList titleId={title.id} emptyMessage="Not on order yet. Auto-suggest adds it to your next order." />}
+      {status === 'waiting' && (
+        <OpenOrderList titleId={title.id} emptyMessage="Not on order yet. Auto-suggest adds it to your next order." />
+      )}
       <SpecialOrderActions order={order} />
       <View>
         <SectionLabel label="Customer" />
-        <ListRow isFlush title={order.name} subtitle={joinDetails(order.phone, order.email)} leading={<Avatar name={order.name} />} />
+        <ListRow
+          isFlush
+          title={order.name}
+          subtitle={joinDetails(order.phone, order.email)}
+          leading={<Avatar name={order.name} />}
+        />
         {order.note ? <Text color="textSecondary">{order.note}</Text> : null}
       </View>
       <View className="gap-2">
         <SectionLabel label="History" />
-        <DetailRow label={order.source === 'website' ? 'Asked for online' : 'Asked for'} value={formatDateTime(order.createdAt)} />
+        <DetailRow
+          label={order.source === 'website' ? 'Asked for online' : 'Asked for'}
+          value={formatDateTime(order.createdAt)}
+        />
         {readyAt && <DetailRow label="Put aside" value={formatDateTime(readyAt)} />}
         {closedAt && <DetailRow label={badge.label} value={formatDateTime(closedAt)} />}
       </View>

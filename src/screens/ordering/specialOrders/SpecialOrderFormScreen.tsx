@@ -33,7 +33,10 @@ const formSchema = z
     phone: createTextSchema(LIMITS.shortTextLength),
     note: createTextSchema(LIMITS.noteLength),
   })
-  .refine(({email, phone}) => email !== '' || phone !== '', {path: ['email'], message: 'Enter an e-mail address or a phone number.'});
+  .refine(({email, phone}) => email !== '' || phone !== '', {
+    path: ['email'],
+    message: 'Enter an e-mail address or a phone number.',
+  });
 
 export function SpecialOrderFormScreen({navigation, route}: RouteProps<'SpecialOrderForm'>) {
   const clientId = useClientId();
@@ -82,7 +85,12 @@ export function SpecialOrderFormScreen({navigation, route}: RouteProps<'SpecialO
         footer={
           <>
             <Banner message={formError} />
-            <Button label="Save special order" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
+            <Button
+              label="Save special order"
+              isLoading={isSubmitting}
+              disabledReason={offlineReason}
+              onPress={submitForm}
+            />
           </>
         }>
         <FormSection title="The book">
@@ -100,10 +108,21 @@ export function SpecialOrderFormScreen({navigation, route}: RouteProps<'SpecialO
           </FieldRow>
         </FormSection>
         <FormSection title="The customer">
-          <Button variant="tinted" icon="account-search-outline" label="Choose a customer" onPress={() => setOpenSheet('customer')} />
+          <Button
+            variant="tinted"
+            icon="account-search-outline"
+            label="Choose a customer"
+            onPress={() => setOpenSheet('customer')}
+          />
           <FormTextField control={control} name="name" kind="name" label="Name" />
           <FieldRow>
-            <FormTextField control={control} name="email" kind="email" label="E-mail" hint="We write when it arrives." />
+            <FormTextField
+              control={control}
+              name="email"
+              kind="email"
+              label="E-mail"
+              hint="We write when it arrives."
+            />
             <FormTextField control={control} name="phone" kind="phone" label="Phone" />
           </FieldRow>
         </FormSection>
@@ -112,7 +131,9 @@ export function SpecialOrderFormScreen({navigation, route}: RouteProps<'SpecialO
       {openSheet === 'title' && (
         <TitlePickerSheet
           isTrackedOnly
-          renderNoMatchActions={query => <Button variant="secondary" icon="plus" label="Create title" onPress={() => openAddTitle(query)} />}
+          renderNoMatchActions={query => (
+            <Button variant="secondary" icon="plus" label="Create title" onPress={() => openAddTitle(query)} />
+          )}
           onSelect={selectTitle}
           onClose={closeSheet}
         />

@@ -18,14 +18,26 @@ const STATUS_OPTIONS = listStatusOptions(SPECIAL_ORDER_BADGES);
 
 export const useSpecialOrderPages = createPagedQuery(api.endpoints.listSpecialOrders, ['SpecialOrders']);
 
-export function SpecialOrderRow({order, ...rowProps}: {order: SpecialOrder; isSelected?: boolean; onPress: () => void}) {
+export function SpecialOrderRow({
+  order,
+  ...rowProps
+}: {
+  order: SpecialOrder;
+  isSelected?: boolean;
+  onPress: () => void;
+}) {
   const {formatRelativeTime} = useFormatters();
   return (
     <ListRow
       {...rowProps}
       title={order.title.title}
       titleVariant="bookTitle"
-      subtitle={joinDetails(order.name, order.qty > 1 && formatCopies(order.qty), formatRelativeTime(order.createdAt), order.source === 'website' && 'Website')}
+      subtitle={joinDetails(
+        order.name,
+        order.qty > 1 && formatCopies(order.qty),
+        formatRelativeTime(order.createdAt),
+        order.source === 'website' && 'Website',
+      )}
       leading={<BookCover book={order.title} />}
       trailing={<Badge {...SPECIAL_ORDER_BADGES[order.status]} />}
     />
@@ -35,20 +47,40 @@ export function SpecialOrderRow({order, ...rowProps}: {order: SpecialOrder; isSe
 export function SpecialOrderListActions() {
   const navigation = useNavigation();
   const {isPhone} = useLayout();
-  return <Button icon="plus" label="Order for a customer" isIconOnly={isPhone} onPress={() => navigation.navigate('SpecialOrderForm')} />;
+  return (
+    <Button
+      icon="plus"
+      label="Order for a customer"
+      isIconOnly={isPhone}
+      onPress={() => navigation.navigate('SpecialOrderForm')}
+    />
+  );
 }
 
 export function SpecialOrderList({selectedId, onSelect}: SelectionProps) {
   const filters = useListFilters<SpecialOrderStatus>();
   const ordersQuery = useSpecialOrderPages({q: filters.q, status: filters.status});
-  const emptyState = <EmptyState icon="bookmark-outline" title="Nobody is waiting for a book" message="Books ordered for customers, here or on your website, appear in this list." />;
+  const emptyState = (
+    <EmptyState
+      icon="bookmark-outline"
+      title="Nobody is waiting for a book"
+      message="Books ordered for customers, here or on your website, appear in this list."
+    />
+  );
   return (
     <>
-      <ListFilters filters={filters} placeholder="Customer, phone or title" defaultLabel="Open" statusOptions={STATUS_OPTIONS} />
+      <ListFilters
+        filters={filters}
+        placeholder="Customer, phone or title"
+        defaultLabel="Open"
+        statusOptions={STATUS_OPTIONS}
+      />
       <PagedList
         query={ordersQuery}
         emptyState={filters.isFiltered ? <NoMatchesState /> : emptyState}
-        renderRow={order => <SpecialOrderRow order={order} isSelected={order.id === selectedId} onPress={() => onSelect(order.id)} />}
+        renderRow={order => (
+          <SpecialOrderRow order={order} isSelected={order.id === selectedId} onPress={() => onSelect(order.id)} />
+        )}
       />
     </>
   );

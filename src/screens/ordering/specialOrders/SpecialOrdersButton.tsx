@@ -36,7 +36,13 @@ function ReadyOrdersSheet({onClose}: {onClose: () => void}) {
       {hasReservation && <Banner tone="warning" message="The basket holds an order. Take payment for that first." />}
       <PagedList
         query={ordersQuery}
-        emptyState={filters.isFiltered ? <NoMatchesState /> : <EmptyState icon="bookmark-outline" title="Nothing is ready to collect" />}
+        emptyState={
+          filters.isFiltered ? (
+            <NoMatchesState />
+          ) : (
+            <EmptyState icon="bookmark-outline" title="Nothing is ready to collect" />
+          )
+        }
         renderRow={order => <SpecialOrderRow order={order} onPress={() => collectOrder(order)} />}
       />
     </Sheet>
@@ -49,7 +55,13 @@ export function SpecialOrdersButton() {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button variant="secondary" icon="bookmark-outline" label="Special orders" isIconOnly={!isWide} onPress={() => setIsOpen(true)} />
+      <Button
+        variant="secondary"
+        icon="bookmark-outline"
+        label="Special orders"
+        isIconOnly={!isWide}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <ReadyOrdersSheet onClose={() => setIsOpen(false)} />}
     </>
   );

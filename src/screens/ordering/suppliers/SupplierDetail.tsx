@@ -35,7 +35,11 @@ function RecentOrders({supplierId}: {supplierId: string}) {
               isFlush
               title={`Order ${order.number}`}
               titleVariant="bodyMedium"
-              subtitle={joinDetails(formatRelativeTime(order.createdAt), formatCopies(order.qtyOrdered), formatMoney(order.total))}
+              subtitle={joinDetails(
+                formatRelativeTime(order.createdAt),
+                formatCopies(order.qtyOrdered),
+                formatMoney(order.total),
+              )}
               trailing={<Badge {...getOrderBadge(order, timeZone)} />}
               onPress={() => navigation.navigate('Ordering', {tab: 'orders', selectedId: order.id})}
             />
@@ -69,8 +73,22 @@ function SupplierView({supplier}: {supplier: Supplier}) {
         <StatTile label="Delivers in" value={formatCount(leadDays, 'day')} />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {canEdit && <Button variant="secondary" className="grow" icon="pencil-outline" label="Edit" onPress={() => setIsEditing(true)} />}
-        <Button variant="tinted" className="grow" icon="truck-outline" label="Start an order" onPress={() => navigation.navigate('OrderForm', {supplierId: id})} />
+        {canEdit && (
+          <Button
+            variant="secondary"
+            className="grow"
+            icon="pencil-outline"
+            label="Edit"
+            onPress={() => setIsEditing(true)}
+          />
+        )}
+        <Button
+          variant="tinted"
+          className="grow"
+          icon="truck-outline"
+          label="Start an order"
+          onPress={() => navigation.navigate('OrderForm', {supplierId: id})}
+        />
       </View>
       <SectionLabel label="Recent orders" />
       <RecentOrders supplierId={id} />

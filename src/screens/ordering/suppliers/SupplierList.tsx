@@ -34,7 +34,13 @@ export function SupplierList({selectedId, onSelect}: SelectionProps) {
       <ListFilters filters={filters} placeholder="Supplier or account reference" />
       <PagedList
         query={suppliersQuery}
-        emptyState={filters.isFiltered ? <NoMatchesState /> : <EmptyState icon="warehouse" title="No suppliers yet" message={emptyMessage} />}
+        emptyState={
+          filters.isFiltered ? (
+            <NoMatchesState />
+          ) : (
+            <EmptyState icon="warehouse" title="No suppliers yet" message={emptyMessage} />
+          )
+        }
         renderRow={({id, name, email, accountRef, discountPct}) => (
           <ListRow
             title={name}

@@ -7,7 +7,13 @@ import {useAppForm} from '../../../hooks/useAppForm';
 import {useClientId} from '../../../hooks/useClientId';
 import {useToast} from '../../../hooks/useToast';
 import {useCreateSupplierMutation, useUpdateSupplierMutation, type Supplier} from '../../../services/api';
-import {allowBlank, createIntegerSchema, createTextSchema, emailSchema, percentSchema} from '../../../utils/fieldSchemas';
+import {
+  allowBlank,
+  createIntegerSchema,
+  createTextSchema,
+  emailSchema,
+  percentSchema,
+} from '../../../utils/fieldSchemas';
 import {FormSheet} from '../components/FormSheet';
 
 const formSchema = z.object({
@@ -35,7 +41,9 @@ export function SupplierSheet({supplier, onSaved, onClose}: SupplierSheetProps) 
     schema: formSchema,
     defaultValues: {name, email, accountRef, leadDays: String(leadDays), discountPct: String(discountPct)},
     async onSubmit(fields) {
-      const request = supplier ? updateSupplier({id: supplier.id, updateSupplierBody: fields}) : createSupplier({createSupplierBody: {...fields, clientId}});
+      const request = supplier
+        ? updateSupplier({id: supplier.id, updateSupplierBody: fields})
+        : createSupplier({createSupplierBody: {...fields, clientId}});
       const savedSupplier = await request.unwrap();
       showToast('Supplier saved');
       onSaved?.(savedSupplier);
@@ -44,13 +52,29 @@ export function SupplierSheet({supplier, onSaved, onClose}: SupplierSheetProps) 
   });
   const {control} = form;
   return (
-    <FormSheet title={supplier ? 'Edit supplier' : 'Add supplier'} form={form} submitLabel="Save supplier" onClose={onClose}>
+    <FormSheet
+      title={supplier ? 'Edit supplier' : 'Add supplier'}
+      form={form}
+      submitLabel="Save supplier"
+      onClose={onClose}>
       <FormTextField control={control} name="name" kind="name" label="Name" />
       <FormTextField control={control} name="email" kind="email" label="E-mail for orders" />
       <FormTextField control={control} name="accountRef" kind="code" label="Your account reference" />
       <FieldRow>
-        <FormTextField control={control} name="leadDays" kind="integer" label="Lead days" hint="From order to delivery." />
-        <FormTextField control={control} name="discountPct" kind="decimal" label="Usual discount (%)" hint="Off the cover price." />
+        <FormTextField
+          control={control}
+          name="leadDays"
+          kind="integer"
+          label="Lead days"
+          hint="From order to delivery."
+        />
+        <FormTextField
+          control={control}
+          name="discountPct"
+          kind="decimal"
+          label="Usual discount (%)"
+          hint="Off the cover price."
+        />
       </FieldRow>
     </FormSheet>
   );

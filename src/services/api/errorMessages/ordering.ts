@@ -6,5 +6,6 @@ export const orderingMessages: ErrorMessages = {
   DOCUMENT_EMPTY: 'Add a title before you send this order.',
   TOO_MANY_ORDER_LINES: `An order holds up to ${MAX_DOCUMENT_LINE_COUNT} titles. Start another for the rest.`,
   DELIVERY_EXCEEDS_ORDER: 'That is more than is still due. Someone may have booked in part of this order already.',
-  NOT_ENOUGH_AVAILABLE: ({details}) => `${String(details.title)} has ${String(details.availableQty)} free in stock, which isn’t enough.`,
+  NOT_ENOUGH_AVAILABLE: ({details}) =>
+    `${String(details.title)} has ${String(details.availableQty)} free in stock, which isn’t enough.`,
 };

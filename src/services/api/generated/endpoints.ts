@@ -713,6 +713,69 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["SpecialOrders", "Titles"],
       }),
+      addSalePayment: build.mutation<
+        AddSalePaymentApiResponse,
+        AddSalePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/payments`,
+          method: "POST",
+          body: queryArg.addSalePaymentBody,
+        }),
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
+      }),
+      getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
+        query: (queryArg) => ({ url: `/sales/${queryArg.id}` }),
+        providesTags: ["Sales"],
+      }),
+      abandonSale: build.mutation<AbandonSaleApiResponse, AbandonSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/abandon`,
+          method: "POST",
+          body: queryArg.abandonSaleBody,
+        }),
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
+      }),
+      voidSale: build.mutation<VoidSaleApiResponse, VoidSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/void`,
+          method: "POST",
+          body: queryArg.voidSaleBody,
+        }),
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
+      }),
+      refundSale: build.mutation<RefundSaleApiResponse, RefundSaleApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/${queryArg.id}/refunds`,
+          method: "POST",
+          body: queryArg.refundSaleBody,
+        }),
+        invalidatesTags: [
+          "Sales",
+          "Titles",
+          "Customers",
+          "WebOrders",
+          "SpecialOrders",
+        ],
+      }),
       importOnix: build.mutation<ImportOnixApiResponse, ImportOnixApiArg>({
         query: (queryArg) => ({
           url: `/reference-titles/onix`,
@@ -866,69 +929,6 @@ const injectedRtkApi = api
           providesTags: ["Reports"],
         },
       ),
-      addSalePayment: build.mutation<
-        AddSalePaymentApiResponse,
-        AddSalePaymentApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/sales/${queryArg.id}/payments`,
-          method: "POST",
-          body: queryArg.addSalePaymentBody,
-        }),
-        invalidatesTags: [
-          "Sales",
-          "Titles",
-          "Customers",
-          "WebOrders",
-          "SpecialOrders",
-        ],
-      }),
-      getSale: build.query<GetSaleApiResponse, GetSaleApiArg>({
-        query: (queryArg) => ({ url: `/sales/${queryArg.id}` }),
-        providesTags: ["Sales"],
-      }),
-      abandonSale: build.mutation<AbandonSaleApiResponse, AbandonSaleApiArg>({
-        query: (queryArg) => ({
-          url: `/sales/${queryArg.id}/abandon`,
-          method: "POST",
-          body: queryArg.abandonSaleBody,
-        }),
-        invalidatesTags: [
-          "Sales",
-          "Titles",
-          "Customers",
-          "WebOrders",
-          "SpecialOrders",
-        ],
-      }),
-      voidSale: build.mutation<VoidSaleApiResponse, VoidSaleApiArg>({
-        query: (queryArg) => ({
-          url: `/sales/${queryArg.id}/void`,
-          method: "POST",
-          body: queryArg.voidSaleBody,
-        }),
-        invalidatesTags: [
-          "Sales",
-          "Titles",
-          "Customers",
-          "WebOrders",
-          "SpecialOrders",
-        ],
-      }),
-      refundSale: build.mutation<RefundSaleApiResponse, RefundSaleApiArg>({
-        query: (queryArg) => ({
-          url: `/sales/${queryArg.id}/refunds`,
-          method: "POST",
-          body: queryArg.refundSaleBody,
-        }),
-        invalidatesTags: [
-          "Sales",
-          "Titles",
-          "Customers",
-          "WebOrders",
-          "SpecialOrders",
-        ],
-      }),
       getShop: build.query<GetShopApiResponse, GetShopApiArg>({
         query: () => ({ url: `/shop` }),
         providesTags: ["Shop"],
@@ -1745,6 +1745,34 @@ export type CancelSpecialOrderApiResponse =
 export type CancelSpecialOrderApiArg = {
   id: string;
 };
+export type AddSalePaymentApiResponse =
+  /** status 201 Add a payment to a sale, once per clientId */ Sale;
+export type AddSalePaymentApiArg = {
+  id: string;
+  addSalePaymentBody: AddSalePaymentBody;
+};
+export type GetSaleApiResponse = /** status 200 Get a sale */ Sale;
+export type GetSaleApiArg = {
+  id: string;
+};
+export type AbandonSaleApiResponse =
+  /** status 200 Cancel an open sale and reverse its payments; a repeat changes nothing */ Sale;
+export type AbandonSaleApiArg = {
+  id: string;
+  abandonSaleBody: AbandonSaleBody;
+};
+export type VoidSaleApiResponse =
+  /** status 200 Void a paid sale on its day, as a manager or with a manager's approval; a repeat changes nothing */ Sale;
+export type VoidSaleApiArg = {
+  id: string;
+  voidSaleBody: VoidSaleBody;
+};
+export type RefundSaleApiResponse =
+  /** status 200 Pay back a sale's refundDue, once per clientId */ Sale;
+export type RefundSaleApiArg = {
+  id: string;
+  refundSaleBody: RefundSaleBody;
+};
 export type ImportOnixApiResponse =
   /** status 200 Read an ONIX 2.1 or 3 feed into reference titles */ OnixSummary;
 export type ImportOnixApiArg = {
@@ -1825,34 +1853,6 @@ export type ListSlowStockApiArg = {
   cursor?: string;
   limit?: number;
   since: string;
-};
-export type AddSalePaymentApiResponse =
-  /** status 201 Add a payment to a sale, once per clientId */ Sale;
-export type AddSalePaymentApiArg = {
-  id: string;
-  addSalePaymentBody: AddSalePaymentBody;
-};
-export type GetSaleApiResponse = /** status 200 Get a sale */ Sale;
-export type GetSaleApiArg = {
-  id: string;
-};
-export type AbandonSaleApiResponse =
-  /** status 200 Cancel an open sale and reverse its payments; a repeat changes nothing */ Sale;
-export type AbandonSaleApiArg = {
-  id: string;
-  abandonSaleBody: AbandonSaleBody;
-};
-export type VoidSaleApiResponse =
-  /** status 200 Void a paid sale on its day, as a manager or with a manager's approval; a repeat changes nothing */ Sale;
-export type VoidSaleApiArg = {
-  id: string;
-  voidSaleBody: VoidSaleBody;
-};
-export type RefundSaleApiResponse =
-  /** status 200 Pay back a sale's refundDue, once per clientId */ Sale;
-export type RefundSaleApiArg = {
-  id: string;
-  refundSaleBody: RefundSaleBody;
 };
 export type GetShopApiResponse = /** status 200 Get the shop */ Shop;
 export type GetShopApiArg = void;
@@ -2742,6 +2742,7 @@ export type LineTitle = {
   barcode: string | null;
   title: string;
   author: string;
+  coverId: string | null;
   location: string;
   priceMinor: number;
   costMinor: number;
@@ -2854,6 +2855,7 @@ export type TitleDemand = {
   barcode: string | null;
   title: string;
   author: string;
+  coverId: string | null;
   location: string;
   priceMinor: number;
   costMinor: number;
@@ -2902,6 +2904,35 @@ export type CreateSpecialOrderBody = {
 };
 export type SpecialOrderCount = {
   openCount: number;
+};
+export type AddSalePaymentBody = {
+  customerId?: string | null;
+  orderReference?: string;
+  createdAt?: string;
+  staffId?: string;
+  tillId?: string;
+  processorRef?: string | null;
+  cardName?: string | null;
+  cardLastFour?: string | null;
+  clientId: string;
+  tender: "card" | "cash" | "account" | "voucher";
+  amount: number;
+  tendered?: number;
+  isPending?: boolean;
+  reference?: string;
+};
+export type AbandonSaleBody = {
+  tillId?: string;
+};
+export type VoidSaleBody = {
+  tillId?: string;
+  reason?: string;
+  approval?: PinCredentials;
+};
+export type RefundSaleBody = {
+  tillId?: string;
+  clientId: string;
+  cardRefundTender?: "card" | "cash" | "account";
 };
 export type OnixSummary = {
   savedCount: number;
@@ -3060,35 +3091,6 @@ export type SlowStockRow = {
 export type SlowStockPage = {
   items: SlowStockRow[];
   nextCursor: string | null;
-};
-export type AddSalePaymentBody = {
-  customerId?: string | null;
-  orderReference?: string;
-  createdAt?: string;
-  staffId?: string;
-  tillId?: string;
-  processorRef?: string | null;
-  cardName?: string | null;
-  cardLastFour?: string | null;
-  clientId: string;
-  tender: "card" | "cash" | "account" | "voucher";
-  amount: number;
-  tendered?: number;
-  isPending?: boolean;
-  reference?: string;
-};
-export type AbandonSaleBody = {
-  tillId?: string;
-};
-export type VoidSaleBody = {
-  tillId?: string;
-  reason?: string;
-  approval?: PinCredentials;
-};
-export type RefundSaleBody = {
-  tillId?: string;
-  clientId: string;
-  cardRefundTender?: "card" | "cash" | "account";
 };
 export type CreateShopBody = {
   name: string;
@@ -3608,6 +3610,12 @@ export const {
   useLazyGetSpecialOrderQuery,
   useReserveSpecialOrderMutation,
   useCancelSpecialOrderMutation,
+  useAddSalePaymentMutation,
+  useGetSaleQuery,
+  useLazyGetSaleQuery,
+  useAbandonSaleMutation,
+  useVoidSaleMutation,
+  useRefundSaleMutation,
   useImportOnixMutation,
   useCountReferenceTitlesQuery,
   useLazyCountReferenceTitlesQuery,
@@ -3633,12 +3641,6 @@ export const {
   useLazyGetStockValueReportQuery,
   useListSlowStockQuery,
   useLazyListSlowStockQuery,
-  useAddSalePaymentMutation,
-  useGetSaleQuery,
-  useLazyGetSaleQuery,
-  useAbandonSaleMutation,
-  useVoidSaleMutation,
-  useRefundSaleMutation,
   useGetShopQuery,
   useLazyGetShopQuery,
   useCreateShopMutation,
