@@ -29,5 +29,5 @@ test('a bookseller opens a float, sells and counts the drawer', async ({device, 
   await enterAmount(device, 'Cash counted', '5950');
   await device.pressButton('Close cash-up');
 
-  await expect(device.getButton(/^Main till.*£0\.50 short/)).toBeVisible();
+  await expect(device.getButton(/^Till 1.*£0\.50 short/)).toBeVisible();
 });

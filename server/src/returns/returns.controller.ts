@@ -38,7 +38,7 @@ export class ReturnsController {
     summary: 'Take items back and record their refund, once per clientId',
     access: 'returns:write',
     response: returnSchema,
-    tags: ['Returns', 'Sales', 'Titles', 'Customers'],
+    tags: ['Returns', 'Sales', 'Titles', 'Customers', 'Reports'],
     status: 201,
   })
   createReturn(@CurrentActor() actor: Actor, @Body({schema: createReturnSchema}) body: CreateReturnBody) {
@@ -50,7 +50,7 @@ export class ReturnsController {
     summary: 'Refund what a failed card refund has left due, once per clientId',
     access: 'returns:write',
     response: returnSchema,
-    tags: ['Returns', 'Sales', 'Customers'],
+    tags: ['Returns', 'Sales', 'Customers', 'Reports'],
     status: 201,
   })
   refundReturn(

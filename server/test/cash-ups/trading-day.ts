@@ -1,6 +1,7 @@
 import {sumBy} from '../../src/domain/money.js';
 import {calculateLineTotal} from '../../src/domain/pricing.js';
-import {buildReturn, createCustomer, settlePayment} from '../returns/return-factories.js';
+import {createCustomer} from '../customers/support.js';
+import {buildReturn, settlePayment} from '../returns/return-factories.js';
 import {buildLine, createTitle} from '../support/factories.js';
 
 export const OPENING_FLOAT = 10_000;

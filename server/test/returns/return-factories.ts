@@ -1,12 +1,5 @@
 import {buildLine, createTitle} from '../support/factories.js';
 
-export async function createCustomer(client, fields = {}) {
-  const response = await client
-    .post('/customers', {name: 'Ada Reader', creditLimitMinor: 10_000, ...fields})
-    .expect(201);
-  return response.body;
-}
-
 export async function settlePayment(client, payment, status = 'succeeded') {
   const outcome = {status, processorRef: status === 'succeeded' ? `ref-${payment.id}` : null};
   await client.post(`/payments/${payment.id}/settlement`, outcome).expect(200);

@@ -1,4 +1,5 @@
-import {createCustomer, createReturn, sellCopies} from '../returns/return-factories.js';
+import {createCustomer} from '../customers/support.js';
+import {createReturn, sellCopies} from '../returns/return-factories.js';
 import {buildLine, createCashSale, createTitle} from '../support/factories.js';
 import {createOwnerClient, setUpServer} from '../support/test-server.js';
 

@@ -2,7 +2,7 @@ import {Pressable, View} from 'react-native';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import type {Section} from './sections';
-import {WebOrderCount} from './WebOrderCount';
+import {RefundCount, WebOrderCount} from './SectionCounts';
 
 interface SectionButtonProps {
   section: Section;
@@ -23,6 +23,7 @@ export function SectionButton({section, isActive, className, onPress}: SectionBu
       <View>
         <Icon name={section.icon} size={24} color={color} />
         {section.route === 'Online' && <WebOrderCount />}
+        {section.route === 'Returns' && <RefundCount />}
       </View>
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {section.label}

@@ -27,6 +27,7 @@ export function CashUpScreen({navigation}: RouteProps<'CashUp'>) {
 
   const latestCashUp = ownPage?.items[0];
   const canOpen = ownPage !== undefined && latestCashUp?.closedAt !== null;
+  const knownTillCount = new Set(cashUpsQuery.items?.map(cashUp => cashUp.tillId)).size;
   const selectedId = chosenId ?? (isWide ? latestCashUp?.id : undefined);
 
   return (
@@ -68,7 +69,12 @@ export function CashUpScreen({navigation}: RouteProps<'CashUp'>) {
         )}
       />
       {isOpening && (
-        <OpenCashUpSheet previous={latestCashUp} onOpened={setChosenId} onClose={() => setIsOpening(false)} />
+        <OpenCashUpSheet
+          previous={latestCashUp}
+          defaultTillName={`Till ${knownTillCount + 1}`}
+          onOpened={setChosenId}
+          onClose={() => setIsOpening(false)}
+        />
       )}
     </ListDetailScreen>
   );

@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 import {ScrollView, View} from 'react-native';
-import {calculatePaidAmount} from '#domain/sales';
+import {calculatePaidAmount, type Tender} from '#domain/sales';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {IconTile} from '../../components/IconTile';
@@ -15,20 +15,32 @@ import {RefundReceipt} from './components/RefundReceipt';
 import {UnfinishedRefund} from './components/UnfinishedRefund';
 import {useRefundPayout} from './useRefundPayout';
 
-function RefundOutcome({saleReturn: {payments, total, refundStatus}}: {saleReturn: SaleReturn}) {
+/** A pending online refund needs nothing more from staff. */
+function isFinishedAtTill({amountDue, payments}: SaleReturn): boolean {
+  return amountDue === 0 && payments.every(({status, isOnline}) => status !== 'pending' || isOnline);
+}
+
+function getOutcomeLabel(saleReturn: SaleReturn): string {
+  const cashRefundCount = saleReturn.payments.filter(payment => payment.tender === 'cash').length;
+  if (cashRefundCount > 0) return cashRefundCount > 1 ? 'Cash to hand back, in total' : 'Cash to hand back';
+  if (saleReturn.refundStatus === 'refunded') return 'Refunded';
+  return isFinishedAtTill(saleReturn) ? 'Refund sent' : 'Refund not finished';
+}
+
+function RefundOutcome({saleReturn}: {saleReturn: SaleReturn}) {
+  const {payments, total} = saleReturn;
   const {isPhone} = useLayout();
   const {formatMoney} = useFormatters();
-  const sumRefunds = (tender: string) => -calculatePaidAmount(payments.filter(payment => payment.tender === tender));
+  const sumRefunds = (tender: Tender) => -calculatePaidAmount(payments.filter(payment => payment.tender === tender));
   const cashAmount = sumRefunds('cash');
   const voucherAmount = sumRefunds('voucher');
-  const isRefunded = refundStatus === 'refunded';
-  const totalLabel = isRefunded ? 'Refunded' : 'Refund not finished';
+  const isFinished = isFinishedAtTill(saleReturn);
   return (
     <View className="items-center gap-1">
       <View className="mb-2 overflow-hidden rounded-full">
-        <IconTile icon={isRefunded ? 'check' : 'clock-outline'} tone={isRefunded ? 'success' : 'warning'} size={64} />
+        <IconTile icon={isFinished ? 'check' : 'clock-outline'} tone={isFinished ? 'success' : 'warning'} size={64} />
       </View>
-      <SectionLabel label={cashAmount > 0 ? 'Cash to hand back' : totalLabel} />
+      <SectionLabel label={getOutcomeLabel(saleReturn)} />
       <Money amount={cashAmount > 0 ? cashAmount : total} variant={isPhone ? 'amount' : 'display'} />
       {voucherAmount > 0 && (
         <View className="self-stretch">
@@ -50,7 +62,7 @@ export function RefundScreen({navigation, route}: RouteProps<'Refund'>) {
   const payout = useRefundPayout();
   const startPayout = useEffectEvent(() => payout.payOutRefunds(recordedReturn.payments));
   useEffect(() => void startPayout(), []);
-  const isRefunded = saleReturn.refundStatus === 'refunded';
+  const isFinished = isFinishedAtTill(saleReturn);
 
   return (
     <Pane className="flex-1 bg-background">
@@ -62,8 +74,8 @@ export function RefundScreen({navigation, route}: RouteProps<'Refund'>) {
             <UnfinishedRefund saleReturn={saleReturn} payout={payout} isFetching={isFetching} />
             <Button
               size="large"
-              variant={isRefunded ? 'primary' : 'ghost'}
-              label={isRefunded ? 'Done' : 'Leave it for now'}
+              variant={isFinished ? 'primary' : 'ghost'}
+              label={isFinished ? 'Done' : 'Leave it for now'}
               onPress={navigation.goBack}
             />
           </View>

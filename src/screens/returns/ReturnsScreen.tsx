@@ -8,8 +8,10 @@ import {Sheet} from '../../components/Sheet';
 import {ListDetailScreen} from '../../components/shell/ListDetailScreen';
 import {useLayout} from '../../hooks/useLayout';
 import {useOfflineReason} from '../../hooks/useOfflineReason';
+import {useSectionBack} from '../../hooks/useSectionBack';
+import {useUnfinishedReturnCount} from '../../hooks/useUnfinishedReturnCount';
 import type {RouteProps} from '../../navigation/types';
-import {api, useListReturnsQuery} from '../../services/api';
+import {api} from '../../services/api';
 import {createPagedQuery} from '../../services/api/createPagedQuery';
 import {SaleList} from '../sales/components/SaleList';
 import {SaleSearchField} from '../sales/components/SaleSearchField';
@@ -21,11 +23,12 @@ const useReturnPages = createPagedQuery(api.endpoints.listReturns, ['Returns']);
 
 export function ReturnsScreen({navigation, route}: RouteProps<'Returns'>) {
   const {isPhone} = useLayout();
+  const goBack = useSectionBack();
   const offlineReason = useOfflineReason();
   const [filter, setFilter] = useState<'all' | 'unfinished'>('all');
   const [isFindingSale, setIsFindingSale] = useState(false);
   const returnsQuery = useReturnPages({filter});
-  const unfinishedCount = useListReturnsQuery({filter: 'unfinished'}).data?.items.length ?? 0;
+  const unfinishedCount = useUnfinishedReturnCount();
   const search = useSaleSearch(startReturn);
   const selectedId = route.params?.returnId;
   const selectReturn = (returnId?: string) => navigation.setParams({returnId});
@@ -52,6 +55,7 @@ export function ReturnsScreen({navigation, route}: RouteProps<'Returns'>) {
   return (
     <ListDetailScreen
       title="Returns"
+      onBack={goBack}
       actions={
         <Button icon="plus" label="New return" isIconOnly={isPhone} disabledReason={offlineReason} onPress={findSale} />
       }
@@ -59,7 +63,7 @@ export function ReturnsScreen({navigation, route}: RouteProps<'Returns'>) {
       placeholder={
         <EmptyState icon="keyboard-return" tone="neutral" title="Choose a return" message="Its refund appears here." />
       }
-      onCloseDetail={() => selectReturn(undefined)}>
+      onCloseDetail={goBack ?? (() => selectReturn(undefined))}>
       <ChipGroup
         options={[
           {value: 'all' as const, label: 'All'},

@@ -1,10 +1,16 @@
-import type {Tone} from '../../theme/tones';
+import {getProvisionalReference} from '#domain/sales';
 import type {SaleSummary} from '../../services/api';
+import type {Tone} from '../../theme/tones';
 
-type SaleState = Pick<SaleSummary, 'status' | 'refundDue' | 'itemCount' | 'returnedCount'>;
+type SaleState = Pick<SaleSummary, 'receiptNo' | 'status' | 'refundDue' | 'itemCount' | 'returnedCount'>;
 
-export function getSaleName({receiptNo}: Pick<SaleSummary, 'receiptNo'>): string {
-  return receiptNo === null ? 'Unfinished sale' : `Receipt ${receiptNo}`;
+export function getSaleName({
+  receiptNo,
+  clientId,
+  status,
+}: Pick<SaleSummary, 'receiptNo' | 'clientId' | 'status'>): string {
+  if (receiptNo === null && status !== 'paid') return 'Unfinished sale';
+  return `Receipt ${receiptNo ?? getProvisionalReference(clientId)}`;
 }
 
 export function summarizeTitles(firstTitle: string, lineCount: number): string {
@@ -16,6 +22,7 @@ export function getSaleBadge(sale: SaleState): {label: string; tone: Tone} | nul
   if (sale.refundDue > 0) return {label: 'Refund due', tone: 'danger'};
   if (sale.status === 'voided') return {label: 'Voided', tone: 'danger'};
   if (sale.status !== 'paid') return {label: 'Part paid', tone: 'warning'};
+  if (sale.receiptNo === null) return {label: 'Not synced', tone: 'neutral'};
   if (sale.returnedCount === 0) return null;
   return {label: sale.returnedCount === sale.itemCount ? 'Returned' : 'Part returned', tone: 'warning'};
 }

@@ -21,11 +21,12 @@ const formSchema = z.object({
 interface OpenCashUpSheetProps {
   /** This till's last cash-up, which supplies the defaults. */
   previous: CashUp | undefined;
+  defaultTillName: string;
   onOpened: (cashUpId: string) => void;
   onClose: () => void;
 }
 
-export function OpenCashUpSheet({previous, onOpened, onClose}: OpenCashUpSheetProps) {
+export function OpenCashUpSheet({previous, defaultTillName, onOpened, onClose}: OpenCashUpSheetProps) {
   const clientId = useClientId();
   const showToast = useToast();
   const offlineReason = useOfflineReason();
@@ -33,7 +34,7 @@ export function OpenCashUpSheet({previous, onOpened, onClose}: OpenCashUpSheetPr
   const [openCashUp] = useOpenCashUpMutation();
   const {control, submitForm, isSubmitting, formError} = useAppForm({
     schema: formSchema,
-    defaultValues: {tillName: previous?.tillName ?? 'Main till', openingFloat: previous?.openingFloat},
+    defaultValues: {tillName: previous?.tillName ?? defaultTillName, openingFloat: previous?.openingFloat},
     async onSubmit(values) {
       const openCashUpBody = {...values, clientId, tillId, openedAt: new Date().toISOString()};
       onOpened((await openCashUp({openCashUpBody}).unwrap()).id);

@@ -32,7 +32,11 @@ function SaleOverview({details: {sale, returns, customerEmail}}: {details: SaleD
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={DETAIL_CONTENT_CLASS}>
       <DetailHeading
         title={getSaleName(sale)}
-        subtitle={joinDetails(`Sold by ${sale.staffName}`, sale.customerName)}
+        subtitle={joinDetails(
+          `Sold by ${sale.staffName}`,
+          sale.customerName,
+          sale.voidReason && `Voided: ${sale.voidReason}`,
+        )}
         badge={getSaleBadge({...sale, itemCount, returnedCount})}
       />
       {isPaid && returnedCount < itemCount && (

@@ -1,15 +1,19 @@
 import {EmptyState} from '../../../components/EmptyState';
 import {PagedList} from '../../../components/PagedList';
+import type {SaleSummary} from '../../../services/api';
 import type {SaleSearch} from '../useSaleSearch';
 import {SaleRow} from './SaleRow';
 
 interface SaleListProps {
   search: SaleSearch;
+  /** Listed first, also while the server cannot be reached. */
+  queuedSales?: SaleSummary[];
   selectedId?: string;
   onSelect: (saleId: string) => void;
 }
 
-export function SaleList({search: {salesQuery, isFiltered}, selectedId, onSelect}: SaleListProps) {
+export function SaleList({search: {salesQuery, isFiltered}, queuedSales = [], selectedId, onSelect}: SaleListProps) {
+  const items = queuedSales.length > 0 ? [...queuedSales, ...(salesQuery.items ?? [])] : salesQuery.items;
   const emptyState = isFiltered ? (
     <EmptyState
       icon="text-box-search-outline"
@@ -22,7 +26,7 @@ export function SaleList({search: {salesQuery, isFiltered}, selectedId, onSelect
   );
   return (
     <PagedList
-      query={salesQuery}
+      query={{...salesQuery, items}}
       emptyState={emptyState}
       renderRow={sale => <SaleRow sale={sale} isSelected={sale.id === selectedId} onPress={() => onSelect(sale.id)} />}
     />

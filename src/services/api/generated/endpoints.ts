@@ -419,7 +419,13 @@ const injectedRtkApi = api
             method: "POST",
             body: queryArg.createReturnBody,
           }),
-          invalidatesTags: ["Returns", "Sales", "Titles", "Customers"],
+          invalidatesTags: [
+            "Returns",
+            "Sales",
+            "Titles",
+            "Customers",
+            "Reports",
+          ],
         },
       ),
       getReturn: build.query<GetReturnApiResponse, GetReturnApiArg>({
@@ -433,7 +439,7 @@ const injectedRtkApi = api
             method: "POST",
             body: queryArg.refundReturnBody,
           }),
-          invalidatesTags: ["Returns", "Sales", "Customers"],
+          invalidatesTags: ["Returns", "Sales", "Customers", "Reports"],
         },
       ),
       listStaff: build.query<ListStaffApiResponse, ListStaffApiArg>({

@@ -1,0 +1,56 @@
+import {screen} from '@testing-library/react-native';
+import {buildPage, buildTitle} from '../support/factories';
+import {openSection, pressButton, pressKeypad, renderSignedInApp} from '../support/renderApp';
+import {buildCashUp} from '../support/returnFactories';
+
+/** Opens the detail of an open cash-up of this till, which expects 5000. */
+async function openCashUp(server) {
+  let cashUp = buildCashUp();
+  server.setResponse('GET /cash-ups', ({query}) => {
+    cashUp = {...cashUp, tillId: query.get('tillId') ?? cashUp.tillId};
+    return buildPage([cashUp]);
+  });
+  server.setResponse('GET /cash-ups/cash-up-1', () => cashUp);
+  await openSection('Sales');
+  await pressButton('Cash-up');
+  await pressButton(/^Front counter/);
+}
+
+describe('Cash-up', () => {
+  it('adds up notes and coins and shows the difference before closing', async () => {
+    const {server} = await renderSignedInApp();
+    await openCashUp(server);
+    await pressButton('Count and close');
+
+    await pressButton('Count notes and coins');
+    await pressButton('One more £50.00');
+    await pressButton('One more £0.20');
+    await pressButton('Use £50.20');
+
+    expect(await screen.findByLabelText('Difference £0.20 over')).toBeOnTheScreen();
+  });
+
+  it('requires a reason for paying out', async () => {
+    const {server} = await renderSignedInApp();
+    await openCashUp(server);
+
+    await pressButton('Pay out');
+    await pressButton('Pay out');
+
+    expect(await screen.findByText('Say what it is for.')).toBeOnTheScreen();
+  });
+
+  it('warns about a sale that has not synced', async () => {
+    const {server} = await renderSignedInApp({titles: [buildTitle()]});
+    server.setResponse('POST /sales', {statusCode: 404, code: 'NOT_FOUND', message: ''});
+    await pressButton(/^Middlemarch/);
+    await pressButton('Pay £10.00');
+    await pressKeypad('1000');
+    await pressButton('Complete sale');
+    await pressButton('New sale');
+
+    await openCashUp(server);
+
+    expect(await screen.findByText(/leaves out 1 sale still waiting to sync/)).toBeOnTheScreen();
+  });
+});
