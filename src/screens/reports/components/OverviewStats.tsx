@@ -1,0 +1,60 @@
+import {scaleAmount, sumBy} from '#domain/money';
+import {getComparisonRange, type DateRange} from '../../../features/reports/dateRanges';
+import {sumTakings} from '../../../features/reports/takingsPeriods';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useGetSalesSummaryQuery, useGetStockValueReportQuery, useGetTakingsReportQuery} from '../../../services/api';
+import {formatCount, formatNumber} from '../../../utils/text';
+import {FRESH_QUERY_OPTIONS} from '../reportTypes';
+import {StatCards} from './StatCards';
+
+function describeTrend(takings: number, earlierTakings: number, weekCount: number): string {
+  if (earlierTakings <= 0) return 'After refunds';
+  const changePct = scaleAmount(takings - earlierTakings, 100, earlierTakings);
+  const earlierText = weekCount === 1 ? 'the week before' : `${weekCount} weeks before`;
+  if (changePct === 0) return `Level with ${earlierText}`;
+  return `${changePct > 0 ? 'Up' : 'Down'} ${Math.abs(changePct)}% on ${earlierText}`;
+}
+
+export function OverviewStats({range, takings}: {range: DateRange; takings: number}) {
+  const {formatMoney} = useFormatters();
+  const {weekCount, ...comparisonRange} = getComparisonRange(range);
+  const earlierTakings = useGetTakingsReportQuery(comparisonRange).currentData;
+  const summary = useGetSalesSummaryQuery(range, FRESH_QUERY_OPTIONS).currentData;
+  const stockRows = useGetStockValueReportQuery(undefined, FRESH_QUERY_OPTIONS).data?.items;
+  return (
+    <StatCards
+      stats={[
+        {
+          icon: 'trending-up',
+          label: 'Takings',
+          value: formatMoney(takings),
+          note: describeTrend(takings, sumTakings(earlierTakings?.items ?? []), weekCount),
+        },
+        {
+          icon: 'receipt-text-outline',
+          label: 'Sales',
+          value: summary && formatNumber(summary.saleCount),
+          note: summary && `Average ${formatMoney(scaleAmount(summary.salesTotal, 1, Math.max(summary.saleCount, 1)))}`,
+        },
+        {
+          icon: 'keyboard-return',
+          label: 'Refunds',
+          value: summary && formatMoney(summary.returnsTotal),
+          note: summary && formatCount(summary.returnCount, 'return'),
+        },
+        {
+          icon: 'bookshelf',
+          label: 'Stock at cost',
+          value: stockRows && formatMoney(sumBy(stockRows, row => row.costValue)),
+          note:
+            stockRows &&
+            formatCount(
+              sumBy(stockRows, row => row.copyCount),
+              'copy',
+              'copies',
+            ),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import type {IconName} from '../../../components/Icon';
+import {IconTile} from '../../../components/IconTile';
+import {Text} from '../../../components/Text';
+import {useLayout} from '../../../hooks/useLayout';
+
+export interface Stat {
+  icon: IconName;
+  label: string;
+  /** Undefined while it loads. */
+  value: string | undefined;
+  note?: string;
+}
+
+export function StatCards({stats}: {stats: Stat[]}) {
+  const {isWide, isPhone} = useLayout();
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {stats.map(({icon, label, value = '…', note}) => (
+        <Card
+          key={label}
+          accessible
+          aria-label={`${label} ${value}`}
+          accessibilityHint={note}
+          className={`grow gap-1 p-4 ${isWide ? 'basis-1/5' : 'basis-2/5'}`}>
+          <View className="flex-row items-center gap-2.5">
+            <IconTile icon={icon} tone="primary" size={32} />
+            <Text variant="overline" color="textSecondary" className="flex-1">
+              {label}
+            </Text>
+          </View>
+          <Text
+            variant={isPhone ? 'heading' : 'title'}
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="mt-1">
+            {value}
+          </Text>
+          {note ? (
+            <Text variant="footnote" color="textSecondary">
+              {note}
+            </Text>
+          ) : null}
+        </Card>
+      ))}
+    </View>
+  );
+}

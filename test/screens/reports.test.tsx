@@ -1,0 +1,62 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {buildPage, buildShop} from '../support/factories';
+import {openSection, pressButton, renderSignedInApp} from '../support/renderApp';
+
+async function openReports({currency = 'GBP', takings = [], titles = []}) {
+  const {server, services} = await renderSignedInApp({shop: buildShop({currency})});
+  server.setResponse('GET /reports/takings', ({query}) => ({
+    items: takings.map(row => ({date: query.get('to'), ...row})),
+    accountPayments: [],
+  }));
+  server.setResponse('GET /reports/titles', buildPage(titles));
+  await openSection('Reports');
+  return services;
+}
+
+async function exportCsvLines({files}) {
+  await pressButton('Export CSV');
+  await waitFor(() => expect(files.shareFile).toHaveBeenCalled());
+  return Buffer.from(files.shareFile.mock.calls[0][0].bytes).toString().split('\r\n');
+}
+
+describe('Reports', () => {
+  it('totals the takings of all tenders', async () => {
+    await openReports({
+      takings: [
+        {tender: 'card', amount: 1500},
+        {tender: 'cash', amount: 3200},
+      ],
+    });
+
+    expect(await screen.findByLabelText('Takings £47.00')).toBeOnTheScreen();
+  });
+
+  it('says so when the dates have no sales', async () => {
+    await openReports({});
+
+    expect(await screen.findByText('No sales on these dates')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['JPY', 1500, ',0,1500,0,0,1500,0'],
+    ['JOD', 4250, ',0.000,4.250,0.000,0.000,4.250,0.000'],
+    ['GBP', -907, ',0.00,-9.07,0.00,0.00,-9.07,0.00'],
+  ])('exports %s %i with the decimals of its currency', async (currency, amount, expectedCells) => {
+    const services = await openReports({currency, takings: [{tender: 'cash', amount}]});
+
+    const [, row] = await exportCsvLines(services);
+
+    expect(row.slice('YYYY-MM-DD'.length)).toBe(expectedCells);
+  });
+
+  it('exports a title that looks like a formula as text', async () => {
+    const services = await openReports({
+      titles: [{id: '1', isbn: null, title: '=1+1', author: 'Brontë', qty: 2, revenue: 1800}],
+    });
+    await pressButton('Top titles');
+
+    const [, row] = await exportCsvLines(services);
+
+    expect(row).toBe(`"'=1+1",Brontë,,2,18.00`);
+  });
+});
