@@ -1,5 +1,6 @@
 import type {KeyValueStorage} from '../platform/KeyValueStorage';
 import type {CatalogueChanges, CatalogueTitle} from '../services/api';
+import {parseApiError} from '../services/api/apiError';
 import {coalesceCalls} from '../utils/coalesceCalls';
 import {Observable} from '../utils/Observable';
 import {TitleIndex} from './TitleIndex';
@@ -61,14 +62,12 @@ export class Catalogue extends Observable<CatalogueSnapshot> {
   readonly pullChanges = coalesceCalls(async () => {
     let changes: CatalogueChanges;
     do {
-      const isReset = this.isResetRequested;
-      changes = await this.fetchChanges(isReset ? undefined : this.cursor);
-      if (isReset) await this.discardTitles();
+      changes = await this.fetchNextChanges();
       await this.applyChanges(changes);
     } while (changes.remainingCount > 0);
   });
 
-  /** Starts from nothing, as after a restore of the server's database. The titles stay until the server answers. */
+  /** Starts from nothing. The titles stay until the server answers. */
   downloadAgain(): Promise<void> {
     this.isResetRequested = true;
     return this.pullChanges();
@@ -77,6 +76,19 @@ export class Catalogue extends Observable<CatalogueSnapshot> {
   /** The list reaches storage with the next change. */
   setPopularTitleIds(popularTitleIds: string[]): void {
     this.updateSnapshot({popularTitleIds});
+  }
+
+  private async fetchNextChanges(): Promise<CatalogueChanges> {
+    if (!this.isResetRequested) {
+      try {
+        return await this.fetchChanges(this.cursor);
+      } catch (error) {
+        if (parseApiError(error)?.code !== 'CATALOGUE_RESTORED') throw error;
+      }
+    }
+    const firstChanges = await this.fetchChanges(undefined);
+    await this.discardTitles();
+    return firstChanges;
   }
 
   private async discardTitles(): Promise<void> {

@@ -88,6 +88,16 @@ describe('stock adjustment', () => {
 });
 
 describe('catalogue changes', () => {
+  it('returns 409 for a cursor that is ahead of a restored database', async () => {
+    await createTitle(owner);
+    const {cursor} = (await owner.get('/catalogue/changes')).body;
+    await server.dataSource.query('UPDATE shop_counter SET change_version = 0 WHERE shop_id = $1', [owner.shop.id]);
+
+    const response = await owner.get(`/catalogue/changes?cursor=${cursor}`);
+
+    expect(response.body).toMatchObject({statusCode: 409, code: 'CATALOGUE_RESTORED'});
+  });
+
   it('returns only the titles changed after the cursor', async () => {
     const emma = await createTitle(owner, {title: 'Emma'});
     await createTitle(owner, {title: 'Dune'});
