@@ -1,8 +1,8 @@
 import {queueCardOutcome, setReaderAvailable} from '../support/fakeCardReader';
 import {captureScreen, test} from './support';
 
-async function startPayment(device, owner) {
-  await device.signIn(owner);
+async function startPayment(device, owner, standInOptions = {}) {
+  await device.signIn(owner, standInOptions);
   for (const title of ['Middlemarch', 'Tote bag', 'Jane Eyre']) await device.addToBasket(title);
   await device.pressButton(/^Pay /);
 }
@@ -71,4 +71,24 @@ test('cancelling a part-paid sale, and paying offline', async ({device, demoOwne
   await device.page.context().setOffline(true);
   await device.pressButton(/^Pay /);
   await captureScreen(device, 'payment-offline');
+});
+
+test('a standalone card machine, and a void', async ({device, demoOwner}) => {
+  await startPayment(device, demoOwner, {reader: 'standalone'});
+  await device.pressButton('Card');
+  await device.getButton('Approved').waitFor();
+  await captureScreen(device, 'payment-standalone');
+  await device.pressButton('Approved');
+  await device.pressButton('New sale');
+  await device.openSection('Sales');
+  await device.page
+    .getByRole('button', {name: /£32\.48/})
+    .first()
+    .click();
+  await device.pressButton('Void sale');
+  await captureScreen(device, 'void-sale');
+  await device.pressButton(/^Void and refund/);
+  await device.pressButton('Approved');
+  await device.getButton('Done').waitFor();
+  await captureScreen(device, 'void-done');
 });

@@ -3,7 +3,7 @@ import {sumBy} from '../../src/domain/money.js';
 import {calculateLineTotal} from '../../src/domain/pricing.js';
 import type {PaymentInput, SaleLineInput} from '../../src/sales/sales.schemas.js';
 import {SalesService} from '../../src/sales/sales.service.js';
-import type {SeededRandom} from '../random.js';
+import {SeededRandom} from '../random.js';
 import type {DemoContext} from './demo-context.js';
 import {DEMO_TILL_ID} from './demo-till.js';
 
@@ -51,7 +51,7 @@ function pickPayments(random: SeededRandom, total: number): PaymentInput[] {
   ];
 }
 
-async function seedSale(context: DemoContext, createdAt: Date): Promise<void> {
+async function seedSale(context: DemoContext, paymentRandom: SeededRandom, createdAt: Date): Promise<void> {
   const lines = pickLines(context);
   if (lines.length === 0) return;
   await context.app.get(SalesService).createSale(context.random.pickItem(context.actors), {
@@ -59,11 +59,13 @@ async function seedSale(context: DemoContext, createdAt: Date): Promise<void> {
     createdAt,
     tillId: DEMO_TILL_ID,
     lines,
-    payments: pickPayments(context.random, sumBy(lines, calculateLineTotal)),
+    payments: pickPayments(paymentRandom, sumBy(lines, calculateLineTotal)),
   });
 }
 
 export async function seedSales(context: DemoContext): Promise<void> {
+  // A generator of its own, so that the tender mix does not change which titles sell.
+  const paymentRandom = new SeededRandom(1902);
   for (let daysAgo = DAY_COUNT; daysAgo >= 0; daysAgo--) {
     const openingTime = moment
       .tz(context.owner.shop.timeZone)
@@ -75,7 +77,7 @@ export async function seedSales(context: DemoContext): Promise<void> {
       const saleTime = openingTime
         .clone()
         .add(((index + context.random.nextFraction()) * OPEN_MINUTES) / saleCount, 'minutes');
-      if (saleTime.isBefore()) await seedSale(context, saleTime.toDate());
+      if (saleTime.isBefore()) await seedSale(context, paymentRandom, saleTime.toDate());
     }
   }
 }
