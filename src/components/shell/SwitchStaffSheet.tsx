@@ -27,7 +27,7 @@ function SignOutSheet({onClose}: {onClose: () => void}) {
     <ConfirmSheet
       title="Sign out?"
       message={`To sell again, someone needs a connection and an e-mailed code. ${saleCount > 0 ? queueText : ''}`}
-      confirmLabel="Sign out"
+      confirmLabel="Sign out now"
       onConfirm={() => dispatch(signOut())}
       onClose={onClose}
     />

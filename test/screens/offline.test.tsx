@@ -1,0 +1,117 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createMemoryStorage} from '../../dev/standIns/createMemoryStorage';
+import {buildPage, buildTitle} from '../support/factories';
+import {FakeServer} from '../support/FakeServer';
+import {fillField, pressButton, renderSignedInApp} from '../support/renderApp';
+
+const ISBN = '9780306406157';
+
+function buildQueuedSale(fields = {}) {
+  const clientId = crypto.randomUUID();
+  const lines = [{title: 'Emma', qty: 1, lineTotal: 799}];
+  return {
+    body: {clientId, lines: [], payments: []},
+    receiptSale: {clientId, receiptNo: null, createdAt: '2026-01-01T10:00:00.000Z', lines},
+    ...fields,
+  };
+}
+
+async function renderWithQueue(entries) {
+  const storage = createMemoryStorage();
+  await storage.setItem('saleQueue/shop-1', JSON.stringify({version: 1, entries}));
+  const server = new FakeServer();
+  server.setResponse('POST /sales', {statusCode: 429, code: 'RATE_LIMITED', message: ''});
+  return renderSignedInApp({storage, server});
+}
+
+function scanCode(text) {
+  return act(async () => fireEvent(screen.getByTestId('hardware-scanner'), 'submitEditing', {nativeEvent: {text}}));
+}
+
+describe('The sale queue on screen', () => {
+  it('warns from 180 waiting sales', async () => {
+    await renderWithQueue(Array.from({length: 180}, () => buildQueuedSale()));
+
+    expect(screen.getByText('Room for only 20 more sales. Reconnect soon.')).toBeOnTheScreen();
+  });
+
+  it('leads from the Till to a refused sale and retries it', async () => {
+    const {server} = await renderWithQueue([
+      buildQueuedSale({refusal: {statusCode: 404, code: 'NOT_FOUND', message: ''}}),
+    ]);
+
+    await pressButton(/1 sale couldn’t be sent/);
+    await pressButton('Retry');
+
+    await waitFor(() => expect(server.getBodies('POST /sales')).not.toEqual([]));
+  });
+
+  it('shows unsent sales after signing out', async () => {
+    await renderWithQueue([buildQueuedSale(), buildQueuedSale()]);
+
+    await pressButton('Signed in as Ada Owner');
+    await pressButton('Sign out');
+    await pressButton('Sign out now');
+
+    expect(await screen.findByText(/2 sales are waiting on this device. Sign in to Test Books/)).toBeOnTheScreen();
+  });
+});
+
+describe('Parking', () => {
+  it('parks and resumes on the device while offline', async () => {
+    const {server} = await renderSignedInApp({titles: [buildTitle({priceMinor: 1000})]});
+    server.isReachable = false;
+    await pressButton(/^Middlemarch/);
+    await pressButton('Park');
+    await fillField('Label (optional)', 'Green coat');
+    await pressButton('Park basket');
+    expect(screen.getByText('The basket is empty')).toBeOnTheScreen();
+
+    await pressButton('1 parked');
+    await pressButton(/^Green coat/);
+
+    expect(await screen.findByLabelText('Total £10.00')).toBeOnTheScreen();
+    expect(screen.queryByText('1 parked')).toBeNull();
+  });
+
+  it("resumes another till's basket at today's price", async () => {
+    const title = buildTitle({priceMinor: 1200});
+    const line = {id: title.id, titleId: title.id, title: 'Middlemarch', qty: 1, discountPct: 0, taxRatePct: null};
+    const basket = {
+      id: 'basket-1',
+      shopId: 'shop-1',
+      label: 'Green coat',
+      lines: [{...line, unitPrice: 1000}],
+      customer: null,
+      reservation: null,
+      parkedAt: '2026-01-01T10:00:00.000Z',
+    };
+    const server = new FakeServer();
+    server.setResponse('GET /parked-baskets', buildPage([basket]));
+    server.setResponse('POST /parked-baskets/basket-1/resumption', basket);
+    await renderSignedInApp({server, titles: [title]});
+
+    await pressButton('1 parked');
+    await pressButton(/^Green coat/);
+
+    expect(await screen.findByLabelText('Total £12.00')).toBeOnTheScreen();
+  });
+});
+
+describe('A hardware scanner', () => {
+  it('offers to create an unknown title', async () => {
+    await renderSignedInApp({titles: [buildTitle()]});
+
+    await scanCode(ISBN);
+
+    expect(await screen.findByRole('button', {name: 'Create title'})).toBeOnTheScreen();
+  });
+
+  it('adds a book scanned after text in the search field', async () => {
+    await renderSignedInApp({titles: [buildTitle({isbn: ISBN, priceMinor: 1000})]});
+
+    fireEvent(screen.getByLabelText('Title, author or ISBN'), 'submitEditing', {nativeEvent: {text: `1984${ISBN}`}});
+
+    expect(await screen.findByLabelText('Total £10.00')).toBeOnTheScreen();
+  });
+});
