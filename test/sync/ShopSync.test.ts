@@ -14,7 +14,9 @@ let server, store, shopSync, isServerSilent;
 
 /** Never answers, until the request's timeout aborts it. */
 function fetchSilently(request) {
-  return new Promise((_resolve, reject) => request.signal.addEventListener('abort', () => reject(new Error('aborted'))));
+  return new Promise((_resolve, reject) =>
+    request.signal.addEventListener('abort', () => reject(new Error('aborted'))),
+  );
 }
 
 beforeEach(async () => {

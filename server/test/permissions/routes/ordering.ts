@@ -1,0 +1,38 @@
+import type {RouteTable} from '../route-table.js';
+
+export default {
+  'POST /deliveries': {access: 'staff'},
+  'GET /order-suggestions': {access: 'staff'},
+  'POST /order-suggestions/lookup': {access: 'staff'},
+  'GET /purchase-orders': {access: 'staff'},
+  'POST /purchase-orders': {access: 'staff'},
+  'GET /purchase-orders/{id}': {access: 'staff'},
+  'PATCH /purchase-orders/{id}': {access: 'staff'},
+  'POST /purchase-orders/{id}/cancel': {access: 'staff'},
+  'POST /purchase-orders/{id}/close': {access: 'staff'},
+  'POST /purchase-orders/{id}/deliveries': {
+    access: 'staff',
+    buildBody: ({clientId, titleId}) => ({clientId, lines: [{titleId, qty: 1}]}),
+  },
+  'POST /purchase-orders/{id}/send': {access: 'staff'},
+  'GET /special-orders': {access: 'staff'},
+  'POST /special-orders': {access: 'staff'},
+  'GET /special-orders/count': {access: 'staff'},
+  'GET /special-orders/{id}': {access: 'staff'},
+  'POST /special-orders/{id}/cancel': {access: 'staff'},
+  'POST /special-orders/{id}/reserve': {access: 'staff'},
+  'GET /supplier-returns': {access: 'staff'},
+  'POST /supplier-returns': {access: 'staff'},
+  'GET /supplier-returns/{id}': {access: 'staff'},
+  'PUT /supplier-returns/{id}': {
+    access: 'staff',
+    buildBody: ({supplierId, titleId}) => ({supplierId, lines: [{titleId, qty: 1}]}),
+  },
+  'POST /supplier-returns/{id}/cancel': {access: 'staff'},
+  'PUT /supplier-returns/{id}/credit': {access: 'staff', buildBody: () => ({receivedCredit: 100})},
+  'POST /supplier-returns/{id}/ship': {access: 'staff'},
+  'GET /suppliers': {access: 'staff'},
+  'POST /suppliers': {access: 'managers'},
+  'GET /suppliers/{id}': {access: 'staff'},
+  'PATCH /suppliers/{id}': {access: 'managers'},
+} satisfies RouteTable;
