@@ -21,6 +21,10 @@ test('customers', async ({device, demoOwner}) => {
   const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Share PDF')]);
   await download.saveAs('screenshots/statement.pdf');
   await device.pressButton('Close');
+  await device.pressButton(/BACS 78455/);
+  await captureScreen(device, 'customer-reverse-payment');
+  await device.pressButton('Reverse payment');
+  await device.getButton('Reverse payment').waitFor({state: 'detached'});
   await device.pressButton('Erase personal details');
   await captureScreen(device, 'customer-erase');
 });

@@ -33,6 +33,10 @@ test('website settings and titles', async ({device, demoOwner}) => {
   await device.pressButton('Choose titles for the website');
   await device.pressButton(/^A Little Princess/);
   await captureScreen(device, 'inventory-web');
+  await device.pressButton('Take off web');
+  await device.getHeading('Hide 1 ticked title?').waitFor();
+  await device.pressButton('Take off web');
+  await device.getText('1 title taken off the website').waitFor();
 });
 
 test('no orders, then a failed refund', async ({device, owner, server}) => {

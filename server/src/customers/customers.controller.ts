@@ -73,7 +73,7 @@ export class CustomersController {
     summary: "Erase a customer's personal details and keep their figures",
     access: 'customers:erase',
     response: customerSchema,
-    tags: ['Customers', 'Sales', 'SpecialOrders'],
+    tags: ['Customers', 'Sales', 'SpecialOrders', 'WebOrders', 'ParkedBaskets'],
   })
   eraseCustomer(@CurrentActor() actor: Actor, @IdParam() id: string) {
     return this.customers.eraseCustomer(actor, id);
