@@ -14,7 +14,8 @@
 }
 
 .hero h1 {
-  font-size: clamp(2rem, 1.2rem + 2.4vw, 3.125rem);
+  font-size: clamp(2rem, 1rem + 2.4vw, 3rem);
+  text-wrap: balance;
   line-height: 1.14;
 }
 
@@ -81,7 +82,7 @@
 
 @media (min-width: 900px) {
   .hero {
-    grid-template-columns: 1.1fr 1fr;
+    grid-template-columns: 1.25fr 1fr;
   }
 
   .visit {

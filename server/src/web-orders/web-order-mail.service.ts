@@ -43,6 +43,7 @@ export class WebOrderMailService {
       button: confirmationToken
         ? {label: 'Confirm your reservation', url: `${orderUrl}?confirmation=${confirmationToken}`}
         : {label: `View order ${order.number}`, url: orderUrl},
+      notes: confirmationToken ? ['If you didn’t ask for this, ignore this e-mail and nothing will be reserved.'] : [],
     });
     await this.mail.enqueueMail(manager, mail);
   }

@@ -13,6 +13,12 @@ import {getShopPath} from './website-paths.js';
 
 const FEATURED_BOOK_COUNT = 3;
 
+/** Avoids two generated covers of one colour side by side. */
+function selectFeaturedBooks(books: ReturnType<typeof buildBookModel>[]) {
+  const booksByCover = new Map(books.map(book => [book.cover.picture?.small ?? book.cover.background, book]));
+  return [...booksByCover.values()].slice(0, FEATURED_BOOK_COUNT);
+}
+
 function buildShopStructuredData({shop, settings, publicUrl}: Visit): object {
   return {
     '@context': 'https://schema.org',
@@ -55,7 +61,7 @@ export class HomeController {
       structuredData: buildShopStructuredData(visit),
       nextOpening: describeNextOpening(settings.openingHours, now),
       openingDays: listOpeningDays(settings.openingHours, now),
-      featuredBooks: newBooks.slice(0, FEATURED_BOOK_COUNT),
+      featuredBooks: selectFeaturedBooks([...newBooks, ...popularBooks]),
       popularBooks,
       newBooks,
     });

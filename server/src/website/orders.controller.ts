@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import {isActionAllowed} from '../domain/web-orders.js';
 import {CheckoutService, isCancellableByShopper, isConfirmable} from '../web-orders/checkout.service.js';
 import {OnlinePaymentsService} from '../web-orders/online-payments.service.js';
-import {describeOrder} from '../web-orders/web-order-messages.js';
+import {describeOrder, describeSurplusPayment} from '../web-orders/web-order-messages.js';
 import type {WebOrder} from '../web-orders/web-order.entity.js';
 import {buildCoverModel} from './book-models.js';
 import {buildRefusedForm, formValuesSchema, type FormState} from './forms.js';
@@ -26,6 +26,11 @@ const PAYMENT_ALERTS_BY_CODE = {
   WEB_ORDER_STATUS_CHANGED: 'This order is no longer waiting for payment.',
   GATEWAY_UNAVAILABLE: UNAVAILABLE_ALERT,
 };
+
+/** Also true of an order that was cancelled unpaid, whose payment may still arrive. */
+function isAwaitingGateway({paymentMethod, paymentRef}: WebOrder): boolean {
+  return paymentMethod === 'online' && paymentRef === null;
+}
 
 function isBasketPaidFor({basket}: Visit, order: WebOrder): boolean {
   const isOrdered = ({titleId, qty}: Visit['basket'][number]) =>
@@ -52,7 +57,7 @@ export class OrdersController {
     @Query({schema: formValuesSchema}) {confirmation = '', payment}: FormValues,
   ): Promise<string> {
     let order = await this.checkout.getOrderByToken(visit.shop, token);
-    if (order.paymentMethod === 'online' && order.paymentRef === null) {
+    if (isAwaitingGateway(order)) {
       await this.limits.consumeGatewayCall(visit);
       await this.payments.reconcileOrder(order.id);
       order = await this.checkout.getOrderByToken(visit.shop, token);
@@ -100,14 +105,14 @@ export class OrdersController {
     const titles = await this.catalogue.listTitlesById(shop.id, titleIds);
     const getCoverId = (titleId: string) => titles.find(title => title.id === titleId)?.coverId ?? null;
     const isPayable = isActionAllowed(order, 'payOnline');
-    const attempt = isPayable ? await this.payments.findLatestAttempt(order.id) : null;
-    const isProcessing = attempt?.status === 'processing' || attempt?.status === 'review';
+    const attempt = isAwaitingGateway(order) ? await this.payments.findLatestAttempt(order.id) : null;
+    const isProcessing = isPayable && (attempt?.status === 'processing' || attempt?.status === 'review');
     return this.renderer.renderPage(visit, {
       view: 'order',
       title: `Order ${order.number}`,
       order,
       orderPath: getOrderPath(order),
-      message: describeOrder(order),
+      message: order.status === 'cancelled' && attempt?.paymentId ? describeSurplusPayment(order) : describeOrder(order),
       steps: listProgressSteps(order),
       lines: order.lines.map(line => ({
         ...line,
@@ -119,7 +124,7 @@ export class OrdersController {
       canPay: isPayable && !isProcessing,
       needsConfirmation: isActionAllowed(order, 'confirm'),
       canCancel: isCancellableByShopper(order) && !isProcessing,
-      alert: attempt?.status === 'failed' && DECLINED_ALERT,
+      alert: isPayable && attempt?.status === 'failed' && DECLINED_ALERT,
       ...extras,
     });
   }

@@ -114,6 +114,14 @@ describe('paying online', () => {
     expect(retry.headers.location).toMatch(/_2$/);
   });
 
+  it('tells a shopper who pays for a cancelled order of the refund', async () => {
+    const {paymentId, returnPath} = await startPayment();
+    await shopper.submitForm(`${returnPath}/cancellation`);
+    server.gateway.setPaymentStatus(paymentId, 'succeeded');
+
+    expect((await shopper.get(returnPath)).text).toContain('We are refunding £10.00');
+  });
+
   it('explains an unreachable gateway', async () => {
     server.gateway.isFailing = true;
 
