@@ -223,3 +223,9 @@ main {
     margin: 0;
   }
 }
+
+@media (max-width: 420px) {
+  .basket-link .icon {
+    display: none;
+  }
+}

@@ -112,7 +112,8 @@ export class OrdersController {
       title: `Order ${order.number}`,
       order,
       orderPath: getOrderPath(order),
-      message: order.status === 'cancelled' && attempt?.paymentId ? describeSurplusPayment(order) : describeOrder(order),
+      message:
+        order.status === 'cancelled' && attempt?.paymentId ? describeSurplusPayment(order) : describeOrder(order),
       steps: listProgressSteps(order),
       lines: order.lines.map(line => ({
         ...line,
