@@ -49,7 +49,7 @@ function SaleOverview({details: {sale, returns, customerEmail}}: {details: SaleD
       )}
       <ReceiptCard receipt={receipt} />
       <View className="gap-3">
-        {isPaid && <ReceiptActions receipt={receipt} />}
+        {sale.receiptNo !== null && <ReceiptActions receipt={receipt} />}
         {isPaid && <SaleReceiptOptions receipt={receipt} saleClientId={sale.clientId} customerEmail={customerEmail} />}
         <VoidSaleButton sale={sale} />
       </View>
