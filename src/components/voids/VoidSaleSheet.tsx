@@ -21,7 +21,7 @@ const WORDING = {
   void: {title: 'Void this sale?', message: 'Every payment is given back and the books go back into stock.'},
   abandon: {title: 'Cancel this sale?', message: 'Everything paid so far is given back.'},
   refund: {title: 'Money to pay back', message: 'The shop is holding money that belongs to the customer.'},
-  done: {title: 'Paid back', message: 'The customer is owed nothing more.'},
+  done: {title: 'All recorded', message: 'The shop’s records are up to date.'},
 };
 
 interface VoidSaleSheetProps {
