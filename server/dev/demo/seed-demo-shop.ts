@@ -9,6 +9,7 @@ import {seedAccounts} from './seed-accounts.js';
 import {seedCashUps} from './seed-cash-ups.js';
 import {seedCustomers} from './seed-customers.js';
 import {seedOrdering} from './seed-ordering.js';
+import {seedReferenceTitles} from './seed-reference-titles.js';
 import {seedReturns} from './seed-returns.js';
 import {seedSales} from './seed-sales.js';
 import {seedStaff} from './seed-staff.js';
@@ -39,6 +40,7 @@ export async function seedDemoShop(server: DevServer): Promise<Actor> {
   const context: DemoContext = {...server, random: new SeededRandom(1871), owner, actors, titles: [], customers: []};
 
   await seedTitles(context);
+  await seedReferenceTitles(context);
   await seedStaff(context);
   await seedCustomers(context);
   await seedAccounts(context);

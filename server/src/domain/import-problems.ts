@@ -9,7 +9,7 @@ export interface RowProblem {
 
 /** The server writes these into the file of refused rows, and the app shows them. */
 const PROBLEM_MESSAGES = {
-  MISSING_NAME: 'This is blank, and it is needed.',
+  MISSING_NAME: 'Every row needs one, and this row has none.',
   MISSING_PRICE: 'There is no price, and a new title needs one.',
   TOO_LONG: 'This is longer than {detail} characters.',
   NOT_A_NUMBER: '{value} isn’t a number.',

@@ -69,6 +69,8 @@ export class ImportPreviewService {
           if (outcome !== 'refused' && problems.length > 0) job.noticeCount++;
         }
       }
+      // Without statistics on the new rows, every batch would read and sort all that remain.
+      await manager.query('ANALYZE import_row (job_id, row_number, outcome)');
       job.status = 'previewed';
       return manager.save(job);
     });

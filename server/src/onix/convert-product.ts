@@ -92,7 +92,10 @@ function getAuthor(details: OnixElement): string {
     .sort((left, right) => getSequenceNumber(left) - getSequenceNumber(right));
   const groups = CREDITED_ROLES.map(role => selectByCode(contributors, 'ContributorRole', [role]));
   const credited = groups.find(group => group.length > 0) ?? contributors.slice(0, 1);
-  return credited.map(getContributorName).filter(Boolean).join(', ');
+  return credited
+    .map(getContributorName)
+    .filter(name => /\p{L}/u.test(name))
+    .join(', ');
 }
 
 function getPublisher(product: OnixElement): string {

@@ -1,4 +1,5 @@
 import {Controller, Get, Param, Post, Query} from '@nestjs/common';
+import {createReadStream} from 'node:fs';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint} from '../common/endpoint.decorator.js';
 import {IMPORT_LIMITS} from '../domain/imports.js';
@@ -30,7 +31,7 @@ export class OnixController {
     @Query({schema: importOnixSchema}) query: ImportOnixQuery,
     @RequiredFile() file: TemporaryFile,
   ) {
-    return this.onix.importFeed(actor.shop, file.path, query);
+    return this.onix.importFeed(actor.shop, createReadStream(file.path), query);
   }
 
   @Get('count')

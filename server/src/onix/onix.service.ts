@@ -1,5 +1,4 @@
 import {Injectable} from '@nestjs/common';
-import {createReadStream} from 'node:fs';
 import {DataSource, type EntityManager} from 'typeorm';
 import type {Shop} from '../shops/shop.entity.js';
 import {
@@ -38,7 +37,7 @@ export class OnixService {
   constructor(private readonly dataSource: DataSource) {}
 
   /** One transaction, so that a malformed feed changes nothing. It locks nothing that a till uses. */
-  importFeed(shop: Shop, path: string, {defaultCurrency = ''}: ImportOnixQuery): Promise<OnixSummary> {
+  importFeed(shop: Shop, feed: AsyncIterable<Buffer>, {defaultCurrency = ''}: ImportOnixQuery): Promise<OnixSummary> {
     return this.dataSource.transaction(async manager => {
       await manager.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`onix:${shop.id}`]);
       const summary = {
@@ -52,7 +51,7 @@ export class OnixService {
       const defaults = {shopCurrency: shop.currency, currency: defaultCurrency, priceType: DEFAULT_PRICE_TYPE};
       const pending = new Map<string, ReferenceFields | null>();
 
-      for await (const record of readOnixRecords(createReadStream(path))) {
+      for await (const record of readOnixRecords(feed)) {
         if (record.name === 'Header') {
           defaults.currency = record.getText('DefaultCurrencyCode') || defaults.currency;
           defaults.priceType = record.getText('DefaultPriceType', 'DefaultPriceTypeCode') || defaults.priceType;

@@ -38,6 +38,12 @@ describe('importing customers', () => {
     expect(customers).toMatchObject([{creditLimitMinor: 8000, balanceMinor: 1000}]);
   });
 
+  it('refuses a ruled line in place of a name', async () => {
+    const job = await previewFile(owner, 'Name,E-mail\n------\nAda,', {kind: 'customers'});
+
+    expect(job).toMatchObject({createCount: 1, refusedCount: 1});
+  });
+
   it('refuses an invalid e-mail address', async () => {
     const job = await previewFile(owner, 'Name,E-mail\nAda,ada@', {kind: 'customers'});
 

@@ -70,6 +70,8 @@ describe('cells', () => {
     ['EUR', '1.234,50 €', 123450],
     ['EUR', '12,-', 1200],
     ['SEK', '1 234,50 kr', 123450],
+    ['GBP', '1.2505E+03', 125050],
+    ['JPY', '１５００', 1500],
     ['JPY', '¥1,500', 1500],
     ['JOD', '4.250', 4250],
   ])('reads the %s price %s as %i', async (currency, price, priceMinor) => {

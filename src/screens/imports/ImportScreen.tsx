@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/shell/Screen';
+import {useSections} from '../../components/shell/sections';
 import {useLayout} from '../../hooks/useLayout';
 import type {RouteProps} from '../../navigation/types';
 import type {ImportJob} from '../../services/api';
@@ -27,6 +28,7 @@ const STEPS_BY_STATUS: Record<ImportJob['status'], ImportStep> = {
 export function ImportScreen({navigation, route}: RouteProps<'Import'>) {
   const {kind} = route.params;
   const {isPhone} = useLayout();
+  const {openSection} = useSections();
   const {query, job, chooseFile, previewJob, startJob, deleteJob} = useImportJob(kind);
   const [reopenedJobId, setReopenedJobId] = useState<string>();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -55,7 +57,7 @@ export function ImportScreen({navigation, route}: RouteProps<'Import'>) {
           <ResultStep
             job={job}
             onChooseFile={chooseFile}
-            onDone={() => deleteJob(job.id).then(() => navigation.popTo(kind === 'titles' ? 'Inventory' : 'Customers'))}
+            onDone={() => deleteJob(job.id).then(() => openSection(kind === 'titles' ? 'Inventory' : 'Customers'))}
           />
         );
     }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ChipGroup} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
@@ -31,10 +31,15 @@ const FILTER_OPTIONS = createOptions<TitleFilter>({
   archived: 'Archived',
 });
 
+/** Below this, the detail pane leaves no room for three labelled buttons. */
+const LABELLED_ACTIONS_MIN_WIDTH = 1180;
+
 const useTitlePages = createPagedQuery(api.endpoints.listTitles, ['Titles']);
 
 export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
-  const {isPhone} = useLayout();
+  const {isPhone, isWide} = useLayout();
+  const {width} = useWindowDimensions();
+  const hasNarrowHeader = isPhone || (isWide && width < LABELLED_ACTIONS_MIN_WIDTH);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<TitleFilter>('all');
   const canPublish = usePermission('website:write');
@@ -77,10 +82,10 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
             variant="secondary"
             icon="clipboard-check-outline"
             label="Stocktake"
-            isIconOnly={isPhone}
+            isIconOnly={hasNarrowHeader}
             onPress={() => navigation.navigate('Stocktakes')}
           />
-          <ImportButton kind="titles" label="Import" isIconOnly={isPhone} />
+          {!isPhone && <ImportButton kind="titles" label="Import" isIconOnly={hasNarrowHeader} />}
           <Button icon="plus" label="Add title" isIconOnly={isPhone} onPress={openAddTitle} />
         </>
       }

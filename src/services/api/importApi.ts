@@ -2,6 +2,7 @@ import {BYTES_PER_MEGABYTE, IMPORT_LIMITS, type ImportKind} from '#domain/import
 import type {PickedFile} from '../../platform/Files';
 import type {ApiError} from './apiError';
 import {baseApi} from './baseApi';
+import {createFileBody} from './createFileBody';
 import type {ImportJob, OnixSummary, PreviewImportApiArg} from './generated/endpoints';
 import {createImportResponse, importOnixResponse, previewImportResponse} from './generated/zod.gen';
 
@@ -10,12 +11,6 @@ const FILE_TIMEOUT_MS = 600_000;
 export interface CsvRequest {
   path: string;
   params?: Record<string, string | undefined>;
-}
-
-function createFileForm(file: PickedFile): FormData {
-  const form = new FormData();
-  form.append('file', file.formDataPart);
-  return form;
 }
 
 /** Throws what the server would, without sending the file first. */
@@ -33,7 +28,7 @@ export const importApi = baseApi.injectEndpoints({
         url: '/imports',
         method: 'POST',
         params: {kind},
-        body: createFileForm(file),
+        body: createFileBody(file),
         timeout: FILE_TIMEOUT_MS,
       }),
       responseSchema: createImportResponse,
@@ -53,7 +48,7 @@ export const importApi = baseApi.injectEndpoints({
         url: '/reference-titles/onix',
         method: 'POST',
         params: {defaultCurrency},
-        body: createFileForm(file),
+        body: createFileBody(file),
         timeout: FILE_TIMEOUT_MS,
       }),
       responseSchema: importOnixResponse,

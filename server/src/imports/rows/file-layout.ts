@@ -17,6 +17,7 @@ const PRODUCT_FIELDS: ImportField[] = [
   'archived',
 ];
 const VARIANT_FIELDS: ImportField[] = ['priceMinor', 'isbn', 'barcode', 'sku'];
+const MULTILINE_FIELDS: ImportField[] = ['description', 'address', 'notes'];
 /** What systems call the only variant of a product. */
 const DEFAULT_VARIANT_NAME = /^(regular|default|default title)$/i;
 
@@ -50,7 +51,9 @@ export class FileLayout {
     const index = this.mapping[field];
     if (index === undefined) return '';
     const cell = unescapeFormula(cells[index]?.trim() ?? '');
-    return this.replacements.get(field)?.get(cell.toLowerCase()) ?? (this.source?.isVerbatim ? cell : cell.normalize());
+    if (this.source?.isVerbatim) return cell;
+    const text = MULTILINE_FIELDS.includes(field) ? cell : cell.replace(/[\s\p{Cc}]+/gu, ' ');
+    return this.replacements.get(field)?.get(text.toLowerCase()) ?? text.normalize();
   }
 
   getVariantNames(cells: string[]): string[] {

@@ -16,14 +16,22 @@ export interface Decimal {
 }
 
 const MAX_NUMBER_LENGTH = 60;
+const EXPANDED_DECIMAL_COUNT = 6;
 const CURRENCY_CODES = new Set(currencyCodes.codes());
 /** One separator before exactly three digits, as in `1,234`. */
 const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** Rewrites `1.25E+3` as `1250.000000`, keeping its decimal separator. */
+function expandExponent(text: string): string {
+  if (!/^-?\d+([.,]\d+)?E[+-]?\d{1,2}$/i.test(text)) return text;
+  const expanded = Number(text.replace(',', '.')).toFixed(EXPANDED_DECIMAL_COUNT);
+  return text.includes(',') ? expanded.replace('.', ',') : expanded;
+}
+
 /** Separates sign, digits and unit. It accepts `(12.50)`, `12.50-`, `12,-`, `1 234,50` and `1'234.50`. */
 export function splitNumber(cell: string): NumberText | null {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
-  const text = cell
+  const text = expandExponent(cell.normalize('NFKC'))
     .replace(/^'/, '')
     .replace(/[−–]/g, '-')
     .replace(/(?<=\d)[.,]-+/, '')

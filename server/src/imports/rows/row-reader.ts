@@ -20,7 +20,9 @@ const MAX_QUOTED_LENGTH = 60;
 const YES_PATTERN = /^(y|yes|true|1|x|ja|oui|wahr|vrai)$/i;
 const NO_PATTERN = /^(n|no|false|0|nein|non|falsch|faux)$/i;
 /** What people and databases write in an optional cell that has no value. */
-const PLACEHOLDER_PATTERN = /^([-–—]|n\/a|na|null|none|nan)$/i;
+const PLACEHOLDER_PATTERN = /^([-–—]|n\/a|na|null|none)$/i;
+/** Blank, or a line drawn across a report. */
+const RULE_PATTERN = /^[-=_*`~\s]*$/;
 const TOTAL_PATTERN = /^(grand |sub-?)?totals?:?$/i;
 
 export interface RowContext {
@@ -77,7 +79,7 @@ export class RowReader {
 
   /** Reads the text that identifies a record, which is neither optional nor shortened. */
   readName(field: ImportField, maxLength: number, text: string): string | undefined {
-    if (text === '') return this.addError('MISSING_NAME', field);
+    if (RULE_PATTERN.test(text) && (text === '' || !this.isVerbatim)) return this.addError('MISSING_NAME', field);
     return text.length > maxLength ? this.addError('TOO_LONG', field, maxLength) : text;
   }
 
@@ -129,7 +131,7 @@ export class RowReader {
     field: ImportField,
     isValidUnit: (unit: string) => boolean,
     fallbackSeparator?: DecimalSeparator,
-  ): (NumberText & Decimal) | undefined {
+  ): (Omit<NumberText, 'digits'> & Decimal) | undefined {
     const cell = this.getValueCell(field);
     if (cell === '') return undefined;
     const text = splitNumber(cell);
@@ -137,7 +139,8 @@ export class RowReader {
     const {layout, profile} = this.context;
     const decimal = parseDecimal(text.digits, profile.decimalSeparator ?? (layout.source ? '.' : fallbackSeparator));
     if (decimal === 'ambiguous') return this.addError('AMBIGUOUS_NUMBER', field);
-    return decimal ? {...text, ...decimal} : this.addError('NOT_A_NUMBER', field);
+    if (!decimal) return this.addError('NOT_A_NUMBER', field);
+    return {isNegative: text.isNegative, unit: text.unit, whole: decimal.whole, fraction: decimal.fraction};
   }
 
   private applySign(
