@@ -130,6 +130,7 @@ describe('refused files', () => {
     ['IMPORT_EMPTY', 'a header alone', 'Title,Price\n'],
     ['IMPORT_UNREADABLE', 'binary data', '\x89PNG\0\0'],
     ['IMPORT_UNREADABLE', 'a truncated workbook', buildWorkbook('').subarray(0, 100)],
+    ['IMPORT_UNREADABLE', 'a workbook with malformed XML', buildWorkbook('<row><c')],
     ['IMPORT_UNMATCHED_QUOTE', 'an unclosed quote', 'Title,Price\n"Emma,1\nPersuasion,2'],
     ['IMPORT_TOO_MANY_ROWS', 'one row too many', `Title,Price\n${'A,1\n'.repeat(IMPORT_LIMITS.rowCount + 1)}`],
     [

@@ -1,18 +1,22 @@
-import {Unzip, UnzipInflate} from 'fflate';
+import {Unzip, UnzipInflate, unzipSync} from 'fflate';
+import {once} from 'node:events';
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-import readWorkbookSheets from 'read-excel-file/node';
+import {Worker} from 'node:worker_threads';
 import {ApiError, BadRequestError} from '../../common/errors.js';
 import {BYTES_PER_MEGABYTE, IMPORT_LIMITS} from '../../domain/imports.js';
 import {assertTableSize, isBlankRow, type TableRow} from './table.js';
 
-/** Deflate expands by at most about 1,000, so one slice stays below 20 MB. */
-const SLICE_BYTE_COUNT = 16 * 1024;
-/** The precision that a spreadsheet displays. Further digits are floating-point error. */
-const SIGNIFICANT_DIGIT_COUNT = 15;
+/** Deflate expands by at most about 1,000, so one slice stays below 5 MB. */
+const SLICE_BYTE_COUNT = 4 * 1024;
 const MAX_SHEET_ROW_NUMBER = 1_048_576;
 /** Matches the start tag of a row, or of a cell that has content, and captures its column and row. */
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:c|row)\s[^<>]*?\br=["']([A-Z]*)(\d+)["'][^<>]*(?<!\/)>/g;
 const MAX_TAG_LENGTH = 200;
+
+interface ParsedSheet {
+  name: string;
+  cells: string[][];
+}
 
 export function isZipArchive(bytes: Buffer): boolean {
   return bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
@@ -47,8 +51,20 @@ function createSheetSizeCheck(): (data: Uint8Array) => void {
   };
 }
 
+/** Reads only the archive's directory, which refuses most oversized workbooks at once. */
+function assertListedSize(bytes: Buffer): void {
+  let byteCount = 0;
+  unzipSync(bytes, {
+    filter(entry) {
+      byteCount += entry.originalSize;
+      assertExpandedSize(byteCount);
+      return false;
+    },
+  });
+}
+
 /** Inflates the archive without keeping it. The workbook reader has no limits, and allocates every sheet whole. */
-async function assertWorkbookSize(bytes: Buffer): Promise<void> {
+async function assertInflatedSize(bytes: Buffer): Promise<void> {
   let declaredByteCount = 0;
   let inflatedByteCount = 0;
   const archive = new Unzip(entry => {
@@ -70,10 +86,11 @@ async function assertWorkbookSize(bytes: Buffer): Promise<void> {
   }
 }
 
-function formatCell(value: unknown): string {
-  if (typeof value === 'number') return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)));
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
-  return typeof value === 'string' || typeof value === 'boolean' ? String(value) : '';
+/** The workbook reader is synchronous, and would stall every request for seconds on a large file. */
+async function parseInWorker(bytes: Buffer): Promise<ParsedSheet[]> {
+  const worker = new Worker(new URL('./workbook-worker.js', import.meta.url), {workerData: bytes});
+  const [sheets] = (await once(worker, 'message')) as [ParsedSheet[]];
+  return sheets;
 }
 
 export interface Sheet {
@@ -84,13 +101,12 @@ export interface Sheet {
 /** Returns the non-blank rows of each sheet of an XLSX file. */
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    await assertWorkbookSize(bytes);
-    const sheets = await readWorkbookSheets(bytes);
-    return sheets.map(({sheet, data}) => ({
-      name: sheet,
-      rows: data
-        .map((values, index) => ({rowNumber: index + 1, cells: values.map(formatCell)}))
-        .filter(row => !isBlankRow(row.cells)),
+    assertListedSize(bytes);
+    await assertInflatedSize(bytes);
+    const sheets = await parseInWorker(bytes);
+    return sheets.map(sheet => ({
+      name: sheet.name,
+      rows: sheet.cells.map((cells, index) => ({rowNumber: index + 1, cells})).filter(row => !isBlankRow(row.cells)),
     }));
   } catch (error) {
     if (error instanceof ApiError) throw error;
