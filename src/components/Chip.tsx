@@ -1,5 +1,6 @@
 import {Pressable, ScrollView, View} from 'react-native';
 import type {ColorToken} from '../theme/ThemeScope';
+import {formatNumber} from '../utils/text';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -25,6 +26,14 @@ export function Chip({label, icon, iconColor, isSelected = false, onPress}: Chip
       </Text>
     </Pressable>
   );
+}
+
+/** Adds each option's count to its label, once `counts` has loaded. */
+export function appendCounts<Value extends string>(
+  options: readonly {value: Value; label: string}[],
+  counts: Record<NoInfer<Value>, number> | undefined,
+) {
+  return options.map(({value, label}) => ({value, label: counts ? `${label} ${formatNumber(counts[value])}` : label}));
 }
 
 interface ChipGroupProps<Value> {

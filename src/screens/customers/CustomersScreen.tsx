@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Button} from '../../components/Button';
-import {ChipGroup} from '../../components/Chip';
+import {appendCounts, ChipGroup} from '../../components/Chip';
 import {CustomerRow} from '../../components/CustomerRow';
 import {EmptyState} from '../../components/EmptyState';
 import {createOptions} from '../../components/form/SelectField';
@@ -13,7 +13,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useLayout} from '../../hooks/useLayout';
 import type {RouteProps} from '../../navigation/types';
 import {useCountCustomersQuery} from '../../services/api';
-import {formatCount, formatNumber} from '../../utils/text';
+import {formatCount} from '../../utils/text';
 import {ImportButton} from '../imports/components/ImportButton';
 import {CustomerDetail} from './components/CustomerDetail';
 
@@ -33,10 +33,7 @@ export function CustomersScreen({navigation, route}: RouteProps<'Customers'>) {
   const selectCustomer = (customerId?: string) => navigation.setParams({customerId});
   const openAddCustomer = () => navigation.navigate('AddCustomer');
 
-  const filterOptions = FILTER_OPTIONS.map(({value, label}) => ({
-    value,
-    label: counts ? `${label} ${formatNumber(counts[value])}` : label,
-  }));
+  const filterOptions = appendCounts(FILTER_OPTIONS, counts);
   const emptyState =
     debouncedQuery === '' && filter === 'all' ? (
       <EmptyState

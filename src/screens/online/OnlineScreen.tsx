@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Button} from '../../components/Button';
-import {ChipGroup} from '../../components/Chip';
+import {appendCounts, ChipGroup} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {createOptions} from '../../components/form/SelectField';
 import {PagedList} from '../../components/PagedList';
@@ -12,7 +12,6 @@ import {usePermission} from '../../hooks/useSession';
 import type {RouteProps} from '../../navigation/types';
 import {api, useCountWebOrdersQuery, type WebOrderCounts} from '../../services/api';
 import {createPagedQuery} from '../../services/api/createPagedQuery';
-import {formatNumber} from '../../utils/text';
 import {AttentionBanner} from './components/AttentionBanner';
 import {NoOrdersState} from './components/NoOrdersState';
 import {WebOrderDetail} from './components/WebOrderDetail';
@@ -45,10 +44,7 @@ export function OnlineScreen({navigation, route}: RouteProps<'Online'>) {
   const selectOrder = (orderId?: string) => navigation.setParams({orderId});
   const openSettings = () => navigation.navigate('WebsiteSettings');
 
-  const filterOptions = FILTER_OPTIONS.map(({value, label}) => ({
-    value,
-    label: counts ? `${label} ${formatNumber(counts[value])}` : label,
-  }));
+  const filterOptions = appendCounts(FILTER_OPTIONS, counts);
 
   function renderEmptyState() {
     if (counts?.all === 0) return <NoOrdersState onOpenSettings={canManageWebsite ? openSettings : undefined} />;
