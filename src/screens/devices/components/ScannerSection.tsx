@@ -1,11 +1,8 @@
-import {useState} from 'react';
 import {FormSection} from '../../../components/form/FormLayout';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
-import {HardwareScanner} from '../../../components/scanner/HardwareScanner';
 
-export function ScannerSection() {
-  const [lastCode, setLastCode] = useState<string>();
+export function ScannerSection({lastCode}: {lastCode: string | undefined}) {
   return (
     <FormSection title="Barcode scanner">
       <ListRow
@@ -14,7 +11,6 @@ export function ScannerSection() {
         subtitle={lastCode ? `It read ${lastCode}` : 'A USB or Bluetooth scanner in keyboard mode needs no setup.'}
         leading={<IconTile icon="barcode-scan" tone={lastCode ? 'success' : 'neutral'} size={48} />}
       />
-      <HardwareScanner onScan={setLastCode} />
     </FormSection>
   );
 }
