@@ -29,6 +29,7 @@ test('two devices count a title, one of them offline across a restart, and a man
   await expect(secondDevice.getField('Barcode reader input')).toBeFocused();
   await secondDevice.page.keyboard.type(`${ISBN}\n${ISBN}\n`);
   await expect(secondDevice.getText(/2 scans saved on this device/)).toBeVisible();
+  await secondDevice.page.waitForRequest(request => request.postDataJSON()?.counts?.[1]?.ageMs > 1000);
   await secondDevice.page.reload();
   await secondDevice.page.unrouteAll();
   await openStocktakes(secondDevice);

@@ -4,7 +4,7 @@ import {parseApiError} from '../../services/api/apiError';
 import type {AppThunk} from '../../store';
 import {formatCount} from '../../utils/text';
 import {toastShown} from '../toast/toastSlice';
-import {countsRemoved} from './stocktakeSlice';
+import {countsRemoved, sendFailed} from './stocktakeSlice';
 
 /** Sends one batch of a stocktake's pending counts. After a failure they stay pending, unless the stocktake is closed. */
 export function sendPendingCounts(stocktakeId: string): AppThunk<Promise<void>> {
@@ -35,6 +35,8 @@ export function sendPendingCounts(stocktakeId: string): AppThunk<Promise<void>> 
       dispatch(countsRemoved({clientIds: pendingCounts.map(count => count.clientId), lastTotal: null}));
       const message = `The stocktake ended before ${formatCount(pendingCounts.length, 'scan')} from this device arrived`;
       dispatch(toastShown({message, tone: 'warning'}));
+    } else {
+      dispatch(sendFailed());
     }
   };
 }

@@ -19,9 +19,10 @@ interface StocktakeState {
   pendingCounts: PendingCount[];
   /** The server's total for the title that this device sent last. */
   lastTotal: {stocktakeId: string; titleId: string; countedQty: number} | null;
+  hasSendFailed: boolean;
 }
 
-const initialState: StocktakeState = {pendingCounts: [], lastTotal: null};
+const initialState: StocktakeState = {pendingCounts: [], lastTotal: null, hasSendFailed: false};
 
 export const stocktakeSlice = createSlice({
   name: 'stocktake',
@@ -40,11 +41,15 @@ export const stocktakeSlice = createSlice({
     ) => ({
       pendingCounts: state.pendingCounts.filter(count => !payload.clientIds.includes(count.clientId)),
       lastTotal: payload.lastTotal,
+      hasSendFailed: false,
     }),
+    sendFailed(state) {
+      state.hasSendFailed = true;
+    },
   },
 });
 
-export const {countAdded, countsRemoved} = stocktakeSlice.actions;
+export const {countAdded, countsRemoved, sendFailed} = stocktakeSlice.actions;
 
 export function applyCounts(countedQty: number, counts: Count[]): number {
   return Math.max(

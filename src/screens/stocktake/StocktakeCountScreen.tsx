@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {BookCover} from '../../components/BookCover';
 import {Button} from '../../components/Button';
@@ -14,8 +14,7 @@ import {TitlePickerSheet} from '../../components/TitlePickerSheet';
 import {useShopSync} from '../../context/ShopSyncContext';
 import {countAdded} from '../../features/stocktake/stocktakeSlice';
 import {useLayout} from '../../hooks/useLayout';
-import {useOfflineReason} from '../../hooks/useOfflineReason';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/types';
 import {api, useGetStocktakeQuery} from '../../services/api';
 import {createPagedQuery} from '../../services/api/createPagedQuery';
@@ -25,16 +24,13 @@ import {CurrentTitleCard, type CurrentTitle} from './components/CurrentTitleCard
 import {getStocktakeName} from './getStocktakeName';
 import {useCountSync, usePendingCounts} from './usePendingCounts';
 
-/** More unsent scans than this while online means that sending is failing. */
-const PENDING_WARNING_COUNT = 5;
-
 const useCountedTitlePages = createPagedQuery(api.endpoints.listCountedTitles, ['Stocktakes']);
 
 function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route']['params']) {
   const dispatch = useAppDispatch();
   const {isWide} = useLayout();
   const {catalogue} = useShopSync();
-  const isOffline = useOfflineReason() !== undefined;
+  const hasSendFailed = useAppSelector(state => state.stocktake.hasSendFailed);
   const countedTitlesQuery = useCountedTitlePages({id: stocktakeId});
   const {length: pendingCount} = usePendingCounts(stocktakeId);
   const [currentTitle, setCurrentTitle] = useState<CurrentTitle>();
@@ -61,7 +57,7 @@ function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route'][
   return (
     <View className={`flex-1 ${isWide ? 'flex-row gap-6' : 'gap-3'}`}>
       <HardwareScanner onScan={countCode} />
-      <View className={`gap-3 ${isWide ? 'flex-1' : ''}`}>
+      <ScrollView keyboardShouldPersistTaps="handled" className={isWide ? 'flex-1' : 'grow-0'} contentContainerClassName="grow gap-3">
         <CountProgress stocktakeId={stocktakeId} />
         <View className="flex-row gap-3">
           <Button
@@ -101,14 +97,14 @@ function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route'][
             message="Each scan adds one. For a pile, scan once and tap the number."
           />
         )}
-        {pendingCount > (isOffline ? 0 : PENDING_WARNING_COUNT) && (
+        {hasSendFailed && pendingCount > 0 && (
           <Banner
             tone="warning"
             icon="cloud-upload-outline"
             message={`${formatCount(pendingCount, 'scan')} saved on this device. Stay in Stocktake to send.`}
           />
         )}
-      </View>
+      </ScrollView>
       <View className="flex-1 gap-3">
         <PagedList
           query={countedTitlesQuery}
