@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -29,6 +30,7 @@ const useCountedTitlePages = createPagedQuery(api.endpoints.listCountedTitles, [
 function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route']['params']) {
   const dispatch = useAppDispatch();
   const {isWide} = useLayout();
+  const isFocused = useIsFocused();
   const {catalogue} = useShopSync();
   const hasSendFailed = useAppSelector(state => state.stocktake.hasSendFailed);
   const countedTitlesQuery = useCountedTitlePages({id: stocktakeId});
@@ -57,7 +59,10 @@ function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route'][
   return (
     <View className={`flex-1 ${isWide ? 'flex-row gap-6' : 'gap-3'}`}>
       <HardwareScanner onScan={countCode} />
-      <ScrollView keyboardShouldPersistTaps="handled" className={isWide ? 'flex-1' : 'grow-0'} contentContainerClassName="grow gap-3">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className={isWide ? 'flex-1' : 'grow-0'}
+        contentContainerClassName="grow gap-3">
         <CountProgress stocktakeId={stocktakeId} />
         <View className="flex-row gap-3">
           <Button
@@ -77,7 +82,7 @@ function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route'][
         </View>
         {isCameraOn && (
           <View className={isWide ? 'h-80' : 'h-52'}>
-            <CameraScanner onScan={countCode} />
+            {isFocused && !isSearching && <CameraScanner onScan={countCode} />}
           </View>
         )}
         <Banner message={scanError} />

@@ -4,6 +4,7 @@ import {LIMITS} from '#domain/limits';
 import {REVIEW_GROUPS, type ReviewGroup} from '#domain/stocktakes';
 import {Badge} from '../../components/Badge';
 import {ChipGroup} from '../../components/Chip';
+import {DetailRow} from '../../components/DetailRow';
 import {EmptyState} from '../../components/EmptyState';
 import {KeypadSheet} from '../../components/KeypadSheet';
 import {PagedList} from '../../components/PagedList';
@@ -12,6 +13,7 @@ import {Screen} from '../../components/shell/Screen';
 import {StatTile} from '../../components/StatTile';
 import {countAdded} from '../../features/stocktake/stocktakeSlice';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useLayout} from '../../hooks/useLayout';
 import {useAppDispatch} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/types';
 import {api, useGetStocktakeQuery, useGetStocktakeReviewQuery, type ReviewLine} from '../../services/api';
@@ -33,6 +35,7 @@ const useReviewLinePages = createPagedQuery(api.endpoints.listStocktakeReviewLin
 export function StocktakeReviewScreen({navigation, route: {params}}: RouteProps<'StocktakeReview'>) {
   const {stocktakeId} = params;
   const dispatch = useAppDispatch();
+  const {isPhone} = useLayout();
   const {formatMoney} = useFormatters();
   const [group, setGroup] = useState<ReviewGroup>('difference');
   const [recountLine, setRecountLine] = useState<ReviewLine | null>(null);
@@ -65,8 +68,9 @@ export function StocktakeReviewScreen({navigation, route: {params}}: RouteProps<
                 value={formatMoney(summary.surplusValue)}
                 color={summary.surplusValue > 0 ? 'success' : undefined}
               />
-              <StatTile label="Not counted" value={formatMoney(summary.uncountedValue)} />
+              {!isPhone && <StatTile label="Not counted" value={formatMoney(summary.uncountedValue)} />}
             </View>
+            {isPhone && <DetailRow label="Not counted" value={formatMoney(summary.uncountedValue)} />}
             <ChipGroup
               options={REVIEW_GROUPS.filter(value => value !== 'elsewhere' || summary.titleCounts.elsewhere > 0).map(
                 value => ({
