@@ -34,7 +34,8 @@ async function renderOrdering(responses = {}, options = {}) {
     'GET /purchase-orders': buildPage([sentOrder]),
     'GET /purchase-orders/order-1': sentOrder,
   };
-  for (const [route, response] of Object.entries({...defaultResponses, ...responses})) server.setResponse(route, response);
+  for (const [route, response] of Object.entries({...defaultResponses, ...responses}))
+    server.setResponse(route, response);
   await renderSignedInApp({server, titles: [title], ...options});
   await openSection('Ordering');
   return server;
@@ -71,7 +72,9 @@ describe('Ordering', () => {
   it('sends an excess delivery again after a confirmation, with the same clientId', async () => {
     const server = await renderOrdering({
       [DELIVERY_ROUTE]: ({body}) =>
-        body.isExcessConfirmed ? {qty: 2, purchaseOrder: sentOrder, allocations: []} : {statusCode: 409, code: 'DELIVERY_EXCEEDS_ORDER', message: ''},
+        body.isExcessConfirmed
+          ? {qty: 2, purchaseOrder: sentOrder, allocations: []}
+          : {statusCode: 409, code: 'DELIVERY_EXCEEDS_ORDER', message: ''},
     });
     await openReceiveScreen();
     scanCode(ISBN);
@@ -121,7 +124,17 @@ describe('special orders on the Till', () => {
     const reservedTitle = buildTitle({onHand: 1, reserved: 1, priceMinor: 1000});
     const contact = {customerId: null, name: 'Ida Marsh', email: '', phone: '', note: ''};
     const times = {createdAt: TIME, readyAt: TIME, closedAt: null};
-    const order = {id: 'special-1', titleId: reservedTitle.id, title: reservedTitle, qty: 1, reservedQty: 1, status: 'ready', source: 'shop', ...contact, ...times};
+    const order = {
+      id: 'special-1',
+      titleId: reservedTitle.id,
+      title: reservedTitle,
+      qty: 1,
+      reservedQty: 1,
+      status: 'ready',
+      source: 'shop',
+      ...contact,
+      ...times,
+    };
     const {server} = await renderSignedInApp({titles: [reservedTitle]});
     server.setResponse('GET /special-orders', buildPage([order]));
     await pressButton('Special orders');

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {Any} from 'typeorm';
+import {getAvailableStock} from '../../src/domain/stock.js';
 import {PurchaseOrder} from '../../src/purchase-orders/purchase-order.entity.js';
 import {PurchaseOrdersService} from '../../src/purchase-orders/purchase-orders.service.js';
 import {ReceivingService} from '../../src/purchase-orders/receiving.service.js';
@@ -132,5 +133,6 @@ export async function seedOrdering(context: DemoContext): Promise<void> {
   await seedDelivery(context, await seedOrder(context, distributor, distributorBooks.slice(2, 9), 4), 4);
   await seedOrder(context, wholesaler, wholesalerBooks.slice(3, 9), 1);
   await seedOrder(context, stationer, gifts);
-  await seedSupplierReturn(context, distributor, distributorBooks.slice(-4), 2400);
+  const overstockedBooks = distributorBooks.filter(title => getAvailableStock(title) >= 6).slice(0, 4);
+  await seedSupplierReturn(context, distributor, overstockedBooks, 2400);
 }

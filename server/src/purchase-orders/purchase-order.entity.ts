@@ -8,23 +8,16 @@ import {
   OneToMany,
   PrimaryColumn,
   Unique,
-  VirtualColumn,
   type Relation,
 } from 'typeorm';
-import {CheckOneOf, CreatedAtColumn, TimestampColumn} from '../database/columns.js';
+import {CheckOneOf, CreatedAtColumn, LineSumColumn, TimestampColumn} from '../database/columns.js';
 import {PURCHASE_ORDER_STATUSES, type PurchaseOrderStatus} from '../domain/ordering.js';
 import {Shop} from '../shops/shop.entity.js';
 import {Supplier} from '../suppliers/supplier.entity.js';
 import {Delivery} from './delivery.entity.js';
 import {PurchaseOrderLine} from './purchase-order-line.entity.js';
 
-function LineSumColumn(expression: string): PropertyDecorator {
-  return VirtualColumn('bigint', {
-    select: false,
-    query: alias =>
-      `SELECT coalesce(sum(${expression}), 0) FROM purchase_order_line WHERE purchase_order_id = ${alias}.id`,
-  });
-}
+const LINES = ['purchase_order_line', 'purchase_order_id'] as const;
 
 @Entity()
 @Unique(['shopId', 'number'])
@@ -75,16 +68,16 @@ export class PurchaseOrder {
   @OneToMany(() => Delivery, delivery => delivery.purchaseOrder)
   deliveries: Relation<Delivery>[];
 
-  @LineSumColumn('qty_ordered')
+  @LineSumColumn(...LINES, 'qty_ordered')
   qtyOrdered: number;
 
-  @LineSumColumn('qty_received')
+  @LineSumColumn(...LINES, 'qty_received')
   qtyReceived: number;
 
-  @LineSumColumn('greatest(qty_ordered - qty_received, 0)')
+  @LineSumColumn(...LINES, 'greatest(qty_ordered - qty_received, 0)')
   qtyOutstanding: number;
 
   /** At cost, of the ordered copies. */
-  @LineSumColumn('qty_ordered::bigint * unit_cost')
+  @LineSumColumn(...LINES, 'qty_ordered::bigint * unit_cost')
   total: number;
 }

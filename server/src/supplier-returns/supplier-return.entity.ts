@@ -9,22 +9,15 @@ import {
   OneToMany,
   PrimaryColumn,
   Unique,
-  VirtualColumn,
   type Relation,
 } from 'typeorm';
-import {CheckOneOf, CreatedAtColumn, TimestampColumn} from '../database/columns.js';
+import {CheckOneOf, CreatedAtColumn, LineSumColumn, TimestampColumn} from '../database/columns.js';
 import {SUPPLIER_RETURN_STATUSES, type SupplierReturnStatus} from '../domain/ordering.js';
 import {Shop} from '../shops/shop.entity.js';
 import {Supplier} from '../suppliers/supplier.entity.js';
 import {SupplierReturnLine} from './supplier-return-line.entity.js';
 
-function LineSumColumn(expression: string): PropertyDecorator {
-  return VirtualColumn('bigint', {
-    select: false,
-    query: alias =>
-      `SELECT coalesce(sum(${expression}), 0) FROM supplier_return_line WHERE supplier_return_id = ${alias}.id`,
-  });
-}
+const LINES = ['supplier_return_line', 'supplier_return_id'] as const;
 
 /** Unsold copies that go back to a supplier for credit. */
 @Entity()
@@ -74,9 +67,9 @@ export class SupplierReturn {
   @OneToMany(() => SupplierReturnLine, line => line.supplierReturn)
   lines: Relation<SupplierReturnLine>[];
 
-  @LineSumColumn('qty')
+  @LineSumColumn(...LINES, 'qty')
   qty: number;
 
-  @LineSumColumn('qty::bigint * unit_cost')
+  @LineSumColumn(...LINES, 'qty::bigint * unit_cost')
   expectedCredit: number;
 }

@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useState} from 'react';
-import {ConfirmSheet} from '../ConfirmSheet';
+import {DiscardChangesSheet} from './DiscardChangesSheet';
 
 /** Asks before the screen is left while `isActive`. */
 export function UnsavedChangesGuard({isActive}: {isActive: boolean}) {
@@ -10,14 +10,6 @@ export function UnsavedChangesGuard({isActive}: {isActive: boolean}) {
 
   if (!pendingAction) return null;
   return (
-    <ConfirmSheet
-      isDestructive
-      title="Discard changes?"
-      message="What you entered here hasn’t been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
-      onConfirm={() => navigation.dispatch(pendingAction)}
-      onClose={() => setPendingAction(null)}
-    />
+    <DiscardChangesSheet onDiscard={() => navigation.dispatch(pendingAction)} onClose={() => setPendingAction(null)} />
   );
 }

@@ -6,6 +6,7 @@ import {SectionLabel} from '../../../components/SectionLabel';
 import {Skeleton} from '../../../components/Skeleton';
 import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
+import {useLayout} from '../../../hooks/useLayout';
 import {api, useGetTitleQuery, type Title} from '../../../services/api';
 import {createPagedQuery} from '../../../services/api/createPagedQuery';
 import {formatNumber} from '../../../utils/text';
@@ -17,6 +18,8 @@ import {TitleSummary} from './TitleSummary';
 const useMovementPages = createPagedQuery(api.endpoints.listMovements, ['Titles']);
 
 function TitleOverview({title}: {title: Title}) {
+  const {isPhone} = useLayout();
+  const tilePairClass = `flex-row gap-2 ${isPhone ? '' : 'flex-1'}`;
   return (
     <View className="gap-4 pb-2">
       <TitleSummary title={title} />
@@ -24,14 +27,18 @@ function TitleOverview({title}: {title: Title}) {
         <Banner message="More were sold than were in stock. Count the shelf and adjust." icon="flag-outline" />
       )}
       {title.trackStock && (
-        <View className="flex-row gap-2">
-          <StatTile label="On hand" value={formatNumber(title.onHand)} />
-          <StatTile label="Reserved" value={formatNumber(title.reserved)} />
-          <OnOrderTile titleId={title.id} />
-          <StatTile
-            label="Reorder at"
-            value={title.reorderLevel === null ? 'Never' : formatNumber(title.reorderLevel)}
-          />
+        <View className={isPhone ? 'gap-2' : 'flex-row gap-2'}>
+          <View className={tilePairClass}>
+            <StatTile label="On hand" value={formatNumber(title.onHand)} />
+            <StatTile label="Reserved" value={formatNumber(title.reserved)} />
+          </View>
+          <View className={tilePairClass}>
+            <OnOrderTile titleId={title.id} />
+            <StatTile
+              label="Reorder at"
+              value={title.reorderLevel === null ? 'Never' : formatNumber(title.reorderLevel)}
+            />
+          </View>
         </View>
       )}
       <OpenOrderList titleId={title.id} />

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {DiscardChangesSheet} from '../../../components/form/DiscardChangesSheet';
 import {Sheet} from '../../../components/Sheet';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 
@@ -40,17 +40,7 @@ export function FormSheet({form, submitLabel, onClose, children, ...sheetProps}:
       onClose={form.hasUnsavedChanges ? () => setIsConfirming(true) : onClose}>
       {children}
       <Banner message={form.formError} />
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title="Discard changes?"
-          message="What you entered here hasn’t been saved."
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          onConfirm={onClose}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DiscardChangesSheet onDiscard={onClose} onClose={() => setIsConfirming(false)} />}
     </Sheet>
   );
 }

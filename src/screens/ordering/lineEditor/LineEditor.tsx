@@ -131,7 +131,7 @@ export function LineEditor({
             label={submitLabel}
             isLoading={form.isSubmitting || draft.isAdding}
             isDisabled={requestLines.length === 0 || isTooLong}
-            disabledReason={offlineReason}
+            disabledReason={offlineReason ?? (supplier ? undefined : 'Choose a supplier first')}
             onPress={form.submitForm}
           />
         </View>

@@ -41,7 +41,9 @@ function OrderView({order}: {order: PurchaseOrder}) {
       <View className="flex-row gap-2">
         <StatTile label="Ordered" value={formatNumber(order.qtyOrdered)} />
         {order.status !== 'draft' && <StatTile label="Received" value={formatNumber(order.qtyReceived)} />}
-        <StatTile label="At cost" value={formatMoney(order.total)} />
+        <View className="w-[43%] flex-row">
+          <StatTile label="At cost" value={formatMoney(order.total)} />
+        </View>
       </View>
       <OrderActions order={order} />
       {order.note ? <Text color="textSecondary">{order.note}</Text> : null}

@@ -58,7 +58,10 @@ function describeOrderLine({title, qty, outstandingQty}: DraftLine): LineDescrip
   if (outstandingQty === undefined) return {subtitle, badges: [{tone: 'warning', label: 'Not on this order'}]};
   if (qty > outstandingQty) return {subtitle, badges: [{tone: 'warning', label: `${qty - outstandingQty} too many`}]};
   if (qty === outstandingQty) return {subtitle, badges: [{tone: 'success', label: 'All here'}]};
-  return {subtitle, badges: [{tone: 'primary', label: `${outstandingQty} due`}]};
+  return {
+    subtitle,
+    badges: [{tone: 'primary', label: qty === 0 ? `${outstandingQty} due` : `${qty} of ${outstandingQty}`}],
+  };
 }
 
 function DeliveryForm({order, onFinished}: {order?: PurchaseOrder; onFinished: (orderId: string) => void}) {
@@ -99,7 +102,7 @@ function DeliveryForm({order, onFinished}: {order?: PurchaseOrder; onFinished: (
       <LineEditor
         draft={draft}
         form={form}
-        supplier={supplier}
+        supplier={supplier ?? order?.supplier}
         isSaved={Boolean(result)}
         describeLine={line => (order ? describeOrderLine(line) : {...describeOrderLine(line), badges: []})}
         emptyMessage="Scan each copy in the box. If you sent an order for these, open that order and choose Receive instead."

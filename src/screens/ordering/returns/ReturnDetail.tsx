@@ -13,9 +13,9 @@ import {useShop} from '../../../hooks/useSession';
 import {useShareFile} from '../../../hooks/useShareFile';
 import {useCancelSupplierReturnMutation, useGetSupplierReturnQuery, type SupplierReturn} from '../../../services/api';
 import {createReturnsNotePdf} from '../../../services/documents/supplierDocuments';
-import {formatNumber, joinDetails} from '../../../utils/text';
+import {joinDetails} from '../../../utils/text';
 import {DocumentDetail} from '../components/DocumentViews';
-import {RETURN_BADGES} from '../orderingText';
+import {formatCopies, RETURN_BADGES} from '../orderingText';
 import {CreditSheet, ShipReturnSheet} from './ReturnSheets';
 
 function ReturnActions({supplierReturn}: {supplierReturn: SupplierReturn}) {
@@ -100,7 +100,7 @@ function ReturnView({supplierReturn}: {supplierReturn: SupplierReturn}) {
   return (
     <DocumentDetail
       heading={`Return ${number}`}
-      subheading={`${supplier.name}\n${details}`}
+      subheading={`${joinDetails(supplier.name, formatCopies(qty))}\n${details}`}
       badge={RETURN_BADGES[status]}
       lines={supplierReturn.lines}
       renderQty={line => (
@@ -109,8 +109,7 @@ function ReturnView({supplierReturn}: {supplierReturn: SupplierReturn}) {
         </Text>
       )}>
       <View className="flex-row gap-2">
-        <StatTile label="Copies" value={formatNumber(qty)} />
-        <StatTile label="Expected" value={formatMoney(expectedCredit)} />
+        <StatTile label="Credit expected" value={formatMoney(expectedCredit)} />
         {shippedAt && (
           <StatTile
             label="Credited"
