@@ -3,9 +3,12 @@ import {captureScreen, test} from './support';
 test('staff and PINs', async ({device, demoOwner}) => {
   await demoOwner.post('/staff', {name: 'Wilhelmina Featherstonehaugh', email: 'w@example.com', role: 'bookseller'});
   await device.signIn(demoOwner);
+  // The rail's button is replaced by the header's as the window narrows, which closes its sheet.
+  await device.page.setViewportSize({width: 390, height: 844});
   await device.pressButton(/^Signed in as/);
-  await captureScreen(device, 'switch-staff');
+  await device.page.screenshot({path: 'screenshots/switch-staff.phone.light.png', animations: 'disabled'});
   await device.pressButton('Close');
+  await device.page.setViewportSize({width: 1280, height: 800});
   await device.openSection('Settings');
   await device.pressButton(/^Staff/);
   await captureScreen(device, 'staff');

@@ -2,7 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createMemoryStorage} from '../../dev/standIns/createMemoryStorage';
 import {buildPage, buildTitle} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
-import {fillField, pressButton, renderSignedInApp} from '../support/renderApp';
+import {fillField, pressButton, renderApp, renderSignedInApp} from '../support/renderApp';
 
 const ISBN = '9780306406157';
 
@@ -54,6 +54,20 @@ describe('The sale queue on screen', () => {
     await pressButton('Sign out now');
 
     expect(await screen.findByText(/2 sales are waiting on this device. Sign in to Test Books/)).toBeOnTheScreen();
+  });
+});
+
+describe('Starting without a connection', () => {
+  it('scans a title from the stored catalogue', async () => {
+    const {server, services} = await renderSignedInApp({titles: [buildTitle({isbn: ISBN, priceMinor: 1000})]});
+    screen.unmount();
+    server.isReachable = false;
+    renderApp(services);
+    await screen.findByText('Offline: cash only');
+
+    await scanCode(ISBN);
+
+    expect(await screen.findByLabelText('Total £10.00')).toBeOnTheScreen();
   });
 });
 

@@ -6,7 +6,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {TONES, type Tone} from '../../theme/tones';
 import {selectIsOffline} from '../../sync/connectivitySlice';
 import {MAX_QUEUED_SALE_COUNT, QUEUE_WARNING_COUNT} from '../../sync/SaleQueue';
-import {formatCount} from '../../utils/text';
+import {formatCount, joinDetails} from '../../utils/text';
 import {Banner} from '../Banner';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
@@ -29,7 +29,7 @@ function BannerButton({tone, icon, message, detail, onPress}: BannerButtonProps)
     </>
   );
   return (
-    <Pressable role="button" onPress={onPress} className="active:opacity-70">
+    <Pressable role="button" aria-label={joinDetails(message, detail)} onPress={onPress} className="active:opacity-70">
       <Banner tone={tone} icon={icon} message={message} trailing={trailing} />
     </Pressable>
   );

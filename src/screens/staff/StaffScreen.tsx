@@ -17,6 +17,7 @@ import {AddStaffSheet} from './components/AddStaffSheet';
 import {EditStaffSheet} from './components/EditStaffSheet';
 
 function StaffRow({person, onPress}: {person: StaffListItem; onPress: () => void}) {
+  const {isPhone} = useLayout();
   const isCurrent = useStaff().id === person.id;
   const roleTone = person.role === 'bookseller' ? 'neutral' : 'primary';
   return (
@@ -31,7 +32,7 @@ function StaffRow({person, onPress}: {person: StaffListItem; onPress: () => void
           ) : (
             <Badge tone="warning" label="Deactivated" />
           )}
-          <Icon name="chevron-right" color="textSecondary" />
+          {!isPhone && <Icon name="chevron-right" color="textSecondary" />}
         </>
       }
       onPress={onPress}

@@ -10,12 +10,16 @@ import {useShopSync} from '../../../context/ShopSyncContext';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {isServerFault} from '../../../services/api/apiError';
+import {isServerFault, type ApiError} from '../../../services/api/apiError';
 import type {QueuedSale} from '../../../sync/SaleQueue';
 import {joinDetails} from '../../../utils/text';
 
-const SERVER_FAULT_MESSAGE =
-  'The server couldn’t store this sale. It is safe here, and is tried again every few minutes.';
+/** Returns the wording of refusals whose general message would say too little here. */
+function getSaleMessage(refusal: ApiError): string | undefined {
+  if (isServerFault(refusal)) return 'The server couldn’t store this sale. It is tried again every few minutes.';
+  if (refusal.code === 'NOT_FOUND') return 'The server doesn’t know a title or person in this sale. It is kept here.';
+  return undefined;
+}
 
 export function QueuedSaleRow({entry: {body, receiptSale, refusal}}: {entry: QueuedSale}) {
   const {saleQueue} = useShopSync();
@@ -37,7 +41,7 @@ export function QueuedSaleRow({entry: {body, receiptSale, refusal}}: {entry: Que
       {refusal && (
         <View className="px-4 pb-3">
           <Banner
-            message={isServerFault(refusal) ? SERVER_FAULT_MESSAGE : getErrorMessage(refusal)}
+            message={getSaleMessage(refusal) ?? getErrorMessage(refusal)}
             trailing={<Button variant="secondary" label="Retry" isLoading={isRunning} onPress={runAction} />}
           />
         </View>
