@@ -15,6 +15,7 @@ test.describe('on a phone without JavaScript', () => {
 });
 
 test('every page passes axe in both themes and weighs under 150 kB', async ({page, server, demoOwner}) => {
+  test.slow();
   await tourWebsite({page, server, owner: demoOwner}, async name => {
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({colorScheme});

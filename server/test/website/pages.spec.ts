@@ -1,4 +1,5 @@
 import moment from 'moment';
+import sharp from 'sharp';
 import {describeNextOpening} from '../../src/website/opening-hours.js';
 import {redactOrderToken} from '../../src/website/website-paths.js';
 import {buildLine, createCashSale} from '../support/factories.js';
@@ -80,6 +81,17 @@ describe('the book page', () => {
 
     expect(text).toContain(`<strong>${expectedText}</strong>`);
     expect(text).toContain(`"price":"${expectedData}"`);
+  });
+
+  it('uses an uploaded cover on the page and in the link preview', async () => {
+    const title = await createWebTitle(owner);
+    const picture = await sharp({create: {width: 200, height: 300, channels: 3, background: 'teal'}}).jpeg().toBuffer();
+    const {body} = await owner.put(`/titles/${title.id}/cover`).attach('file', picture, 'cover.jpg').expect(200);
+
+    const {text} = await shopper.get(`/books/${title.id}`);
+
+    expect(text).toContain(`src="/covers/${body.coverId}/small"`);
+    expect(text).toContain(`property="og:image" content="${server.url}/covers/${body.coverId}/large"`);
   });
 
   it('has schema.org data and escapes markup in a title', async () => {
