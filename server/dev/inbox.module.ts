@@ -9,7 +9,7 @@ const renderInbox = hbs.handlebars.compile(`<!doctype html>
 <h1>Dev inbox</h1>
 {{#each mails}}
   <h2>{{subject}}</h2><p>To {{to}}</p>
-  {{#if html}}<iframe title="{{subject}}" srcdoc="{{html}}" sandbox="allow-popups" width="100%" height="560"></iframe>{{/if}}
+  {{#if html}}<iframe title="{{subject}}" srcdoc="{{html}}" sandbox="allow-popups allow-popups-to-escape-sandbox" width="100%" height="560"></iframe>{{/if}}
   <pre style="white-space: pre-wrap">{{text}}</pre><hr>
 {{else}}<p>No mail yet.</p>{{/each}}`);
 

@@ -53,7 +53,7 @@ const renderHtml = handlebars.compile<MailContent & {footer: string}>(`<!doctype
 </tr>{{/each}}
 </table>{{/if}}
 {{#if button}}<table ${TABLE} style="margin:16px 0 0"><tr><td style="background:#4F46E5;border-radius:24px">
-<a href="{{button.url}}" style="display:inline-block;padding:12px 28px;font-weight:600;color:#FFFFFF;text-decoration:none">{{button.label}}</a>
+<a href="{{button.url}}" target="_blank" style="display:inline-block;padding:12px 28px;font-weight:600;color:#FFFFFF;text-decoration:none">{{button.label}}</a>
 </td></tr></table>{{/if}}
 {{#each notes}}<p style="margin:16px 0 0;font-size:13px;color:#556275">{{multiline this}}</p>{{/each}}
 </td></tr>

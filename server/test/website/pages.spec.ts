@@ -85,7 +85,9 @@ describe('the book page', () => {
 
   it('uses an uploaded cover on the page and in the link preview', async () => {
     const title = await createWebTitle(owner);
-    const picture = await sharp({create: {width: 200, height: 300, channels: 3, background: 'teal'}}).jpeg().toBuffer();
+    const picture = await sharp({create: {width: 200, height: 300, channels: 3, background: 'teal'}})
+      .jpeg()
+      .toBuffer();
     const {body} = await owner.put(`/titles/${title.id}/cover`).attach('file', picture, 'cover.jpg').expect(200);
 
     const {text} = await shopper.get(`/books/${title.id}`);
