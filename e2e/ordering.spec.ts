@@ -91,3 +91,27 @@ test('a scanned copy is returned to its supplier and credited', async ({device, 
   await expect(device.getField('Credited £6.00')).toBeVisible();
   expect(await owner.get(`/titles/${id}`)).toMatchObject({onHand: 2});
 });
+
+test('a title gets a supplier, joins a draft from its page, and the draft is edited', async ({device, owner}) => {
+  await owner.post('/titles', MIDDLEMARCH);
+  await owner.post('/suppliers', {name: 'Northgate', discountPct: 35});
+  await device.signIn(owner);
+  await device.openSection('Inventory');
+  await device.pressButton(/^Middlemarch/);
+  await device.pressButton('Edit');
+  await device.getField('Preferred supplier').selectOption({label: 'Northgate'});
+  await device.pressButton('Use £6.50 as the cost (35% off)');
+  await device.pressButton('Save title');
+  await expect(device.getText(/cost £6\.50/)).toBeVisible();
+
+  await device.pressButton('Order');
+  await device.pressButton('Put on the next order');
+  await expect(device.getText('Draft order 1 now has 1 copy')).toBeVisible();
+  await device.openSection('Ordering');
+  await device.pressButton(/Order 1/);
+  await device.pressButton('Edit');
+  await device.pressButton('One more Middlemarch');
+  await device.pressButton('Save order');
+
+  await expect(device.getField('At cost £13.00')).toBeVisible();
+});

@@ -20,9 +20,11 @@ const REORDER_QTY = 'greatest(reorder_level + 1 - greatest(on_hand - reserved, 0
 const DEMAND_SOURCES = {
   reorderLevel: `SELECT id, ${REORDER_QTY} FROM title
     WHERE shop_id = $1 AND track_stock AND NOT archived AND on_hand - reserved <= reorder_level`,
+  // With a join in place of the array, the planner scans every sale line.
   sales: `SELECT id, CASE WHEN reorder_level IS NULL THEN 0 ELSE sold.qty END FROM title JOIN (
-      SELECT line.title_id, sum(line.qty - line.returned_qty) AS qty FROM sale JOIN sale_line line ON line.sale_id = sale.id
-      WHERE sale.shop_id = $1 AND sale.status = 'paid' AND sale.created_at > $5 GROUP BY 1
+      SELECT title_id, sum(qty - returned_qty) AS qty FROM sale_line
+      WHERE sale_id = ANY(ARRAY(SELECT id FROM sale WHERE shop_id = $1 AND status = 'paid' AND created_at > $5))
+      GROUP BY 1
     ) sold ON sold.title_id = id
     WHERE sold.qty > 0 AND track_stock AND NOT archived`,
   titleIds: `SELECT id, ${REORDER_QTY} FROM title WHERE shop_id = $1 AND id = ANY($5)`,
