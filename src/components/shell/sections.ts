@@ -1,7 +1,7 @@
 import {CommonActions, useNavigation, useNavigationState} from '@react-navigation/native';
 import type {Permission} from '#domain/permissions';
 import {usePermissionCheck} from '../../hooks/useSession';
-import type {RouteName} from '../../navigation/types';
+import type {RootStackParamList, RouteName} from '../../navigation/types';
 import type {IconName} from '../Icon';
 
 export interface Section {
@@ -29,9 +29,9 @@ export function useSections() {
   const isPermitted = usePermissionCheck();
   const secondRoute = useNavigationState(state => state.routes[1]?.name);
 
-  function openSection(route: RouteName) {
+  function openSection<Name extends RouteName>(route: Name, params?: RootStackParamList[Name]) {
     navigation.dispatch(state => {
-      const routes = [...state.routes.slice(0, 1), ...(route === 'Till' ? [] : [{name: route}])];
+      const routes = [...state.routes.slice(0, 1), ...(route === 'Till' ? [] : [{name: route, params}])];
       return CommonActions.reset({...state, index: routes.length - 1, routes});
     });
   }

@@ -7,6 +7,7 @@ import {FormTextField} from '../../../components/form/FormFields';
 import {FieldRow} from '../../../components/form/FormLayout';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/shell/Screen';
+import {useSections} from '../../../components/shell/sections';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useClientId} from '../../../hooks/useClientId';
 import {useSuppliers} from '../../../hooks/useSuppliers';
@@ -115,7 +116,9 @@ function useInitialLines(lines: {titleId: string; qty: number}[] | undefined) {
 
 export function NewSupplierReturnScreen({navigation, route}: RouteProps<'NewSupplierReturn'>) {
   const linesQuery = useInitialLines(route.params?.lines);
-  const showReturn = (selectedId: string) => navigation.popTo('Ordering', {tab: 'returns', selectedId});
+  const {openSection} = useSections();
+  // The form may have been opened from Reports, so going back would not reach Ordering.
+  const showReturn = (selectedId: string) => openSection('Ordering', {tab: 'returns', selectedId});
   return (
     <Screen title="Return to supplier" onBack={() => navigation.goBack()}>
       <QueryView query={linesQuery}>{lines => <ReturnForm initialLines={lines} onSaved={showReturn} />}</QueryView>
