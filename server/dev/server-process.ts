@@ -13,6 +13,8 @@ export class ServerProcess {
   constructor(
     private readonly port: number,
     private readonly environment: Record<string, string>,
+    /** Receives the server's log. */
+    private readonly logDescriptor: number | 'ignore' = 'ignore',
   ) {
     this.url = `http://127.0.0.1:${port}`;
   }
@@ -29,7 +31,7 @@ export class ServerProcess {
       PORT: String(this.port),
       ...this.environment,
     };
-    const child = spawn(process.execPath, [ENTRY_FILE], {env, stdio: ['ignore', 'ignore', 'inherit']});
+    const child = spawn(process.execPath, [ENTRY_FILE], {env, stdio: ['ignore', this.logDescriptor, 'inherit']});
     this.child = child;
     while (!(await this.isHealthy())) {
       if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}`);

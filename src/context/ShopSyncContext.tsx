@@ -1,4 +1,5 @@
 import {createContext, useContext, useEffect, useState, type ReactNode} from 'react';
+import {AppState} from 'react-native';
 import {discardRecordedBasket} from '../features/basket/basketThunks';
 import {useAppSelector, useAppStore} from '../hooks/useStore';
 import {ShopSync} from '../sync/ShopSync';
@@ -42,6 +43,13 @@ export function ShopSyncProvider({fallback, children}: ShopSyncProviderProps) {
       setShopSync(null);
     };
   }, [shopId, store, services]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') shopSync?.handleForeground();
+    });
+    return () => subscription.remove();
+  }, [shopSync]);
 
   // Selling without the stored queue would overwrite it.
   if (loadError) throw loadError;

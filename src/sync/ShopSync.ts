@@ -1,4 +1,3 @@
-import {AppState} from 'react-native';
 import {RESOURCE_TAGS, type ResourceTag} from '#domain/live-updates';
 import type {AppServices} from '../platform/AppServices';
 import {api, type CatalogueChanges, type Sale} from '../services/api';
@@ -59,12 +58,8 @@ export class ShopSync {
       this.store.dispatch(networkChanged(isConnected));
       if (isConnected) void this.syncAll();
     });
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      if (state === 'active') this.handleForeground();
-    });
     this.cleanups = [
       () => clearInterval(timer),
-      () => appStateSubscription.remove(),
       unsubscribeNetwork,
       this.store.subscribe(() => this.followToken()),
       this.saleQueue.subscribe(() => this.publishQueueLength()),
@@ -116,7 +111,7 @@ export class ShopSync {
   }
 
   /** The socket of a suspended app is usually dead without having been told. */
-  private handleForeground(): void {
+  handleForeground(): void {
     this.socket?.disconnect().connect();
     void this.syncAll();
   }
