@@ -44,7 +44,7 @@ export class Cluster {
     mkdirSync('build', {recursive: true});
     const logDescriptor = openSync(LOG_FILE, 'w');
     this.servers = ports.map(port => new ServerProcess(port, environment, logDescriptor));
-    process.on("exit", () => this.servers.forEach(server => server.stopProcess("SIGKILL")));
+    process.on('exit', () => this.servers.forEach(server => server.stopProcess('SIGKILL')));
     await Promise.all(this.servers.map(server => server.startProcess()));
   }
 

@@ -15,8 +15,14 @@ export class FaultyNetwork {
   async send(random, {method = 'GET', path, headers, body}) {
     const isHit = rate => this.isFaulty && random.nextFraction() < rate;
     const sendOnce = async () => {
-      const response = await fetch(random.pickItem(this.servers).url + path, {method, headers, body, redirect: 'manual'});
-      if (response.status >= 500 && !this.isDatabaseRestarting) this.serverErrors.push(`${response.status} ${method} ${path}`);
+      const response = await fetch(random.pickItem(this.servers).url + path, {
+        method,
+        headers,
+        body,
+        redirect: 'manual',
+      });
+      if (response.status >= 500 && !this.isDatabaseRestarting)
+        this.serverErrors.push(`${response.status} ${method} ${path}`);
       return new Response(await response.text(), response);
     };
 

@@ -30,9 +30,9 @@ export class SimulatedShop {
   constructor(readonly cluster) {
     this.network = new FaultyNetwork(cluster.servers);
     cluster.mailCatcher.on('mail', ({text}) => {
- const link = /http\S+confirm\S+/.exec(text)?.[0];
- if (link) this.confirmationLinks.push(new URL(link));
-});
+      const link = /http\S+confirm\S+/.exec(text)?.[0];
+      if (link) this.confirmationLinks.push(new URL(link));
+    });
   }
 
   async openShop(createRandom) {
@@ -70,14 +70,24 @@ export class SimulatedShop {
     const {shop, staff} = till.store.getState().session;
     Object.assign(this, {id: shop.id, slug: shop.slug, approval: {staffId: staff.id, pin: OWNER_PIN}});
     await till.callApi('setStaffPin', {id: staff.id, setPinBody: {pin: OWNER_PIN}});
-    await till.callApi('updateWebsiteSettings', {updateWebsiteSettingsBody: {webPublished: true, deliveryEnabled: true, shippingFee: 295}});
+    await till.callApi('updateWebsiteSettings', {
+      updateWebsiteSettingsBody: {webPublished: true, deliveryEnabled: true, shippingFee: 295},
+    });
     this.supplierId = (await till.callApi('createSupplier', {createSupplierBody: {name: 'Wholesaler'}})).id;
     for (let index = 0; index < CUSTOMER_COUNT; index++) {
-      const customer = await till.callApi('createCustomer', {createCustomerBody: {name: `Customer ${index}`, creditLimitMinor: 10_000}});
+      const customer = await till.callApi('createCustomer', {
+        createCustomerBody: {name: `Customer ${index}`, creditLimitMinor: 10_000},
+      });
       this.customerIds.push(customer.id);
     }
     for (let index = 0; index < TITLE_COUNT; index++) {
-      const createTitleBody = {title: `Title ${index}`, priceMinor: 795 + index * 50, taxRatePct: index % 3 ? 0 : null, onHand: 5, onWeb: true};
+      const createTitleBody = {
+        title: `Title ${index}`,
+        priceMinor: 795 + index * 50,
+        taxRatePct: index % 3 ? 0 : null,
+        onHand: 5,
+        onWeb: true,
+      };
       await till.callApi('createTitle', {createTitleBody});
     }
   }

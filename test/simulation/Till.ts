@@ -48,7 +48,9 @@ export class Till {
   async signIn(email, mailCatcher) {
     const services = await this.startApp();
     await this.callApi('startSignIn', {startSignInBody: {email}});
-    const result = await this.callApi('verifySignIn', {verifySignInBody: {email, code: mailCatcher.getSignInCode(email)}});
+    const result = await this.callApi('verifySignIn', {
+      verifySignInBody: {email, code: mailCatcher.getSignInCode(email)},
+    });
     await this.store.dispatch(storeSession(result));
     if (!result.shop) {
       await this.callApi('createShop', {createShopBody: {name: 'Simulation', currency: 'GBP', taxRatePct: 20}});
@@ -74,7 +76,8 @@ export class Till {
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
       const options = {track: false, subscribe: false, forceRefetch: true};
       const {data, error} = await this.store.dispatch(api.endpoints[endpointName].initiate(args, options));
-      if (error?.code === 'VALIDATION_FAILED' || error?.code === 'INVALID_RESPONSE') throw new Error(`${endpointName}: ${error.message}`);
+      if (error?.code === 'VALIDATION_FAILED' || error?.code === 'INVALID_RESPONSE')
+        throw new Error(`${endpointName}: ${error.message}`);
       if (isRefusal(error)) return null;
       if (data && !error) return data;
       await sleep(RETRY_DELAY_MS);
@@ -90,10 +93,17 @@ export class Till {
   }
 
   private createServices(processState) {
-    const guardWrite = write => (...args) => (processState.isAlive ? write(...args) : new Promise(() => {}));
+    const guardWrite =
+      write =>
+      (...args) =>
+        processState.isAlive ? write(...args) : new Promise(() => {});
     return {
       defaultServerUrl: this.serverUrl,
-      storage: {...this.storage, setItem: guardWrite(this.storage.setItem), removeItem: guardWrite(this.storage.removeItem)},
+      storage: {
+        ...this.storage,
+        setItem: guardWrite(this.storage.setItem),
+        removeItem: guardWrite(this.storage.removeItem),
+      },
       secureStorage: this.secureStorage,
       network: {
         subscribe(listener) {

@@ -12,7 +12,13 @@ export const OVERSELL_TRIGGER_SQL = `
   CREATE TRIGGER record_web_oversell AFTER INSERT ON stock_movement
     FOR EACH ROW WHEN (NEW.reason = 'webReserve') EXECUTE FUNCTION record_web_oversell()`;
 
-const NUMBERED_TABLES = {sale: 'receipt_no', return: 'number', purchase_order: 'number', supplier_return: 'number', web_order: 'number'};
+const NUMBERED_TABLES = {
+  sale: 'receipt_no',
+  return: 'number',
+  purchase_order: 'number',
+  supplier_return: 'number',
+  web_order: 'number',
+};
 
 /** Each query returns the rows that violate its invariant. */
 const SQL_CHECKS = {
@@ -55,7 +61,10 @@ const SQL_CHECKS = {
 function findDifferences(leftEntries, rightEntries) {
   const [left, right] = [new Map(leftEntries), new Map(rightEntries)];
   const repeats = left.size < leftEntries.length || right.size < rightEntries.length ? ['a repeated key'] : [];
-  return [...repeats, ...[...new Set([...left.keys(), ...right.keys()])].filter(key => !isDeepStrictEqual(left.get(key), right.get(key)))];
+  return [
+    ...repeats,
+    ...[...new Set([...left.keys(), ...right.keys()])].filter(key => !isDeepStrictEqual(left.get(key), right.get(key))),
+  ];
 }
 
 function findLoggedSecrets({tills, approval, signInCodes}) {
@@ -70,7 +79,9 @@ function findLoggedSecrets({tills, approval, signInCodes}) {
 export async function runChecks(shop) {
   const {dataSource, gateway} = shop.cluster;
   const queryEntries = async sql => (await dataSource.query(sql)).map(({key, value}) => [key, value]);
-  const serverTitles = await queryEntries('SELECT id AS key, ARRAY[on_hand, reserved, price_minor] AS value FROM title');
+  const serverTitles = await queryEntries(
+    'SELECT id AS key, ARRAY[on_hand, reserved, price_minor] AS value FROM title',
+  );
   const succeededPayments = [...gateway.payments.values()].filter(payment => payment.status === 'succeeded');
 
   const results = {
@@ -80,14 +91,19 @@ export async function runChecks(shop) {
     ),
     'each card charge and refund has one payment': findDifferences(
       shop.cardTransactions.map(({id, kind, amount}) => [id, kind === 'charge' ? amount : -amount]),
-      await queryEntries("SELECT client_id AS key, amount AS value FROM payment WHERE tender = 'card' AND NOT is_online AND status <> 'failed'"),
+      await queryEntries(
+        "SELECT client_id AS key, amount AS value FROM payment WHERE tender = 'card' AND NOT is_online AND status <> 'failed'",
+      ),
     ),
     'each gateway charge has one payment': findDifferences(
       succeededPayments.map(payment => [payment.payment_id, payment.amount]),
       await queryEntries('SELECT processor_ref AS key, amount AS value FROM payment WHERE is_online AND amount > 0'),
     ),
     "every device's catalogue equals the server's": shop.tills.flatMap(till =>
-      findDifferences(till.titles.map(title => [title.id, [title.onHand, title.reserved, title.priceMinor]]), serverTitles),
+      findDifferences(
+        till.titles.map(title => [title.id, [title.onHand, title.reserved, title.priceMinor]]),
+        serverTitles,
+      ),
     ),
     'no request got a 5xx while the database was up': shop.network.serverErrors,
     'the log holds no token, code or PIN': findLoggedSecrets(shop),

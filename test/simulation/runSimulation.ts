@@ -46,7 +46,11 @@ const TILL_OPERATIONS = expandWeights([
   [stock.handleSpecialOrder, 2],
   [stock.fulfilWebOrder, 11],
 ]);
-const SHOPPER_OPERATIONS = expandWeights([[buyOnline, 3], [reserveOnline, 1], [confirmReservation, 1]]);
+const SHOPPER_OPERATIONS = expandWeights([
+  [buyOnline, 3],
+  [reserveOnline, 1],
+  [confirmReservation, 1],
+]);
 
 const tallies = {};
 let startedCount = 0;
@@ -116,7 +120,13 @@ async function simulateShop(cluster) {
 
   console.table(tallies);
   const seconds = Math.round((Date.now() - startTime) / 1000);
-  console.log({operations: startedCount, seconds, ...shop.network.counts, tillRestartCount: shop.tillRestartCount, serverKillCount});
+  console.log({
+    operations: startedCount,
+    seconds,
+    ...shop.network.counts,
+    tillRestartCount: shop.tillRestartCount,
+    serverKillCount,
+  });
   return runChecks(shop);
 }
 
@@ -125,7 +135,11 @@ async function runSimulation() {
   await cluster.start({breaksLocks: options['break-locks']});
   const results = await simulateShop(cluster).finally(() => cluster.stop());
   for (const [name, violations] of results) {
-    console.log(violations.length === 0 ? `ok    ${name}` : `FAIL  ${name}: ${violations.length}, such as ${JSON.stringify(violations[0])}`);
+    console.log(
+      violations.length === 0
+        ? `ok    ${name}`
+        : `FAIL  ${name}: ${violations.length}, such as ${JSON.stringify(violations[0])}`,
+    );
   }
   const failedCount = results.filter(([, violations]) => violations.length > 0).length;
   console.log(`${results.length - failedCount} passed, ${failedCount} failed`);

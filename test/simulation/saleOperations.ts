@@ -4,7 +4,11 @@ import {calculateLineTotal} from '#domain/pricing';
 import {selectBasketTotals} from '../../src/features/basket/basketSelectors';
 import {titleAdded} from '../../src/features/basket/basketSlice';
 import {applyCardResult} from '../../src/features/cardPayments/applyCardResult';
-import {cardPaymentSettled, pendingPaymentFound, selectInterruptedPayment} from '../../src/features/cardPayments/cardPaymentsSlice';
+import {
+  cardPaymentSettled,
+  pendingPaymentFound,
+  selectInterruptedPayment,
+} from '../../src/features/cardPayments/cardPaymentsSlice';
 import {reportCardPayments} from '../../src/features/cardPayments/reportCardPayments';
 import {completeCashSale} from '../../src/features/checkout/completeCashSale';
 import {MAX_QUEUED_SALE_COUNT} from '../../src/sync/SaleQueue';
@@ -33,11 +37,16 @@ async function runCardPayment(till, shop, payment) {
   till.store.dispatch(pendingPaymentFound({shopId: shop.id, payment}));
   await sleep(5);
   till.reader.queueOutcome(till.random.pickItem(READER_OUTCOMES), 0);
-  await (payment.amount < 0 ? till.reader.refund('', -payment.amount, options) : till.reader.charge(payment.amount, payment.id, options));
+  await (payment.amount < 0
+    ? till.reader.refund('', -payment.amount, options)
+    : till.reader.charge(payment.amount, payment.id, options));
   if (till.random.nextFraction() < RESTART_DURING_CARD_RATE) await shop.restartTill(till);
 
   const interruptedPayment = selectInterruptedPayment(till.store.getState());
-  const settledPayment = applyCardResult(interruptedPayment, await till.reader.resolveAttempt(interruptedPayment.clientId));
+  const settledPayment = applyCardResult(
+    interruptedPayment,
+    await till.reader.resolveAttempt(interruptedPayment.clientId),
+  );
   till.store.dispatch(cardPaymentSettled(settledPayment));
   while (till.store.getState().cardPayments.entries.some(entry => !entry.isRefused)) {
     await till.store.dispatch(reportCardPayments());
@@ -50,14 +59,18 @@ async function runCardPayment(till, shop, payment) {
 
 /** Returns whether every pending reader payment of this till among `payments` succeeded. */
 async function runPendingPayments(till, shop, payments) {
-  const pendingPayments = payments.filter(({status, isOnline, tillId}) => status === 'pending' && !isOnline && tillId === till.tillId);
+  const pendingPayments = payments.filter(
+    ({status, isOnline, tillId}) => status === 'pending' && !isOnline && tillId === till.tillId,
+  );
   let isSuccessful = true;
   for (const payment of pendingPayments) isSuccessful = (await runCardPayment(till, shop, payment)) && isSuccessful;
   return isSuccessful;
 }
 
 export async function createSale(till, shop, fields) {
-  const sale = await till.callApi('createSale', {createSaleBody: {clientId: crypto.randomUUID(), tillId: till.tillId, ...fields}});
+  const sale = await till.callApi('createSale', {
+    createSaleBody: {clientId: crypto.randomUUID(), tillId: till.tillId, ...fields},
+  });
   if (sale) {
     shop.acknowledgedSales.set(sale.clientId, sale.total);
     shop.recentSales = [...shop.recentSales, sale].slice(-RECENT_SALE_COUNT);
@@ -79,18 +92,27 @@ export async function sellByCard(till, shop) {
   const lines = pickLines(till);
   const cashAmount = till.random.pickItem([0, 0, 100]);
   const amount = sumBy(lines, calculateLineTotal) - cashAmount;
-  const payments = [...(cashAmount ? [{tender: 'cash', amount: cashAmount}] : []), {tender: 'card', amount, isPending: true}];
+  const payments = [
+    ...(cashAmount ? [{tender: 'cash', amount: cashAmount}] : []),
+    {tender: 'card', amount, isPending: true},
+  ];
   const sale = await createSale(till, shop, {lines, payments});
   if (!sale || (await runPendingPayments(till, shop, sale.payments))) return sale;
 
   const {tillId} = till;
   if (till.random.nextFraction() < 0.5) return till.callApi('abandonSale', {id: sale.id, abandonSaleBody: {tillId}});
-  return till.callApi('addSalePayment', {id: sale.id, addSalePaymentBody: {clientId: crypto.randomUUID(), tillId, tender: 'cash', amount}});
+  return till.callApi('addSalePayment', {
+    id: sale.id,
+    addSalePaymentBody: {clientId: crypto.randomUUID(), tillId, tender: 'cash', amount},
+  });
 }
 
 export function sellOnAccount(till, shop) {
   const lines = pickLines(till);
-  const payments = [{tender: 'voucher', amount: 100, reference: 'Token'}, {tender: 'account', amount: sumBy(lines, calculateLineTotal) - 100}];
+  const payments = [
+    {tender: 'voucher', amount: 100, reference: 'Token'},
+    {tender: 'account', amount: sumBy(lines, calculateLineTotal) - 100},
+  ];
   return createSale(till, shop, {lines, payments, customerId: till.random.pickItem(shop.customerIds)});
 }
 
@@ -99,7 +121,14 @@ export async function returnCopy(till, shop) {
   const {random, tillId} = till;
   const sale = random.pickItem(shop.recentSales);
   const lines = [{saleLineId: random.pickItem(sale.lines).id, qty: 1, restock: random.nextFraction() < 0.8}];
-  const createReturnBody = {clientId: crypto.randomUUID(), tillId, saleId: sale.id, reason: 'unwanted', refundMethod: 'original', lines};
+  const createReturnBody = {
+    clientId: crypto.randomUUID(),
+    tillId,
+    saleId: sale.id,
+    reason: 'unwanted',
+    refundMethod: 'original',
+    lines,
+  };
   const saleReturn = await till.callApi('createReturn', {createReturnBody});
   if (!saleReturn || (await runPendingPayments(till, shop, saleReturn.payments))) return saleReturn;
   const refundReturnBody = {clientId: crypto.randomUUID(), tillId, refundMethod: 'cash', isReaderUnavailable: true};
@@ -111,11 +140,19 @@ export async function voidSale(till, shop) {
   const {id} = till.random.pickItem(shop.recentSales);
   const sale = await till.callApi('voidSale', {id, voidSaleBody: {tillId: till.tillId, approval: shop.approval}});
   if (!sale || (await runPendingPayments(till, shop, sale.payments))) return sale;
-  return till.callApi('refundSale', {id, refundSaleBody: {clientId: crypto.randomUUID(), tillId: till.tillId, cardRefundTender: 'cash'}});
+  return till.callApi('refundSale', {
+    id,
+    refundSaleBody: {clientId: crypto.randomUUID(), tillId: till.tillId, cardRefundTender: 'cash'},
+  });
 }
 
 export function payIntoAccount(till, shop) {
-  const recordAccountPaymentBody = {clientId: crypto.randomUUID(), tillId: till.tillId, tender: 'cash', amount: till.random.nextInteger(1000, 9000)};
+  const recordAccountPaymentBody = {
+    clientId: crypto.randomUUID(),
+    tillId: till.tillId,
+    tender: 'cash',
+    amount: till.random.nextInteger(1000, 9000),
+  };
   return till.callApi('recordAccountPayment', {id: till.random.pickItem(shop.customerIds), recordAccountPaymentBody});
 }
 

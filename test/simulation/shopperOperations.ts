@@ -19,7 +19,17 @@ async function placeOrder(shopper, shop, option) {
   const inStockTitles = shop.tills[0].titles.filter(title => title.onHand > title.reserved);
   if (inStockTitles.length === 0) return null;
   const title = shopper.random.pickItem(inStockTitles, 4);
-  const form = {clientId: crypto.randomUUID(), lines: `${title.id}_1`, subtotal: title.priceMinor, option, name: 'Ada', email: `${crypto.randomUUID()}@example.com`, street: '1 High St', town: 'York', postcode: 'YO1'};
+  const form = {
+    clientId: crypto.randomUUID(),
+    lines: `${title.id}_1`,
+    subtotal: title.priceMinor,
+    option,
+    name: 'Ada',
+    email: `${crypto.randomUUID()}@example.com`,
+    street: '1 High St',
+    town: 'York',
+    postcode: 'YO1',
+  };
   const response = await requestPage(shopper, `/shops/${shop.slug}/checkout`, form);
   return response.headers.get('location');
 }
@@ -31,7 +41,9 @@ export async function buyOnline(shopper, shop) {
   if (!payment) return null;
 
   gateway.setPaymentStatus(payment.payment_id, shopper.random.nextFraction() < 0.9 ? 'succeeded' : 'failed');
-  const webhooks = Array.from({length: shopper.random.nextInteger(0, 2)}, () => gateway.sendPaymentWebhook(payment.payment_id));
+  const webhooks = Array.from({length: shopper.random.nextInteger(0, 2)}, () =>
+    gateway.sendPaymentWebhook(payment.payment_id),
+  );
   await Promise.allSettled([...webhooks, requestPage(shopper, new URL(payment.return_url).pathname)]);
   return payment;
 }
@@ -43,6 +55,6 @@ export function reserveOnline(shopper, shop) {
 export async function confirmReservation(shopper, shop) {
   const link = shop.confirmationLinks.shift();
   if (!link) return null;
-  const response = await requestPage(shopper, link.pathname + link.search, Object.fromEntries(link.searchParams));
+  const response = await requestPage(shopper, `${link.pathname}/confirmation`, Object.fromEntries(link.searchParams));
   return response.status === 303;
 }

@@ -9,36 +9,58 @@ export function repriceTitle(till) {
 export function adjustStock(till) {
   const title = till.random.pickItem(till.titles, 2);
   const qty = title.reserved + till.random.nextInteger(1, 2) - title.onHand || 1;
-  return till.callApi('adjustStock', {id: title.id, adjustStockBody: {clientId: crypto.randomUUID(), qty, reason: 'Count'}});
+  return till.callApi('adjustStock', {
+    id: title.id,
+    adjustStockBody: {clientId: crypto.randomUUID(), qty, reason: 'Count'},
+  });
 }
 
 export async function orderAndReceive(till, {supplierId}) {
   const lines = pickTitles(till, 6).map(title => ({titleId: title.id, qtyOrdered: 8}));
-  const {id} = await till.callApi('createPurchaseOrder', {createPurchaseOrderBody: {clientId: crypto.randomUUID(), supplierId, lines}});
+  const {id} = await till.callApi('createPurchaseOrder', {
+    createPurchaseOrderBody: {clientId: crypto.randomUUID(), supplierId, lines},
+  });
   await till.callApi('sendPurchaseOrder', {id});
   const receivedLines = lines.map(({titleId}) => ({titleId, qty: till.random.nextInteger(4, 8)}));
-  const order = await till.callApi('receivePurchaseOrder', {id, receiveOrderBody: {clientId: crypto.randomUUID(), lines: receivedLines}});
+  const order = await till.callApi('receivePurchaseOrder', {
+    id,
+    receiveOrderBody: {clientId: crypto.randomUUID(), lines: receivedLines},
+  });
   await till.callApi('closePurchaseOrder', {id});
   return order;
 }
 
 export async function returnToSupplier(till, {supplierId}) {
   const lines = [{titleId: till.random.pickItem(till.titles).id, qty: 1}];
-  const created = await till.callApi('createSupplierReturn', {createSupplierReturnBody: {clientId: crypto.randomUUID(), supplierId, lines}});
-  return created && till.callApi('shipSupplierReturn', {id: created.id, shipSupplierReturnBody: {authorisationRef: 'RA1'}});
+  const created = await till.callApi('createSupplierReturn', {
+    createSupplierReturnBody: {clientId: crypto.randomUUID(), supplierId, lines},
+  });
+  return (
+    created && till.callApi('shipSupplierReturn', {id: created.id, shipSupplierReturnBody: {authorisationRef: 'RA1'}})
+  );
 }
 
 export async function countStock(till) {
   const stocktake = await till.callApi('createStocktake', {createStocktakeBody: {clientId: crypto.randomUUID()}});
   if (!stocktake) return null;
-  const counts = pickTitles(till, 5).map(title => ({clientId: crypto.randomUUID(), titleId: title.id, qty: title.reserved + 2}));
+  const counts = pickTitles(till, 5).map(title => ({
+    clientId: crypto.randomUUID(),
+    titleId: title.id,
+    qty: title.reserved + 2,
+  }));
   await till.callApi('addStocktakeCounts', {id: stocktake.id, addCountsBody: {counts}});
   return till.callApi('postStocktake', {id: stocktake.id, postStocktakeBody: {zeroesUncounted: false}});
 }
 
 export async function handleSpecialOrder(till, shop) {
   const title = till.random.pickItem(till.titles);
-  const createSpecialOrderBody = {clientId: crypto.randomUUID(), titleId: title.id, qty: 1, name: 'Ada', email: 'ada@example.com'};
+  const createSpecialOrderBody = {
+    clientId: crypto.randomUUID(),
+    titleId: title.id,
+    qty: 1,
+    name: 'Ada',
+    email: 'ada@example.com',
+  };
   const {id} = await till.callApi('createSpecialOrder', {createSpecialOrderBody});
   if (!(await till.callApi('reserveSpecialOrder', {id}))) return till.callApi('cancelSpecialOrder', {id});
   return createSale(till, shop, {
@@ -49,7 +71,10 @@ export async function handleSpecialOrder(till, shop) {
 }
 
 export async function fulfilWebOrder(till, shop) {
-  const {items} = await till.callApi('listWebOrders', {filter: till.random.pickItem(['paid', 'paid', 'picking']), limit: 2});
+  const {items} = await till.callApi('listWebOrders', {
+    filter: till.random.pickItem(['paid', 'paid', 'picking']),
+    limit: 2,
+  });
   if (items.length === 0) return null;
   const {id, status, paymentMethod, fulfilment, total} = till.random.pickItem(items);
   if (till.random.nextFraction() < 0.25) return till.callApi('cancelWebOrder', {id, cancelWebOrderBody: {}});
@@ -59,5 +84,9 @@ export async function fulfilWebOrder(till, shop) {
 
   const {lines} = await till.callApi('getWebOrder', {id});
   const saleLines = lines.map(({titleId, qty, unitPrice}) => ({titleId, qty, unitPrice}));
-  return createSale(till, shop, {reservation: {kind: 'webOrder', id}, lines: saleLines, payments: [{tender: 'cash', amount: total}]});
+  return createSale(till, shop, {
+    reservation: {kind: 'webOrder', id},
+    lines: saleLines,
+    payments: [{tender: 'cash', amount: total}],
+  });
 }

@@ -1,49 +1,70 @@
-import {Inject, Logger, type OnApplicationShutdown} from '@nestjs/common';
+import {Inject, Logger, type OnApplicationBootstrap, type OnModuleDestroy} from '@nestjs/common';
 import {WebSocketGateway, WebSocketServer, type OnGatewayInit} from '@nestjs/websockets';
-import {createAdapter} from '@socket.io/postgres-adapter';
-import pg from 'pg';
 import type {DefaultEventsMap, Server, Socket} from 'socket.io';
+import {DataSource} from 'typeorm';
 import {SessionsService} from '../auth/sessions.service.js';
-import type {LiveUpdateEvents, ResourceTag} from '../domain/live-updates.js';
+import {RESOURCE_TAGS, type LiveUpdateEvents, type ResourceTag} from '../domain/live-updates.js';
 import {SETTINGS, type Settings} from '../settings/settings.js';
+import {PostgresChannel} from './postgres-channel.js';
+
+const CHANNEL_NAME = 'live_updates';
 
 type LiveUpdateServer = Server<DefaultEventsMap, LiveUpdateEvents>;
+type Notification = {shopId: string; tags: ResourceTag[]} | {disconnectedStaffId: string};
 
-/** Tells a shop's devices what to fetch again. Server instances relay events to each other through PostgreSQL. */
+/** Tells a shop's devices what to fetch again. Events pass through PostgreSQL, so they reach every server instance. */
 @WebSocketGateway({transports: ['websocket'], serveClient: false, maxHttpBufferSize: 10_000})
-export class LiveUpdatesGateway implements OnGatewayInit<LiveUpdateServer>, OnApplicationShutdown {
+export class LiveUpdatesGateway implements OnGatewayInit<LiveUpdateServer>, OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(LiveUpdatesGateway.name);
-  private readonly pool: pg.Pool;
+  private readonly channel: PostgresChannel;
 
   @WebSocketServer()
   private readonly server: LiveUpdateServer;
 
   constructor(
     @Inject(SETTINGS) settings: Settings,
+    private readonly dataSource: DataSource,
     private readonly sessions: SessionsService,
   ) {
-    this.pool = new pg.Pool({connectionString: settings.DATABASE_URL, max: 2});
-    this.pool.on('error', error => this.logger.warn(error.message));
+    this.channel = new PostgresChannel(settings.DATABASE_URL, CHANNEL_NAME, {
+      onNotification: payload => this.applyNotification(JSON.parse(payload) as Notification),
+      onListening: () => this.server.emit('changed', [...RESOURCE_TAGS]),
+    });
   }
 
   afterInit(server: LiveUpdateServer): void {
-    server.adapter(createAdapter(this.pool, {errorHandler: error => this.logger.warn(error.message)}));
     server.use((socket, next) => {
       this.joinShopRoom(socket).then(() => next(), next);
     });
   }
 
-  async onApplicationShutdown(): Promise<void> {
-    await this.pool.end();
+  onApplicationBootstrap(): Promise<void> {
+    return this.channel.openConnection();
+  }
+
+  onModuleDestroy(): Promise<void> {
+    return this.channel.closeConnection();
   }
 
   /** Call after the transaction has committed. Routes need not: `Endpoint` publishes their `tags`. */
   publishChange(shopId: string, tags: ResourceTag[]): void {
-    this.server.to(shopId).emit('changed', tags);
+    this.sendNotification({shopId, tags});
   }
 
   disconnectStaff(staffId: string): void {
-    this.server.in(staffId).disconnectSockets(true);
+    this.sendNotification({disconnectedStaffId: staffId});
+  }
+
+  /** A lost notification only delays a device until its next periodic sync. */
+  private sendNotification(notification: Notification): void {
+    this.dataSource
+      .query('SELECT pg_notify($1, $2)', [CHANNEL_NAME, JSON.stringify(notification)])
+      .catch((error: unknown) => this.logger.warn(`NOTIFY ${CHANNEL_NAME} failed: ${String(error)}`));
+  }
+
+  private applyNotification(notification: Notification): void {
+    if ('tags' in notification) this.server.to(notification.shopId).emit('changed', notification.tags);
+    else this.server.in(notification.disconnectedStaffId).disconnectSockets(true);
   }
 
   private async joinShopRoom(socket: Socket): Promise<void> {

@@ -59,14 +59,6 @@ export class InitialSchema1799632566548 implements MigrationInterface {
             CREATE INDEX "IDX_444086da0e87515956667e4ef4" ON "customer" ("shop_id", "name", "id")
         `);
     await queryRunner.query(`
-            CREATE TABLE "socket_io_attachments" (
-                "id" BIGSERIAL NOT NULL,
-                "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL DEFAULT now(),
-                "payload" bytea NOT NULL,
-                CONSTRAINT "PK_dc5b76127041ee7cfa4d5f416d1" PRIMARY KEY ("id")
-            )
-        `);
-    await queryRunner.query(`
             CREATE TABLE "outbox_message" (
                 "id" uuid NOT NULL DEFAULT gen_random_uuid(),
                 "kind" text NOT NULL,
@@ -527,9 +519,6 @@ export class InitialSchema1799632566548 implements MigrationInterface {
         `);
     await queryRunner.query(`
             DROP TABLE "outbox_message"
-        `);
-    await queryRunner.query(`
-            DROP TABLE "socket_io_attachments"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_444086da0e87515956667e4ef4"
