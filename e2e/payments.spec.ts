@@ -114,3 +114,21 @@ test('going back from a part-paid sale refunds the card and keeps the basket', a
   ]);
   expect(await getServerSale(server, owner)).toMatchObject({status: 'voided', refundDue: 0});
 });
+
+test('a sale that was set aside offline is cancelled from Sales', async ({device, owner, server}) => {
+  await startPayment(device, owner, 4700);
+  await payPartByCard(device, '1500');
+  await device.page.context().setOffline(true);
+  await device.pressButton('Back to basket');
+  await device.pressButton('Set aside');
+  await device.page.context().setOffline(false);
+
+  await device.openSection('Sales');
+  await device.pressButton('Needs attention 1');
+  await device.pressButton(/£47\.00/);
+  await device.pressButton('Cancel sale');
+  await device.pressButton('Cancel the sale');
+  await device.pressButton('Done');
+
+  expect(await getServerSale(server, owner)).toMatchObject({status: 'voided', refundDue: 0});
+});

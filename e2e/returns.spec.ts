@@ -80,3 +80,19 @@ test('a card sale is refunded in cash while the reader is unavailable', async ({
 
   await expect(device.getText('Cash to hand back')).toBeVisible();
 });
+
+test('a bookseller voids a card sale with a manager’s PIN', async ({device, owner, createStaff, server}) => {
+  const {setTestPin} = await importServerModule('dev/test-shops.js');
+  const {pin} = await setTestPin(server, owner.staff);
+  await sellTwoCopies(owner, {tender: 'card'});
+  await device.signIn(await createStaff('bookseller'));
+  await device.openSection('Sales');
+  await device.pressButton(/Receipt 1/);
+
+  await device.pressButton('Void sale');
+  await device.pressButton('Void and refund £20.00');
+  await device.pressKeypad(pin);
+
+  await expect(device.getHeading('All recorded')).toBeVisible();
+  expect(await listCardTransactions(device)).toMatchObject([{kind: 'refund', amount: 2000}]);
+});

@@ -3,12 +3,6 @@ import {expect, importServerModule, test} from './support/fixtures';
 const ISBN = '9780306406157';
 const BOOK = {title: 'Middlemarch', isbn: ISBN, priceMinor: 1000, onHand: 5};
 
-/** Types as a scanner in keyboard mode does: into whatever has the focus. */
-async function scanWithHardware(device, code) {
-  await expect(device.page.locator('input:focus')).toHaveCount(1);
-  await device.page.keyboard.type(`${code}\n`);
-}
-
 test('acceptance check 11: an offline cash sale appears once on another device', async ({
   device,
   secondDevice,
@@ -60,23 +54,23 @@ test('a hardware scan adds to the basket, and never changes an amount or presses
   await owner.post('/titles', BOOK);
   await device.signIn(owner);
   await device.getText('5 in stock').waitFor();
-  await scanWithHardware(device, ISBN);
+  await device.scanWithHardware(ISBN);
   await device.pressButton('One more Middlemarch');
-  await scanWithHardware(device, ISBN);
+  await device.scanWithHardware(ISBN);
   await expect(device.getField('Total £30.00')).toBeVisible();
 
   await device.pressButton(/^Quantity/);
   await device.pressKeypad('2');
-  await scanWithHardware(device, ISBN);
+  await device.scanWithHardware(ISBN);
   await device.pressButton('Set quantity');
   await device.pressButton('Pay £20.00');
   await device.pressKeypad('5000');
-  await scanWithHardware(device, ISBN);
+  await device.scanWithHardware(ISBN);
   await expect(device.getField('Cash given £50.00')).toBeVisible();
   await device.pressButton('Complete sale');
 
   await device.getButton('New sale').waitFor();
-  await scanWithHardware(device, ISBN);
+  await device.scanWithHardware(ISBN);
   await expect(device.getButton('Pay £10.00')).toBeVisible();
 });
 

@@ -37,10 +37,10 @@ export async function createBrowserServices(): Promise<AppServices> {
   const storage = createIndexedDbStorage();
   const fakeCardReader = new FakeCardReader(storage, navigator.webdriver ? 0 : 1500);
   if (query.get('reader') !== 'standalone') await selectFakeCardReader(storage);
-  if (navigator.webdriver) Object.assign(globalThis, {fakeCardReader});
-  else showReaderControl(fakeCardReader);
   const bluetoothState = (['off', 'denied'] as const).find(state => state === query.get('bluetooth'));
-  const {bluetooth, openConnection} = createFakeTransport(bluetoothState);
+  const {bluetooth, openConnection, printJobs} = createFakeTransport(bluetoothState);
+  if (navigator.webdriver) Object.assign(globalThis, {fakeCardReader, printJobs});
+  else showReaderControl(fakeCardReader);
 
   return {
     defaultServerUrl: query.get('server') ?? SERVER_URL ?? 'http://localhost:3000',

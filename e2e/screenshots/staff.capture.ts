@@ -47,6 +47,9 @@ test('parking and the sale queue', async ({device, demoOwner, server}) => {
   await device.page.context().setOffline(false);
   await device.getButton('Retry').waitFor();
   await captureScreen(device, 'sync-refused');
+  await device.pressButton('Remove');
+  await captureScreen(device, 'sync-remove');
+  await device.pressButton('Close');
   await device.pressButton('Price differences');
   await captureScreen(device, 'price-differences');
 });

@@ -1,3 +1,4 @@
+import tailwindConfig from '../../tailwind.config';
 import {test} from '../support/fixtures';
 
 const VIEWPORTS = {
@@ -18,6 +19,30 @@ export async function captureScreen({page}, name) {
     }
   }
   await page.setViewportSize(VIEWPORTS.landscape);
+}
+
+/** Approximates a system font scale of 200%. A browser ignores `maxFontSizeMultiplier`, so this is the worst case. */
+export function doubleTextSize({page}) {
+  const rules = Object.entries(tailwindConfig.theme.fontSize).map(([name, value]) => {
+    const [fontSize, lineHeight = '1.25em / 2'] = [value].flat();
+    return `.text-${name} {font-size: calc(2 * ${fontSize}) !important; line-height: calc(2 * ${lineHeight}) !important}`;
+  });
+  return page.addStyleTag({content: rules.join('\n')});
+}
+
+/** Holds GET requests to `url`. The returned function fails them, and all later ones, with status 500. */
+export async function holdRequests(page, url) {
+  const {promise, resolve} = Promise.withResolvers();
+  const json = {statusCode: 500, code: 'INTERNAL_ERROR', message: ''};
+  await page.route(
+    requestUrl => requestUrl.href.startsWith(url),
+    async route => {
+      if (route.request().method() !== 'GET') return route.fallback();
+      await promise;
+      await route.fulfill({status: 500, json, headers: {'Access-Control-Allow-Origin': '*'}});
+    },
+  );
+  return resolve;
 }
 
 export {test};

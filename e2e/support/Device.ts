@@ -65,6 +65,12 @@ export class Device {
     await this.getField('Simulated camera').press('Enter');
   }
 
+  /** Types as a scanner in keyboard mode does: into whatever has the focus. */
+  async scanWithHardware(code) {
+    await expect(this.page.locator('input:focus')).toHaveCount(1);
+    await this.page.keyboard.type(`${code}\n`);
+  }
+
   /** Taps a title in the Till's results. */
   async addToBasket(title) {
     await this.page

@@ -1,8 +1,9 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import Animated, {FadeInUp} from 'react-native-reanimated';
+import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {toastHidden} from '../features/toast/toastSlice';
+import {useLayout} from '../hooks/useLayout';
 import {useAppDispatch, useAppSelector} from '../hooks/useStore';
 import {ThemeScope} from '../theme/ThemeScope';
 import {Icon} from './Icon';
@@ -15,6 +16,7 @@ export function ToastHost() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
   const insets = useSafeAreaInsets();
+  const {isWide} = useLayout();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -27,9 +29,13 @@ export function ToastHost() {
   }, [toast, dispatch]);
 
   if (!toast) return null;
+  // In a wide layout, the bottom left is the only corner without a screen's buttons.
   return (
-    <View pointerEvents="none" className="absolute left-4 right-4 items-center" style={{top: insets.top + 16}}>
-      <Animated.View entering={FadeInUp.duration(160)}>
+    <View
+      pointerEvents="none"
+      className={`absolute right-4 ${isWide ? 'left-28 items-start' : 'left-4 items-center'}`}
+      style={isWide ? {bottom: insets.bottom + 24} : {top: insets.top + 16}}>
+      <Animated.View entering={FadeIn.duration(160)}>
         <ThemeScope
           scheme="dark"
           className="max-w-[480px] flex-row items-center gap-2.5 rounded-control border border-border bg-surface px-4 py-3">

@@ -32,7 +32,7 @@ interface SaleQueueSnapshot {
   lastSyncedSale: Sale | null;
 }
 
-/** The durable queue of one shop's cash sales. A sale leaves it only after the server has stored it. */
+/** The durable queue of one shop's cash sales. A sale leaves it once stored, or refused and then removed by a manager. */
 export class SaleQueue extends Observable<SaleQueueSnapshot> {
   private readonly storageKey: string;
   private readonly faultCounts = new Map<string, number>();
@@ -79,6 +79,15 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
   async retrySale(clientId: string): Promise<void> {
     await this.setRefusal(clientId, undefined);
     await this.flushSales();
+  }
+
+  /** Rejects unless the sale is refused: a waiting one may be in flight. */
+  removeRefusedSale(clientId: string): Promise<void> {
+    return this.writeEntries(entries => {
+      const refusedEntry = entries.find(entry => entry.body.clientId === clientId && entry.refusal);
+      if (!refusedEntry) throw new Error(`${this.storageKey} has no refused sale with clientId ${clientId}`);
+      return entries.filter(entry => entry !== refusedEntry);
+    });
   }
 
   /** Makes the sales on which the server kept failing wait again, since the fault may have been repaired. */

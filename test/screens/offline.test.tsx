@@ -1,27 +1,28 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createMemoryStorage} from '../../dev/standIns/createMemoryStorage';
-import {buildPage, buildTitle} from '../support/factories';
+import {buildPage, buildStaff, buildTitle} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
 import {fillField, pressButton, renderApp, renderSignedInApp} from '../support/renderApp';
 
 const ISBN = '9780306406157';
+const REFUSAL = {statusCode: 404, code: 'NOT_FOUND', message: ''};
 
 function buildQueuedSale(fields = {}) {
   const clientId = crypto.randomUUID();
-  const lines = [{title: 'Emma', qty: 1, lineTotal: 799}];
+  const lines = [{title: 'Emma', qty: 1, taxRatePct: 0, lineTotal: 799}];
   return {
     body: {clientId, lines: [], payments: []},
-    receiptSale: {clientId, receiptNo: null, createdAt: '2026-01-01T10:00:00.000Z', lines},
+    receiptSale: {clientId, receiptNo: null, createdAt: '2026-01-01T10:00:00.000Z', lines, payments: []},
     ...fields,
   };
 }
 
-async function renderWithQueue(entries) {
+async function renderWithQueue(entries, overrides = {}) {
   const storage = createMemoryStorage();
   await storage.setItem('saleQueue/shop-1', JSON.stringify({version: 1, entries}));
   const server = new FakeServer();
   server.setResponse('POST /sales', {statusCode: 429, code: 'RATE_LIMITED', message: ''});
-  return renderSignedInApp({storage, server});
+  return renderSignedInApp({storage, server, ...overrides});
 }
 
 function scanCode(text) {
@@ -36,14 +37,34 @@ describe('The sale queue on screen', () => {
   });
 
   it('leads from the Till to a refused sale and retries it', async () => {
-    const {server} = await renderWithQueue([
-      buildQueuedSale({refusal: {statusCode: 404, code: 'NOT_FOUND', message: ''}}),
-    ]);
+    const {server} = await renderWithQueue([buildQueuedSale({refusal: REFUSAL})]);
 
     await pressButton(/1 sale couldn’t be sent/);
     await pressButton('Retry');
 
     await waitFor(() => expect(server.getBodies('POST /sales')).not.toEqual([]));
+  });
+
+  it('removes a refused sale only after its receipt is exported', async () => {
+    const {services} = await renderWithQueue([buildQueuedSale({refusal: REFUSAL})]);
+    await pressButton(/1 sale couldn’t be sent/);
+    await pressButton('Remove');
+    expect(screen.getByRole('button', {name: 'Remove for good'})).toBeDisabled();
+
+    await pressButton('Save a copy');
+    await waitFor(() => expect(services.files.shareFile).toHaveBeenCalled());
+    await pressButton('Remove for good');
+
+    expect(await screen.findByText('Every sale has been sent')).toBeOnTheScreen();
+  });
+
+  it('does not offer a bookseller the removal of a refused sale', async () => {
+    await renderWithQueue([buildQueuedSale({refusal: REFUSAL})], {staff: buildStaff({role: 'bookseller'})});
+
+    await pressButton(/1 sale couldn’t be sent/);
+
+    await screen.findByRole('button', {name: 'Retry'});
+    expect(screen.queryByRole('button', {name: 'Remove'})).toBeNull();
   });
 
   it('shows unsent sales after signing out', async () => {

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {sumBy} from '#domain/money';
 import {getReceiptCode} from '#domain/sales';
@@ -10,9 +11,11 @@ import {useShopSync} from '../../../context/ShopSyncContext';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {usePermission} from '../../../hooks/useSession';
 import {isServerFault, type ApiError} from '../../../services/api/apiError';
 import type {QueuedSale} from '../../../sync/SaleQueue';
 import {joinDetails} from '../../../utils/text';
+import {RemoveSaleSheet} from './RemoveSaleSheet';
 
 /** Returns the wording of refusals whose general message would say too little here. */
 function getSaleMessage(refusal: ApiError): string | undefined {
@@ -21,7 +24,10 @@ function getSaleMessage(refusal: ApiError): string | undefined {
   return undefined;
 }
 
-export function QueuedSaleRow({entry: {body, receiptSale, refusal}}: {entry: QueuedSale}) {
+export function QueuedSaleRow({entry}: {entry: QueuedSale}) {
+  const {body, receiptSale, refusal} = entry;
+  const canRemove = usePermission('sales:review');
+  const [isRemoving, setIsRemoving] = useState(false);
   const {saleQueue} = useShopSync();
   const {formatRelativeTime} = useFormatters();
   const getErrorMessage = useErrorMessage();
@@ -39,11 +45,13 @@ export function QueuedSaleRow({entry: {body, receiptSale, refusal}}: {entry: Que
         }
       />
       {refusal && (
-        <View className="px-4 pb-3">
-          <Banner
-            message={getSaleMessage(refusal) ?? getErrorMessage(refusal)}
-            trailing={<Button variant="secondary" label="Retry" isLoading={isRunning} onPress={runAction} />}
-          />
+        <View className="gap-2 px-4 pb-3">
+          <Banner message={getSaleMessage(refusal) ?? getErrorMessage(refusal)} />
+          <View className="flex-row justify-end gap-2">
+            {canRemove && <Button variant="ghost" label="Remove" onPress={() => setIsRemoving(true)} />}
+            <Button variant="secondary" icon="refresh" label="Retry" isLoading={isRunning} onPress={runAction} />
+          </View>
+          {isRemoving && <RemoveSaleSheet entry={entry} onClose={() => setIsRemoving(false)} />}
         </View>
       )}
     </>

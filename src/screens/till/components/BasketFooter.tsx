@@ -17,9 +17,11 @@ export function BasketFooter() {
   return (
     <View className="gap-1 pt-1">
       <DetailRow label="Subtotal" value={formatMoney(subtotal)} />
-      {taxBands.map(band => (
-        <DetailRow key={band.taxRatePct} label={getTaxLabel(band.taxRatePct)} value={formatMoney(band.tax)} />
-      ))}
+      {taxBands
+        .filter(band => band.taxRatePct > 0)
+        .map(band => (
+          <DetailRow key={band.taxRatePct} label={getTaxLabel(band.taxRatePct)} value={formatMoney(band.tax)} />
+        ))}
       <View
         accessible
         aria-label={`Total ${formatMoney(total)}`}

@@ -1,0 +1,38 @@
+import {captureScreen, doubleTextSize, test} from './support';
+
+const LONG_TITLE =
+  'The Life and Strange Surprizing Adventures of Robinson Crusoe, of York, Mariner: Who Lived Eight and Twenty Years, All Alone in an Uninhabited Island on the Coast of America (1719)';
+
+async function captureCheckout(device, name) {
+  await captureScreen(device, `${name}-till`);
+  await device.pressButton(/^Pay /);
+  await captureScreen(device, `${name}-payment`);
+  await device.pressButton('Complete sale');
+  await device.getButton('New sale').waitFor();
+  await captureScreen(device, `${name}-receipt`);
+}
+
+test('a 180-character title and a seven-digit total', async ({device, owner}) => {
+  await owner.post('/titles', {title: LONG_TITLE, author: 'Daniel Defoe', priceMinor: 4_999_999, onHand: 2});
+  await device.signIn(owner);
+  await device.addToBasket('The Life');
+  await device.pressButton(/^One more/);
+  await captureCheckout(device, 'long-title');
+});
+
+test('a 60-line basket', async ({device, owner}) => {
+  const barcodes = Array.from({length: 60}, (_, index) => `SHOP${1000 + index}`);
+  for (const [index, barcode] of barcodes.entries()) {
+    await owner.post('/titles', {title: `Collected Works, Volume ${index + 1}`, barcode, priceMinor: 1299, onHand: 1});
+  }
+  await device.signIn(owner);
+  for (const barcode of barcodes) await device.scanWithHardware(barcode);
+  await captureCheckout(device, 'long-basket');
+});
+
+test('200% text', async ({device, demoOwner}) => {
+  await device.signIn(demoOwner);
+  for (const title of ['Middlemarch', 'Tote bag', 'Jane Eyre']) await device.addToBasket(title);
+  await doubleTextSize(device);
+  await captureCheckout(device, 'large-text');
+});

@@ -1,0 +1,34 @@
+import {captureScreen, holdRequests, test} from './support';
+
+const LISTS = [
+  {section: 'Sales', path: '/sales'},
+  {section: 'Returns', path: '/returns'},
+  {section: 'Customers', path: '/customers'},
+  {section: 'Sales', buttonName: 'Cash-up', path: '/cash-ups'},
+];
+
+for (const {section, buttonName, path} of LISTS) {
+  test(`${path} while loading, failed and offline`, async ({device, owner, server}) => {
+    const name = path.slice(1);
+    await device.signIn(owner);
+    const failRequests = await holdRequests(device.page, server.url + path);
+    await device.openSection(section);
+    if (buttonName) await device.pressButton(buttonName);
+    await captureScreen(device, `${name}-loading`);
+    failRequests();
+    await device.getButton('Try again').waitFor();
+    await captureScreen(device, `${name}-failed`);
+    await device.page.unrouteAll({behavior: 'ignoreErrors'});
+    await device.page.context().setOffline(true);
+    await device.pressButton('Try again');
+    await captureScreen(device, `${name}-unreachable`);
+  });
+}
+
+test('sign-in without a connection', async ({device}) => {
+  await device.openApp();
+  await device.getField('E-mail').fill('ada@example.com');
+  await device.page.context().setOffline(true);
+  await device.pressButton('Sign in');
+  await captureScreen(device, 'sign-in-offline');
+});
