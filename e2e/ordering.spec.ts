@@ -69,6 +69,42 @@ test('a special order is taken at the till, scanned in and collected', async ({d
     .toMatchObject([{title: {onHand: 0, reserved: 0}}]);
 });
 
+test('a book requested on the website is suggested, received and collected', async ({device, owner, secondDevice: {page: sitePage}}) => {
+  const {id} = await owner.post('/titles', {...MIDDLEMARCH, onWeb: true});
+  await owner.post('/suppliers', {name: 'Northgate'});
+  const {publicUrl} = await owner.patch('/website', {webPublished: true});
+  await sitePage.goto(`${publicUrl}/books/${id}`);
+  await sitePage.getByRole('link', {name: 'Request this book'}).click();
+  await sitePage.getByLabel('Name').fill('Ada Reader');
+  await sitePage.getByLabel('E-mail address').fill('ada@example.com');
+  await sitePage.getByRole('button', {name: 'Send request'}).click();
+
+  await device.signIn(owner);
+  await device.openSection('Ordering');
+  await device.pressButton('New order');
+  await device.getField('Supplier').selectOption({label: 'Northgate'});
+  await device.pressButton('Auto-suggest');
+  await device.getButton('One more Middlemarch').waitFor();
+  await device.pressButton('Save order');
+  await device.pressButton('Send order');
+  await device.pressButton('Share PDF');
+  await device.pressButton('Receive');
+  await device.pressButton('Everything arrived');
+  await device.pressButton('Book in');
+  await expect(device.getText('1 copy for Ada Reader')).toBeVisible();
+  await device.pressButton('Done');
+
+  await device.pressButton(/^Special orders/);
+  await device.pressButton(/^Middlemarch/);
+  await device.pressButton('Add to basket');
+  await device.pressButton('Pay £10.00');
+  await device.pressButton('Card');
+
+  await expect
+    .poll(async () => (await owner.get('/special-orders?status=collected')).items)
+    .toMatchObject([{source: 'website', title: {onHand: 0, reserved: 0}}]);
+});
+
 test('a scanned copy is returned to its supplier and credited', async ({device, owner}) => {
   const {id} = await owner.post('/titles', {...MIDDLEMARCH, costMinor: 600, onHand: 3});
   await owner.post('/suppliers', {name: 'Northgate'});

@@ -4,7 +4,8 @@ const ISBN = '9780306406157';
 
 async function openStocktakes(device) {
   await device.openSection('Inventory');
-  await device.pressButton('Stocktake');
+  await device.pressButton('Tools');
+  await device.pressButton(/^Stocktake/);
 }
 
 test('two devices count a title, one of them offline across a restart, and a manager posts it', async ({

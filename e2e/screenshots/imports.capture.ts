@@ -25,7 +25,8 @@ test('importing titles', async ({device, owner, server}) => {
   await owner.post('/titles', {isbn: '9780306406157', title: 'Middlemarch', priceMinor: 1000});
   await device.signIn(owner);
   await device.openSection('Inventory');
-  await device.pressButton('Import');
+  await device.pressButton('Tools');
+  await device.pressButton(/^Import titles/);
   await pickFile(device, 'Choose a file', 'empty.csv', 'Title,Price');
   await device.getText('has no rows').waitFor();
   await captureScreen(device, 'import-file-failed');
@@ -44,7 +45,8 @@ test('importing titles', async ({device, owner, server}) => {
 
   await server.dataSource.query("UPDATE import_job SET status = 'failed'");
   await device.pressButton('Back');
-  await device.pressButton('Import');
+  await device.pressButton('Tools');
+  await device.pressButton(/^Import titles/);
   await device.getButton('Carry on').waitFor();
   await captureScreen(device, 'import-interrupted');
   await device.pressButton('Carry on');

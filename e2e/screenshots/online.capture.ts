@@ -12,6 +12,13 @@ test('web orders', async ({device, demoOwner}) => {
   await device.pressButton('Cancel order');
   await captureScreen(device, 'web-order-cancel');
   await device.pressButton('Keep order');
+  await device.pressButton('Mark picked');
+  await device.pressButton('Mark shipped');
+  await device.getField('Tracking (optional)').fill('Royal Mail AB123456789GB');
+  await captureScreen(device, 'web-order-ship');
+  await device.pressButton('Mark shipped');
+  await device.getButton('View sale').waitFor();
+  await captureScreen(device, 'web-order-shipped');
   await device.pressButton(/^Nadia Rahman/);
   await device.getButton('Take payment').waitFor();
   await device.page.context().setOffline(true);
@@ -30,7 +37,8 @@ test('website settings and titles', async ({device, demoOwner}) => {
   await device.pressButton('Save');
   await device.getText('Website settings saved').waitFor();
   await device.openSection('Inventory');
-  await device.pressButton('Choose titles for the website');
+  await device.pressButton('Tools');
+  await device.pressButton(/^Choose titles for the website/);
   await device.pressButton(/^A Little Princess/);
   await captureScreen(device, 'inventory-web');
   await device.pressButton('Take off web');
@@ -52,4 +60,20 @@ test('no orders, then a failed refund', async ({device, owner, server}) => {
   await device.pressButton('Show');
   await device.pressButton(/^Ada Reader/);
   await captureScreen(device, 'web-order-failed-refund');
+  await device.pressButton('Paid another way');
+  await captureScreen(device, 'web-order-settle-refund');
+  await device.pressButton('Mark refunded');
+  await device.getButton('Retry refund').waitFor({state: 'hidden'});
+
+  await server.dataSource.query("UPDATE web_order SET payment_warning = 'amount_mismatch'");
+  await owner.post(`/web-orders/${(await createPaidOrder(server, owner.shop, {titles: [title]})).id}/cancel`, {});
+  await device.getButton('I’ve checked it').waitFor();
+  await captureScreen(device, 'web-order-payment-warning');
+  await device.pressButton('I’ve checked it');
+  await device.getButton('I’ve checked it').waitFor({state: 'hidden'});
+  await device.pressButton(/^Ada Reader.*Order 2/);
+  await device.getButton('Retry refund').waitFor();
+  server.gateway.refundStatus = 'succeeded';
+  await device.pressButton('Retry refund');
+  await device.getField('Refunded £10.00').waitFor();
 });

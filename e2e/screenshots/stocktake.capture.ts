@@ -4,8 +4,8 @@ test('stocktake', async ({device, demoOwner}) => {
   const [title] = (await demoOwner.get('/titles?q=middlemarch')).items;
   await device.signIn(demoOwner);
   await device.openSection('Inventory');
-  await captureScreen(device, 'stocktake-entry');
-  await device.pressButton('Stocktake');
+  await device.pressButton('Tools');
+  await device.pressButton(/^Stocktake/);
   await captureScreen(device, 'stocktakes');
   await device.pressButton(/^Whole shop/);
   await device.pressButton('Use camera');
@@ -26,7 +26,8 @@ test('stocktake', async ({device, demoOwner}) => {
 test('stocktake in a new shop', async ({device, owner}) => {
   await device.signIn(owner);
   await device.openSection('Inventory');
-  await device.pressButton('Stocktake');
+  await device.pressButton('Tools');
+  await device.pressButton(/^Stocktake/);
   await captureScreen(device, 'stocktakes-empty');
   await device.pressButton('New stocktake');
   await captureScreen(device, 'stocktake-start');

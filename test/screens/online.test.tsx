@@ -185,7 +185,8 @@ describe('Putting titles on the web', () => {
     const {server} = await renderSignedInApp();
     server.setResponse('GET /titles', buildPage([RESERVED_TITLE, buildTitle({title: 'Emma'})]));
     await openSection('Inventory');
-    await pressButton('Choose titles for the website');
+    await pressButton('Tools');
+    await pressButton(/^Choose titles for the website/);
     await screen.findByText('Emma');
     return server;
   }

@@ -20,7 +20,8 @@ async function openStocktake({location = 'Poetry', ...options} = {}) {
   server.setResponse('GET /stocktakes/st-1/counts', buildPage([]));
   server.setResponse(COUNTS_ROUTE, {totals: [{titleId: title.id, countedQty: 4}]});
   await openSection('Inventory');
-  await pressButton('Stocktake');
+  await pressButton('Tools');
+  await pressButton(/^Stocktake/);
   await pressButton(/^Poetry/);
   return server;
 }

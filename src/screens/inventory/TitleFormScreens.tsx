@@ -10,6 +10,7 @@ import {useToast} from '../../hooks/useToast';
 import type {RouteProps} from '../../navigation/types';
 import {useCreateTitleMutation, useGetTitleQuery, useUpdateTitleMutation, type Title} from '../../services/api';
 import {pickChangedFields} from '../../utils/pickChangedFields';
+import {ArchiveTitleButton} from './components/ArchiveTitleButton';
 import {TitleForm} from './components/TitleForm';
 import {convertTitleToInput, getNewTitleInput, type TitleFormOutput} from './titleForm';
 
@@ -59,7 +60,7 @@ export function EditTitleScreen({navigation, route}: RouteProps<'EditTitle'>) {
   const titleQuery = useGetTitleQuery({id: route.params.titleId});
   const goBack = () => navigation.goBack();
   return (
-    <Screen title="Edit title" onBack={goBack}>
+    <Screen title="Edit title" onBack={goBack} actions={titleQuery.currentData && <ArchiveTitleButton title={titleQuery.currentData} />}>
       <QueryView query={titleQuery}>{title => <EditTitleForm title={title} onSaved={goBack} />}</QueryView>
     </Screen>
   );

@@ -2,19 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {usePermission} from '../../../hooks/useSession';
-import {useUpdateTitleMutation, type Title} from '../../../services/api';
+import type {Title} from '../../../services/api';
 import {OrderTitleSheet} from '../../ordering/orders/OrderTitleSheet';
 import {AdjustStockSheet} from './AdjustStockSheet';
+import {ArchiveTitleButton} from './ArchiveTitleButton';
 
 export function TitleActions({title}: {title: Title}) {
   const navigation = useNavigation();
-  const canArchive = usePermission('titles:archive');
-  const [updateTitle] = useUpdateTitleMutation();
-  const [openSheet, setOpenSheet] = useState<'adjust' | 'order' | 'archive' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'adjust' | 'order' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const archiveLabel = title.archived ? 'Restore' : 'Archive';
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -42,30 +38,9 @@ export function TitleActions({title}: {title: Title}) {
           onPress={() => setOpenSheet('order')}
         />
       )}
-      {canArchive && (
-        <Button
-          variant="secondary"
-          isIconOnly
-          icon={title.archived ? 'archive-arrow-up-outline' : 'archive-outline'}
-          label={archiveLabel}
-          onPress={() => setOpenSheet('archive')}
-        />
-      )}
+      {title.archived && <ArchiveTitleButton title={title} className="grow" />}
       {openSheet === 'adjust' && <AdjustStockSheet title={title} onClose={closeSheet} />}
       {openSheet === 'order' && <OrderTitleSheet title={title} onClose={closeSheet} />}
-      {openSheet === 'archive' && (
-        <ConfirmSheet
-          title={`${archiveLabel} ${title.title}?`}
-          message={
-            title.archived
-              ? 'It appears in searches again.'
-              : 'It leaves searches and the website. Its history is kept, and you can restore it.'
-          }
-          confirmLabel={`${archiveLabel} title`}
-          onConfirm={() => updateTitle({id: title.id, updateTitleBody: {archived: !title.archived}}).unwrap()}
-          onClose={closeSheet}
-        />
-      )}
     </View>
   );
 }

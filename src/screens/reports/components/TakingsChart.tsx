@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {BarChart} from 'react-native-chart-kit/v2';
+import {BarChart, type BarChartRenderBarProps} from 'react-native-chart-kit/v2';
 import {formatWholeMoney} from '#domain/money';
 import {TENDER_LABELS, type Tender} from '#domain/sales';
 import {Card} from '../../../components/Card';
@@ -11,6 +11,10 @@ import {useShop} from '../../../hooks/useSession';
 import type {TakingsRow} from '../../../services/api';
 import {TENDER_COLORS} from '../../../theme/tenderColors';
 import {useTheme} from '../../../theme/ThemeScope';
+import {TakingsBar} from './TakingsBar';
+
+/** The width that one character of a bar's total needs. */
+const LABEL_CHARACTER_WIDTH = 8;
 
 interface TakingsChartProps {
   heading: string;
@@ -18,7 +22,7 @@ interface TakingsChartProps {
   rows: TakingsRow[];
 }
 
-/** A stacked bar per period. The table below it gives the same values as text. */
+/** A stacked bar per period, with its total if all totals fit and otherwise an axis. */
 export function TakingsChart({heading, periods, rows}: TakingsChartProps) {
   const {currency} = useShop();
   const {colors} = useTheme();
@@ -30,6 +34,14 @@ export function TakingsChart({heading, periods, rows}: TakingsChartProps) {
     label: period.label,
     ...(Object.fromEntries(tenders.map(tender => [tender, sumTakings(period.rows, tender)])) as Record<Tender, number>),
   }));
+  const totalLabels = periods.map(period => formatAmount(sumTakings(period.rows)));
+  const showsTotals = totalLabels.every(label => label.length * LABEL_CHARACTER_WIDTH < width / periods.length);
+
+  function renderBar(props: BarChartRenderBarProps) {
+    const {dataIndex, seriesKey} = props.bar;
+    const topTender = tenders.filter(tender => (data[dataIndex]?.[tender] ?? 0) > 0).at(-1);
+    return <TakingsBar {...props} totalLabel={showsTotals && seriesKey === topTender ? totalLabels[dataIndex] : undefined} />;
+  }
 
   return (
     <Card className={`gap-3 p-5 ${isWide ? 'flex-[2]' : ''}`}>
@@ -61,6 +73,9 @@ export function TakingsChart({heading, periods, rows}: TakingsChartProps) {
               width={width}
               height={isWide ? 420 : 260}
               barRadius={4}
+              renderBar={renderBar}
+              showYAxisLabels={!showsTotals}
+              showHorizontalGridLines={!showsTotals}
               legend={false}
               interaction="tap"
               tooltip
