@@ -71,7 +71,7 @@ test('no orders, then a failed refund', async ({device, owner, server}) => {
   await captureScreen(device, 'web-order-payment-warning');
   await device.pressButton('I’ve checked it');
   await device.getButton('I’ve checked it').waitFor({state: 'hidden'});
-  await device.pressButton(/^Ada Reader.*Order 2/);
+  await device.pressButton(/^Ada Reader · #2/);
   await device.getButton('Retry refund').waitFor();
   server.gateway.refundStatus = 'succeeded';
   await device.pressButton('Retry refund');

@@ -163,6 +163,11 @@ a.book-title:hover {
   box-shadow: 0 24px 40px -16px #0f172a80;
 }
 
+.book-page h1 {
+  font-size: clamp(1.5rem, 1.1rem + 1.5vw, 2.25rem);
+  text-wrap: balance;
+}
+
 .byline {
   margin-top: 8px;
   color: var(--text-secondary);

@@ -10,6 +10,9 @@ import {formatIsbn} from '../../../utils/isbn';
 import {joinDetails} from '../../../utils/text';
 import {CoverButton} from './CoverButton';
 
+/** A longer title is set in smaller type, so that all of it can be shown. */
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 export function TitleSummary({title}: {title: Title}) {
   const shop = useShop();
   const {formatMoney} = useFormatters();
@@ -20,14 +23,15 @@ export function TitleSummary({title}: {title: Title}) {
   );
   const hasCost = title.costMinor > 0;
   const detailLines = [
-    joinDetails(title.format !== 'other' && FORMAT_LABELS[title.format], title.publisher, title.location),
+    joinDetails(title.format !== 'other' && FORMAT_LABELS[title.format], title.location),
+    title.publisher,
     joinDetails(title.isbn && `ISBN ${formatIsbn(title.isbn)}`, title.barcode && `Barcode ${title.barcode}`),
   ];
   return (
     <View className="flex-row gap-5">
       <CoverButton title={title} />
       <View className="flex-1 gap-1">
-        <Text role="heading" variant="bookHeading" numberOfLines={4}>
+        <Text role="heading" variant={title.title.length > MAX_LARGE_TITLE_LENGTH ? 'bookTitle' : 'bookHeading'}>
           {title.title}
         </Text>
         {title.author ? <Text numberOfLines={2}>{title.author}</Text> : null}

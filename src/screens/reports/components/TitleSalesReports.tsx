@@ -73,7 +73,7 @@ export function TopTitlesCard({range}: {range: DateRange}) {
       </Text>
       <QueryView query={query}>
         {({items}) =>
-          items.map(row => (
+          items.length === 0 ? <Text color="textSecondary">No titles were sold on these dates.</Text> : items.map(row => (
             <ListRow
               key={row.id}
               isFlush
