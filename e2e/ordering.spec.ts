@@ -69,7 +69,11 @@ test('a special order is taken at the till, scanned in and collected', async ({d
     .toMatchObject([{title: {onHand: 0, reserved: 0}}]);
 });
 
-test('a book requested on the website is suggested, received and collected', async ({device, owner, secondDevice: {page: sitePage}}) => {
+test('a book requested on the website is suggested, received and collected', async ({
+  device,
+  owner,
+  secondDevice: {page: sitePage},
+}) => {
   const {id} = await owner.post('/titles', {...MIDDLEMARCH, onWeb: true});
   await owner.post('/suppliers', {name: 'Northgate'});
   const {publicUrl} = await owner.patch('/website', {webPublished: true});

@@ -25,7 +25,13 @@ test('each report exports its own CSV file', async ({device, owner}) => {
 
 test('slow stock becomes a supplier return', async ({device, owner}) => {
   const supplier = await owner.post('/suppliers', {name: 'Northgate'});
-  await owner.post('/titles', {title: 'Middlemarch', priceMinor: 1000, costMinor: 600, onHand: 3, supplierId: supplier.id});
+  await owner.post('/titles', {
+    title: 'Middlemarch',
+    priceMinor: 1000,
+    costMinor: 600,
+    onHand: 3,
+    supplierId: supplier.id,
+  });
   await device.signIn(owner);
   await device.openSection('Reports');
   await device.pressButton('Slow stock');

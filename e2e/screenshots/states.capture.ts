@@ -4,16 +4,23 @@ const LISTS = [
   {section: 'Sales', path: '/sales'},
   {section: 'Returns', path: '/returns'},
   {section: 'Customers', path: '/customers'},
-  {section: 'Sales', buttonName: 'Cash-up', path: '/cash-ups'},
+  {section: 'Sales', buttonNames: ['Cash-up'], path: '/cash-ups'},
+  {section: 'Inventory', path: '/titles'},
+  {section: 'Inventory', buttonNames: ['Tools', /^Stocktake/], path: '/stocktakes'},
+  {section: 'Inventory', buttonNames: ['Import a file'], path: '/imports'},
+  {section: 'Ordering', path: '/purchase-orders'},
+  {section: 'Online', path: '/web-orders'},
+  {section: 'Settings', buttonNames: [/^Website/], path: '/website'},
+  {section: 'Reports', path: '/reports'},
 ];
 
-for (const {section, buttonName, path} of LISTS) {
+for (const {section, buttonNames = [], path} of LISTS) {
   test(`${path} while loading, failed and offline`, async ({device, owner, server}) => {
     const name = path.slice(1);
     await device.signIn(owner);
     const failRequests = await holdRequests(device.page, server.url + path);
     await device.openSection(section);
-    if (buttonName) await device.pressButton(buttonName);
+    for (const buttonName of buttonNames) await device.pressButton(buttonName);
     await captureScreen(device, `${name}-loading`);
     failRequests();
     await device.getButton('Try again').waitFor();

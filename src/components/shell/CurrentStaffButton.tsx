@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {Pressable} from 'react-native';
+import {useLayout} from '../../hooks/useLayout';
 import {useStaff} from '../../hooks/useSession';
 import {Avatar} from '../Avatar';
 import {Text} from '../Text';
@@ -7,6 +8,7 @@ import {SwitchStaffSheet} from './SwitchStaffSheet';
 
 export function CurrentStaffButton() {
   const staff = useStaff();
+  const {isPhone} = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -15,11 +17,13 @@ export function CurrentStaffButton() {
         aria-label={`Signed in as ${staff.name}`}
         accessibilityHint="Switch bookseller or sign out"
         onPress={() => setIsOpen(true)}
-        className="min-w-11 max-w-20 items-center gap-0.5 active:opacity-70">
-        <Avatar name={staff.name} size={32} />
-        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-          {staff.name.split(' ')[0]}
-        </Text>
+        className="min-h-11 min-w-11 max-w-20 items-center justify-center gap-0.5 active:opacity-70">
+        <Avatar name={staff.name} size={isPhone ? 40 : 32} />
+        {!isPhone && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            {staff.name.split(' ')[0]}
+          </Text>
+        )}
       </Pressable>
       {isOpen && <SwitchStaffSheet onClose={() => setIsOpen(false)} />}
     </>

@@ -84,7 +84,12 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
         />
       }
       onCloseDetail={() => selectTitle(undefined)}>
-      <SearchField placeholder="Title, author or ISBN" value={query} onChangeText={setQuery} trailing={<ScanButton onScan={setQuery} />} />
+      <SearchField
+        placeholder="Title, author or ISBN"
+        value={query}
+        onChangeText={setQuery}
+        trailing={<ScanButton onScan={setQuery} />}
+      />
       <ChipGroup options={appendCounts(FILTER_OPTIONS, counts)} value={filter} onChange={setFilter} />
       {isPickingForWeb ? (
         <WebTitlePicker query={titlesQuery} matching={{q: debouncedQuery, filter}} emptyState={emptyState} />

@@ -60,7 +60,10 @@ export function EditTitleScreen({navigation, route}: RouteProps<'EditTitle'>) {
   const titleQuery = useGetTitleQuery({id: route.params.titleId});
   const goBack = () => navigation.goBack();
   return (
-    <Screen title="Edit title" onBack={goBack} actions={titleQuery.currentData && <ArchiveTitleButton title={titleQuery.currentData} />}>
+    <Screen
+      title="Edit title"
+      onBack={goBack}
+      actions={titleQuery.currentData && <ArchiveTitleButton title={titleQuery.currentData} />}>
       <QueryView query={titleQuery}>{title => <EditTitleForm title={title} onSaved={goBack} />}</QueryView>
     </Screen>
   );

@@ -2,7 +2,7 @@ import moment from 'moment';
 import {useState, type ComponentType} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Chip, ChipGroup} from '../../components/Chip';
+import {Chip} from '../../components/Chip';
 import {Screen} from '../../components/shell/Screen';
 import {useServices} from '../../context/ServicesContext';
 import {getPresetRange} from '../../features/reports/dateRanges';
@@ -96,11 +96,16 @@ export function ReportsScreen() {
           />
         </>
       }>
-      <ChipGroup
-        options={REPORTS.map(report => ({value: report.label, label: report.label}))}
-        value={label}
-        onChange={value => setReport(REPORTS.find(report => report.label === value) ?? TAKINGS_REPORT)}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        {REPORTS.map(report => (
+          <Chip
+            key={report.label}
+            label={report.label}
+            isSelected={report.label === label}
+            onPress={() => setReport(report)}
+          />
+        ))}
+      </View>
       {!isWide && periodPicker}
       <Report range={range} slowSince={slowSince} />
       {isPickingDates && period === 'range' && (

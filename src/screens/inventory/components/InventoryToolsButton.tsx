@@ -52,7 +52,8 @@ export function InventoryToolsButton({onPickForWeb}: {onPickForWeb: () => void})
               renderTool('tray-arrow-down', 'Import titles', 'From a spreadsheet or your old till', () =>
                 navigation.navigate('Import', {kind: 'titles'}),
               )}
-            {canPublish && renderTool('web', 'Choose titles for the website', 'Show or hide many at once', onPickForWeb)}
+            {canPublish &&
+              renderTool('web', 'Choose titles for the website', 'Show or hide many at once', onPickForWeb)}
           </View>
         </Sheet>
       )}

@@ -15,6 +15,7 @@ export interface Stat {
 
 export function StatCards({stats}: {stats: Stat[]}) {
   const {isWide, isPhone} = useLayout();
+  const fitsOneRow = isWide || (!isPhone && stats.length <= 3);
   return (
     <View className="flex-row flex-wrap gap-3">
       {stats.map(({icon, label, value = '…', note}) => (
@@ -23,7 +24,7 @@ export function StatCards({stats}: {stats: Stat[]}) {
           accessible
           aria-label={`${label} ${value}`}
           accessibilityHint={note}
-          className={`grow gap-1 p-4 ${isWide ? 'basis-1/5' : 'basis-2/5'}`}>
+          className={`grow gap-1 p-4 ${fitsOneRow ? 'basis-1/5' : 'basis-2/5'}`}>
           <View className="flex-row items-center gap-2.5">
             <IconTile icon={icon} tone="primary" size={32} />
             <Text variant="overline" color="textSecondary" className="flex-1">

@@ -40,7 +40,9 @@ export function TakingsChart({heading, periods, rows}: TakingsChartProps) {
   function renderBar(props: BarChartRenderBarProps) {
     const {dataIndex, seriesKey} = props.bar;
     const topTender = tenders.filter(tender => (data[dataIndex]?.[tender] ?? 0) > 0).at(-1);
-    return <TakingsBar {...props} totalLabel={showsTotals && seriesKey === topTender ? totalLabels[dataIndex] : undefined} />;
+    return (
+      <TakingsBar {...props} totalLabel={showsTotals && seriesKey === topTender ? totalLabels[dataIndex] : undefined} />
+    );
   }
 
   return (

@@ -73,17 +73,21 @@ export function TopTitlesCard({range}: {range: DateRange}) {
       </Text>
       <QueryView query={query}>
         {({items}) =>
-          items.length === 0 ? <Text color="textSecondary">No titles were sold on these dates.</Text> : items.map(row => (
-            <ListRow
-              key={row.id}
-              isFlush
-              title={row.title}
-              titleVariant="bookTitle"
-              subtitle={row.author}
-              leading={<BookCover book={row} width={34} />}
-              trailing={<SoldCount row={row} />}
-            />
-          ))
+          items.length === 0 ? (
+            <Text color="textSecondary">No titles were sold on these dates.</Text>
+          ) : (
+            items.map(row => (
+              <ListRow
+                key={row.id}
+                isFlush
+                title={row.title}
+                titleVariant="bookTitle"
+                subtitle={row.author}
+                leading={<BookCover book={row} width={34} />}
+                trailing={<SoldCount row={row} />}
+              />
+            ))
+          )
         }
       </QueryView>
     </Card>
