@@ -16,28 +16,9 @@ import {Stack} from './Stack';
 import {stocktakeScreens} from './stocktakeScreens';
 import {tillScreens} from './tillScreens';
 
-const SCREENS_BY_STAGE = {
-  signedOut: <Stack.Screen name="SignIn" component={SignInScreen} />,
-  needsShop: <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />,
-  trading: (
-    <>
-      {tillScreens}
-      {customerScreens}
-      {deviceScreens}
-      {importScreens}
-      {inventoryScreens}
-      {onlineScreens}
-      {orderingScreens}
-      {reportScreens}
-      {saleScreens}
-      {settingsScreens}
-      {stocktakeScreens}
-    </>
-  ),
-};
-
 export function RootNavigator() {
   const {scheme, colors} = useTheme();
+  const staff = useAppSelector(state => state.session.staff);
   const stage = useAppSelector(({session}) => {
     if (!session.token) return 'signedOut';
     return session.shop ? 'trading' : 'needsShop';
@@ -45,7 +26,24 @@ export function RootNavigator() {
   return (
     <NavigationContainer key={stage} theme={scheme === 'dark' ? DarkTheme : DefaultTheme}>
       <Stack.Navigator screenOptions={{headerShown: false, contentStyle: {backgroundColor: colors.background}}}>
-        {SCREENS_BY_STAGE[stage]}
+        {stage === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {stage === 'needsShop' && <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />}
+        {stage === 'trading' && tillScreens}
+        {stage === 'trading' && (
+          // A new key closes these screens, which the next person or role may not be allowed to see.
+          <Stack.Group navigationKey={`${staff?.id}/${staff?.role}`}>
+            {customerScreens}
+            {deviceScreens}
+            {importScreens}
+            {inventoryScreens}
+            {onlineScreens}
+            {orderingScreens}
+            {reportScreens}
+            {saleScreens}
+            {settingsScreens}
+            {stocktakeScreens}
+          </Stack.Group>
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -119,6 +119,33 @@ describe('Customers', () => {
     expect(second.clientId).toBe(first.clientId);
   });
 
+  it('does not charge an unanswered card payment after the tender is changed to cash', async () => {
+    const {reader, readerServices} = await createFakeReaderServices();
+    const server = await openCustomer(readerServices);
+    server.setResponse(PAYMENTS_ROUTE, {statusCode: 500, code: 'INTERNAL_ERROR', message: ''});
+    await pressButton('Record payment');
+    await pressButton('Card');
+    await pressButton('Charge card');
+    server.setResponse(PAYMENTS_ROUTE, buildAccountPayment(server.getBodies(PAYMENTS_ROUTE)[0]));
+
+    await pressButton('Cash');
+    await pressButton('Record cash');
+
+    expect(await screen.findByText('Nothing was taken from the card.')).toBeOnTheScreen();
+    expect(await reader.listTransactions()).toEqual([]);
+  });
+
+  it('does not list the previous rows as the result of a filter that failed', async () => {
+    const {server} = await renderSignedInApp({server: createServer([buildCustomer()])});
+    await openSection('Customers');
+    await screen.findByText('Abbey School');
+    server.isReachable = false;
+
+    await pressButton('Over limit');
+
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+
   it('charges once when a declined card is retried', async () => {
     const {reader, readerServices} = await createFakeReaderServices();
     reader.queueOutcome('decline', 0);

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {TOKEN_KEY} from '../../src/features/session/sessionThunks';
 import {buildPage, buildShop, buildStaff} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
@@ -6,6 +7,14 @@ import {fillField, openSection, pressButton, pressKeypad, renderSignedInApp} fro
 
 const OWNER = {...buildStaff(), hasPin: true};
 const MANAGER = {...buildStaff({id: 'staff-2', name: 'Tom Manager', role: 'manager'}), hasPin: true};
+
+const INITIAL_WINDOW = Dimensions.get('window');
+
+function setWindowSize(size) {
+  return act(async () => Dimensions.set({window: {...INITIAL_WINDOW, ...size}}));
+}
+
+afterEach(() => setWindowSize(INITIAL_WINDOW));
 
 async function renderWithStaff() {
   const server = new FakeServer();
@@ -60,6 +69,32 @@ describe('Switching staff', () => {
     expect(screen.getByLabelText('Signed in as Tom Manager')).toBeOnTheScreen();
     await pressButton('Menu');
     expect(screen.queryByRole('link', {name: 'Reports'})).toBeNull();
+  });
+
+  it('closes a screen with unsaved changes when someone else takes the till', async () => {
+    const {setConnected} = await renderWithStaff();
+    await openSection('Settings');
+    await pressButton(/^Shop/);
+    await fillField('Shop name', 'Other Books');
+    await setConnected(false);
+    // Only the rail offers the switch on a settings page.
+    await setWindowSize({width: 1200, height: 800});
+    await pressButton('Signed in as Ada Owner');
+
+    await pressButton('Tom Manager');
+
+    expect(screen.queryByLabelText('Shop name', {includeHiddenElements: true})).toBeNull();
+  });
+
+  it("closes a manager's screen when their role is lowered", async () => {
+    const {server, setConnected} = await renderWithStaff();
+    await openSection('Reports');
+    await screen.findByRole('button', {name: 'Export CSV'});
+
+    server.setResponse('GET /auth/session', {staff: buildStaff({role: 'bookseller'}), shop: buildShop()});
+    await setConnected(true);
+
+    expect(await screen.findByText('The basket is empty')).toBeOnTheScreen();
   });
 
   it('saves no PIN when its two entries differ', async () => {

@@ -16,7 +16,6 @@ import {ConfirmSheet} from '../ConfirmSheet';
 import {PinPad} from '../PinPad';
 import {Sheet} from '../Sheet';
 import {StaffPicker} from '../StaffPicker';
-import {useSections} from './sections';
 import {SetPinSheet} from './SetPinSheet';
 
 function SignOutSheet({onClose}: {onClose: () => void}) {
@@ -38,7 +37,6 @@ function SignOutSheet({onClose}: {onClose: () => void}) {
 export function SwitchStaffSheet({onClose}: {onClose: () => void}) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const {openSection} = useSections();
   const staff = useStaff();
   const offlineReason = useOfflineReason();
   const isOffline = useAppSelector(selectIsOffline);
@@ -50,8 +48,6 @@ export function SwitchStaffSheet({onClose}: {onClose: () => void}) {
 
   function finishSwitch({name}: StaffListItem) {
     onClose();
-    // The open screen may be one that the new person is not allowed to see.
-    openSection('Till');
     showToast(`${name} is on the till`);
   }
 

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {CatalogueTitle} from '../../services/api';
+import {signedIn} from '../session/sessionSlice';
 
 /** A change to the basket: `lineChange` sets a line's quantity; without it, one copy is added at `unitPrice`. */
 export interface BasketChange {
@@ -22,6 +23,8 @@ export const basketPromptSlice = createSlice({
     promptOpened: (state, action: PayloadAction<BasketPrompt>) => [...state, action.payload],
     promptClosed: state => state.slice(1),
   },
+  // A prompt that outlived its session may hold another shop's title.
+  extraReducers: builder => builder.addCase(signedIn, () => []),
 });
 
 export const {promptOpened, promptClosed} = basketPromptSlice.actions;

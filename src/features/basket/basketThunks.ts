@@ -5,6 +5,7 @@ import type {CatalogueTitle, Customer} from '../../services/api';
 import type {AppThunk} from '../../store';
 import {countQueuedCopies} from '../../sync/queuedStock';
 import type {SaleQueue} from '../../sync/SaleQueue';
+import {selectCheckout} from '../checkout/checkoutSlice';
 import {toastShown} from '../toast/toastSlice';
 import {promptOpened, type BasketChange} from './basketPromptSlice';
 import {
@@ -17,8 +18,18 @@ import {
   type ReservedLine,
 } from './basketSlice';
 
+/** Returns true, and tells staff, if the server has the basket's sale: a change would then never be charged. */
+function rejectIfPaymentStarted(): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    if (!selectCheckout(getState()).sale) return false;
+    dispatch(toastShown({message: 'A sale is being paid for on the Till. Finish that first.', tone: 'warning'}));
+    return true;
+  };
+}
+
 export function applyBasketChange({title, unitPrice, lineChange}: BasketChange): AppThunk {
   return (dispatch, getState) => {
+    if (dispatch(rejectIfPaymentStarted())) return;
     dispatch(lineChange ? lineChanged(lineChange) : titleAdded(title, unitPrice, getState().session.shop?.id ?? null));
   };
 }
@@ -55,15 +66,17 @@ export function requestTitle(title: CatalogueTitle, saleQueue: SaleQueue): AppTh
 
 export function attachCustomer({id, name, discountPct, shopId}: Customer): AppThunk {
   return dispatch => {
+    if (dispatch(rejectIfPaymentStarted())) return;
     dispatch(customerAttached({customer: {id, name, discountPct}, shopId}));
   };
 }
 
-/** Adds an order's reserved copies, without a stock warning. Returns false if the basket holds another reservation. */
+/** Adds an order's reserved copies, without a stock warning. Returns false if the basket cannot take them. */
 export function addReservation(reservation: BasketReservation, lines: ReservedLine[]): AppThunk<boolean> {
   return (dispatch, getState) => {
     const {basket, session} = getState();
     if (basket.reservation?.id === reservation.id) return true;
+    if (dispatch(rejectIfPaymentStarted())) return false;
     if (basket.reservation) {
       dispatch(toastShown({message: 'The basket holds another order. Take payment for that first.', tone: 'warning'}));
       return false;

@@ -10,15 +10,17 @@ type SendRequest = (request: {clientId: string; tillId: string}) => Promise<Paym
 /** Completes a payment or a reversal on this till. Render `cardSheet`, and show `failureMessage` when a card fails. */
 export function useAccountPayment(onSucceeded: (payment: Payment) => void) {
   const tillId = useAppSelector(state => state.preferences.tillId);
-  const {runCardPayment, cardSheet} = useCardPayment();
+  const {runCardPayment, recoverCardPayment, cardSheet} = useCardPayment();
   const {openCashDrawer} = useReceiptPrinter();
   const clientIdRef = useRef(createUuid());
   const [failureMessage, setFailureMessage] = useState<string>();
 
-  async function runPayment(sendRequest: SendRequest): Promise<void> {
+  async function runPayment(sendRequest: SendRequest, expected?: Pick<Payment, 'tender' | 'amount'>): Promise<void> {
     setFailureMessage(undefined);
     const recorded = await sendRequest({clientId: clientIdRef.current, tillId});
-    const payment = recorded.status === 'pending' ? await runCardPayment(recorded) : recorded;
+    // After a lost response the server returns the earlier payment, which must not be charged if the form has changed.
+    const isSuperseded = expected && (recorded.tender !== expected.tender || recorded.amount !== expected.amount);
+    const payment = await (isSuperseded ? recoverCardPayment(recorded) : runCardPayment(recorded));
     if (payment.status === 'succeeded') {
       if (payment.tender === 'cash') void openCashDrawer();
       onSucceeded(payment);

@@ -56,10 +56,12 @@ export function createPagedQuery<Args extends {cursor?: string}, Item, State>(
   const usePages = endpoints[name]!.useInfiniteQuery;
 
   return function usePagedQuery(args: Omit<Args, 'cursor'>): PagedQuery<Item> {
-    const {data, error, isFetching, hasNextPage, fetchNextPage, refetch} = usePages(args, {
+    const {data, currentData, error, isFetching, hasNextPage, fetchNextPage, refetch} = usePages(args, {
       refetchOnMountOrArgChange: true,
     });
-    const items = useMemo(() => data?.pages.flatMap(page => page.items as Item[]), [data]);
+    // `data` keeps the previous search on screen while the next loads, but must not pass for its result.
+    const pages = (error ? currentData : data)?.pages;
+    const items = useMemo(() => pages?.flatMap(page => page.items as Item[]), [pages]);
     const loadMore = () => {
       if (hasNextPage && !isFetching) void fetchNextPage();
     };

@@ -48,8 +48,10 @@ export function RecordPaymentSheet({customer, onClose}: {customer: Customer; onC
       reference: '',
     },
     onSubmit: values =>
-      runPayment(request =>
-        recordAccountPayment({id: customer.id, recordAccountPaymentBody: {...request, ...values, tender}}).unwrap(),
+      runPayment(
+        request =>
+          recordAccountPayment({id: customer.id, recordAccountPaymentBody: {...request, ...values, tender}}).unwrap(),
+        {tender, amount: values.amount},
       ),
   });
   const newBalance = customer.balanceMinor - (parseMoney(useWatch({control, name: 'amount'}), currency) ?? 0);

@@ -24,7 +24,9 @@ interface Selection {
 
 /** Cash is preselected and choosing Card starts the reader, so that either takes one tap. */
 export function TenderPanel({checkout}: {checkout: Checkout}) {
-  const {sale, amountDue, isRunning, takePayment} = checkout;
+  const {sale, amountDue, takePayment} = checkout;
+  // A paid sale stays on screen while its receipt number loads.
+  const isBusy = checkout.isRunning || (sale !== null && amountDue === 0);
   const {formatMoney} = useFormatters();
   const isCashOnly = Boolean(useOfflineReason());
   const paymentCount = sale?.payments.filter(payment => payment.status === 'succeeded').length ?? 0;
@@ -33,7 +35,7 @@ export function TenderPanel({checkout}: {checkout: Checkout}) {
   const method = isCurrent ? selection.method : 'cash';
   const amount = Math.min((isCurrent && selection.partAmount) || amountDue, amountDue);
   const isPart = amount < amountDue;
-  const tenderProps = {amount, isSubmitting: isRunning, onSubmit: takePayment};
+  const tenderProps = {amount, isSubmitting: isBusy, onSubmit: takePayment};
 
   function selectMethod(newMethod: PaymentMethod) {
     if (newMethod === 'split' && method === 'split') return;
@@ -46,7 +48,7 @@ export function TenderPanel({checkout}: {checkout: Checkout}) {
       <MethodTiles
         methods={METHODS}
         selectedMethod={method}
-        isDisabled={other => isRunning || (other !== 'cash' && (isCashOnly || amountDue === 0))}
+        isDisabled={other => isBusy || (other !== 'cash' && (isCashOnly || amountDue === 0))}
         onSelect={selectMethod}
       />
       {isPart && method !== 'split' && (
@@ -58,7 +60,7 @@ export function TenderPanel({checkout}: {checkout: Checkout}) {
             <Button
               variant="ghost"
               label="Pay it all"
-              isDisabled={isRunning}
+              isDisabled={isBusy}
               onPress={() => setSelection({method, paymentCount})}
             />
           }

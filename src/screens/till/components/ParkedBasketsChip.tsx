@@ -54,7 +54,7 @@ function ParkedBasketsSheet({baskets, onClose}: {baskets: ListedBasket[]; onClos
   const dispatch = useAppDispatch();
   const shopSync = useShopSync();
   const hasOpenBasket = useAppSelector(selectItemCount) > 0;
-  const {runAction, errorMessage} = useAsyncAction(
+  const {runAction, isRunning, errorMessage} = useAsyncAction(
     (basket: ListedBasket) => dispatch(resumeBasket(shopSync, basket)).then(onClose),
     {errorDisplay: 'inline'},
   );
@@ -64,7 +64,8 @@ function ParkedBasketsSheet({baskets, onClose}: {baskets: ListedBasket[]; onClos
       subtitle={
         hasOpenBasket ? 'Tap one to resume it. The open basket is parked in its place.' : 'Tap one to resume it.'
       }
-      onClose={onClose}>
+      // A late response would replace a basket that is being paid for.
+      onClose={isRunning ? undefined : onClose}>
       <Banner message={errorMessage} />
       <View>
         {baskets.map(basket => (

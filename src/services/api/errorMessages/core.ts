@@ -1,5 +1,7 @@
 import type {ErrorMessages} from './types';
 
+const REPEATED_PAYMENT_MESSAGE = 'That payment has already been recorded. Go back and check before you try again.';
+
 export const coreMessages: ErrorMessages = {
   SERVER_UNREACHABLE: 'The server isn’t answering. Check the connection and try again.',
   DATABASE_UNAVAILABLE: 'The server isn’t ready. Try again in a moment.',
@@ -15,6 +17,7 @@ export const coreMessages: ErrorMessages = {
   SIGN_IN_LOCKED: 'Too many wrong codes. Try again in 15 minutes.',
   UNKNOWN_STAFF: 'Ask your manager to add you',
   MAIL_UNAVAILABLE: 'The e-mail couldn’t be sent. Try again in a moment.',
+  SHOP_REQUIRED: 'Set up your shop first.',
   SHOP_EXISTS: 'Someone has already set up this shop. Ask them to add you.',
   CURRENCY_LOCKED: 'The currency can’t be changed after the first sale.',
   DUPLICATE_ISBN: 'Another title already has this ISBN. It may be archived.',
@@ -22,6 +25,8 @@ export const coreMessages: ErrorMessages = {
   TITLE_HAS_STOCK: 'Adjust the stock to zero before you stop counting it.',
   TITLE_UNTRACKED: 'Stock isn’t counted for this item.',
   PRICE_CHANGED: ({details, formatAmount}) => `${String(details.title)} now costs ${formatAmount(details.priceMinor)}.`,
+  CLIENT_ID_IN_USE: REPEATED_PAYMENT_MESSAGE,
+  CLIENT_ID_REUSED: REPEATED_PAYMENT_MESSAGE,
   OVERPAYMENT: 'That is more than is left to pay.',
   TOTAL_TOO_LARGE: 'This sale is too large. Split it into smaller ones.',
 };

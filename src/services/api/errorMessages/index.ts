@@ -7,7 +7,6 @@ import {importMessages} from './imports';
 import {onlineMessages} from './online';
 import {orderingMessages} from './ordering';
 import {paymentMessages} from './payments';
-import {reportMessages} from './reports';
 import {returnMessages} from './returns';
 import {staffMessages} from './staff';
 import {stocktakeMessages} from './stocktakes';
@@ -23,7 +22,6 @@ const MESSAGES: ErrorMessages = {
   ...onlineMessages,
   ...orderingMessages,
   ...paymentMessages,
-  ...reportMessages,
   ...returnMessages,
   ...staffMessages,
   ...stocktakeMessages,
