@@ -3,6 +3,7 @@ import type {KeyValueStorage} from '../platform/KeyValueStorage';
 import type {CreateSaleBody, Sale} from '../services/api';
 import {isRefusal, isServerFault, parseApiError, type ApiError} from '../services/api/apiError';
 import {coalesceCalls} from '../utils/coalesceCalls';
+import {Mutex} from '../utils/Mutex';
 import {Observable} from '../utils/Observable';
 
 export const MAX_QUEUED_SALE_COUNT = 200;
@@ -24,6 +25,7 @@ export interface QueuedSale {
 interface StoredQueue {
   version: number;
   entries: QueuedSale[];
+  lastSentClientId?: string;
 }
 
 interface SaleQueueSnapshot {
@@ -36,7 +38,9 @@ interface SaleQueueSnapshot {
 export class SaleQueue extends Observable<SaleQueueSnapshot> {
   private readonly storageKey: string;
   private readonly faultCounts = new Map<string, number>();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeMutex = new Mutex();
+  /** Stored with the queue, because the app can stop after a sale is sent but before its basket is stored as empty. */
+  private lastSentClientId: string | undefined;
   private isClosed = false;
 
   constructor(
@@ -53,8 +57,9 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
   async load(): Promise<void> {
     const text = await this.storage.getItem(this.storageKey);
     if (text === null) return;
-    const {version, entries} = JSON.parse(text) as StoredQueue;
+    const {version, entries, lastSentClientId} = JSON.parse(text) as StoredQueue;
     if (version !== STORAGE_VERSION) throw new Error(`${this.storageKey} has unsupported version ${version}`);
+    this.lastSentClientId = lastSentClientId;
     this.updateSnapshot({entries});
   }
 
@@ -63,8 +68,11 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
     this.isClosed = true;
   }
 
+  /** Returns whether the sale is in the queue or was the last to be sent. */
   hasSale(clientId: string): boolean {
-    return this.getSnapshot().entries.some(entry => entry.body.clientId === clientId);
+    return (
+      clientId === this.lastSentClientId || this.getSnapshot().entries.some(entry => entry.body.clientId === clientId)
+    );
   }
 
   /** Resolves once `sale` is on disk. */
@@ -109,6 +117,7 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
     const {clientId} = entry.body;
     try {
       const lastSyncedSale = await this.sendSale(entry);
+      this.lastSentClientId = clientId;
       this.updateSnapshot({lastSyncedSale});
       await this.writeEntries(entries => entries.filter(({body}) => body.clientId !== clientId));
     } catch (error) {
@@ -134,17 +143,12 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
 
   /** Applies updates one at a time, to storage first and to memory only when that has succeeded. */
   private writeEntries(updateEntries: (entries: QueuedSale[]) => QueuedSale[]): Promise<void> {
-    const write = this.lastWrite.then(async () => {
+    return this.writeMutex.runExclusive(async () => {
       if (this.isClosed) throw new Error(`${this.storageKey} is closed`);
       const entries = updateEntries(this.getSnapshot().entries);
-      await this.storage.setItem(
-        this.storageKey,
-        JSON.stringify({version: STORAGE_VERSION, entries} satisfies StoredQueue),
-      );
+      const storedQueue: StoredQueue = {version: STORAGE_VERSION, entries, lastSentClientId: this.lastSentClientId};
+      await this.storage.setItem(this.storageKey, JSON.stringify(storedQueue));
       this.updateSnapshot({entries});
     });
-    // The caller receives the failure; later writes must still run.
-    this.lastWrite = write.catch(() => undefined);
-    return write;
   }
 }

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildPage, buildTitle} from '../support/factories';
 import {addSaleRoutes} from '../support/fakeSaleRoutes';
 import {FakeServer} from '../support/FakeServer';
@@ -44,7 +44,7 @@ describe('While a response is slow', () => {
     await renderSignedInApp({server});
     await pressButton('1 parked');
 
-    await pressButton(/^Green coat/);
+    fireEvent.press(screen.getByRole('button', {name: /^Green coat/}));
 
     expect(screen.queryByRole('button', {name: 'Close'})).toBeNull();
     await sendBasket(basket);

@@ -57,6 +57,14 @@ describe('SaleQueue', () => {
     expect(queue.getSnapshot()).toMatchObject({entries: [], lastSyncedSale: {clientId: 'b', receiptNo: 2}});
   });
 
+  it('recognises the sale sent last after a restart, so that its basket is not sold again', async () => {
+    await (await openQueue(['a'])).flushSales();
+
+    const restartedQueue = await openQueue();
+
+    expect(restartedQueue.hasSale('a')).toBe(true);
+  });
+
   it('sends each sale once and in order when two flushes start together', async () => {
     const queue = await openQueue(['a', 'b', 'c']);
 
