@@ -30,6 +30,8 @@ export class MailCatcher extends EventEmitter<{mail: [CaughtMail]}> {
 
   /** Returns the value for `SMTP_URL`. */
   async startServer(): Promise<string> {
+    // A sender that is killed resets its connection, which must not stop the catcher.
+    this.smtpServer.on('error', error => console.warn(`Mail catcher: ${error.message}`));
     const listener = this.smtpServer.listen(0, '127.0.0.1');
     await once(listener, 'listening');
     return `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
