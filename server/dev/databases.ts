@@ -48,6 +48,12 @@ export async function createDatabase(databaseUrl: string, templateUrl?: string):
   await queryMaintenanceDatabase(databaseUrl, `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE ${template}`);
 }
 
+/** Copies files, which is faster for a large template than the default strategy, and slower for a small one. */
+export async function copyLargeDatabase(databaseUrl: string, templateUrl: string): Promise<void> {
+  const sql = `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE ${quoteDatabaseName(templateUrl)} STRATEGY FILE_COPY`;
+  await queryMaintenanceDatabase(databaseUrl, sql);
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`);
 }
