@@ -4,6 +4,7 @@ import {getAvailableStock} from '#domain/stock';
 import type {CatalogueTitle} from '../services/api';
 
 const MAX_RESULT_COUNT = 100;
+const BEST_INEXACT_RANK = 2;
 
 export interface SearchResult {
   /** The best matches, at most 100. */
@@ -15,11 +16,25 @@ export interface SearchResult {
 function getRank(title: CatalogueTitle, phrase: string): number {
   const isInStock = !title.trackStock || getAvailableStock(title) > 0;
   if (title.sortTitle === phrase) return isInStock ? 0 : 1;
-  return (isInStock ? 2 : 4) + (title.sortTitle.startsWith(phrase) ? 0 : 1);
+  return BEST_INEXACT_RANK + (isInStock ? 0 : 2) + (title.sortTitle.startsWith(phrase) ? 0 : 1);
 }
 
 function compareTitles(left: CatalogueTitle, right: CatalogueTitle): number {
   return left.sortTitle < right.sortTitle ? -1 : Number(left.sortTitle > right.sortTitle);
+}
+
+function selectBestMatches(matches: CatalogueTitle[], phrase: string): CatalogueTitle[] {
+  const titlesByRank: CatalogueTitle[][] = [];
+  let needsExactTitle = false;
+  for (const title of matches) {
+    // One letter matches a third of a catalogue. Once the best inexact rank is full, only an exact title can get in.
+    if (needsExactTitle && title.sortTitle !== phrase) continue;
+    const rank = getRank(title, phrase);
+    const rankedTitles = (titlesByRank[rank] ??= []);
+    if (rankedTitles.length < MAX_RESULT_COUNT) rankedTitles.push(title);
+    else if (rank === BEST_INEXACT_RANK) needsExactTitle = true;
+  }
+  return titlesByRank.flatMap(rankedTitles => rankedTitles.sort(compareTitles)).slice(0, MAX_RESULT_COUNT);
 }
 
 /** A shop's titles in memory. A title keeps its index for good, which decides its storage chunk. */
@@ -63,25 +78,18 @@ export class TitleIndex {
 
     const phrase = terms.join(' ');
     const matches = this.findMatches(terms);
-    const titlesByRank: CatalogueTitle[][] = [];
-    for (const title of matches) {
-      const rankedTitles = (titlesByRank[getRank(title, phrase)] ??= []);
-      if (rankedTitles.length < MAX_RESULT_COUNT) rankedTitles.push(title);
-    }
-    const titles = titlesByRank.flatMap(rankedTitles => rankedTitles.sort(compareTitles));
-    return {titles: titles.slice(0, MAX_RESULT_COUNT), matchCount: matches.length};
+    return {titles: selectBestMatches(matches, phrase), matchCount: matches.length};
   }
 
   private findMatches(terms: string[]): CatalogueTitle[] {
     const {searchTexts, titles} = this;
     const wordPrefixes = terms.map(term => ` ${term}`).sort((left, right) => right.length - left.length);
     const [longestPrefix = '', ...otherPrefixes] = wordPrefixes;
-    const matches: CatalogueTitle[] = [];
+    let indexes: number[] = [];
     for (let index = 0; index < searchTexts.length; index++) {
-      const text = searchTexts[index]!;
-      if (text.includes(longestPrefix) && otherPrefixes.every(prefix => text.includes(prefix)))
-        matches.push(titles[index]!);
+      if (searchTexts[index]!.includes(longestPrefix)) indexes.push(index);
     }
-    return matches;
+    for (const prefix of otherPrefixes) indexes = indexes.filter(index => searchTexts[index]!.includes(prefix));
+    return indexes.map(index => titles[index]!);
   }
 }
