@@ -13,11 +13,14 @@ export interface CaughtMail {
 /** An SMTP server on loopback that keeps what it receives. */
 export class MailCatcher extends EventEmitter<{mail: [CaughtMail]}> {
   readonly mails: CaughtMail[] = [];
+  readonly refusedAddresses = new Set<string>();
 
   private readonly smtpServer = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({address}, _session, callback) =>
+      callback(this.refusedAddresses.has(address) ? new Error(`<${address}> is unknown`) : undefined),
     onData: (stream, session, callback) => {
       simpleParser(stream).then(({subject = '', text = '', html}) => {
         const mail = {to: session.envelope.rcptTo[0]?.address ?? '', subject, text, html: html || ''};

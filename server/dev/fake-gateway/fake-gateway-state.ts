@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {sumBy} from '../../src/domain/money.js';
-import type {RefundStatus} from '../../src/domain/web-orders.js';
+import type {OnlineRefundStatus} from '../../src/domain/web-orders.js';
 
 const MAX_REFUND_ATTEMPT_COUNT = 10;
 const CANCELLABLE_STATUSES = ['requires_payment_method', 'requires_confirmation', 'requires_customer_action'];
@@ -36,7 +36,7 @@ export interface FakePayment extends z.infer<typeof createPaymentSchema> {
 }
 
 export interface FakeRefund extends z.infer<typeof createRefundSchema> {
-  status: RefundStatus;
+  status: OnlineRefundStatus;
   error_message: string | null;
 }
 
@@ -61,7 +61,7 @@ export class FakeGatewayState {
   readonly payments = new Map<string, FakePayment>();
   readonly refunds = new Map<string, FakeRefund>();
   /** The status that new refunds get. */
-  refundStatus: RefundStatus = 'succeeded';
+  refundStatus: OnlineRefundStatus = 'succeeded';
 
   createPayment(body: unknown): FakePayment {
     const request = parseBody(createPaymentSchema, body);

@@ -1,6 +1,7 @@
 import {Inject, Injectable} from '@nestjs/common';
+import {Cron, CronExpression} from '@nestjs/schedule';
 import {randomInt} from 'node:crypto';
-import {DataSource} from 'typeorm';
+import {DataSource, IsNull, LessThan, Or} from 'typeorm';
 import {ForbiddenError, ServiceUnavailableError, TooManyRequestsError, UnauthorizedError} from '../common/errors.js';
 import {MailService} from '../mail/mail.service.js';
 import {RateLimitsService, type RateLimitRule} from '../rate-limits/rate-limits.service.js';
@@ -13,6 +14,8 @@ import {SessionsService} from './sessions.service.js';
 import {SignInCode} from './sign-in-code.entity.js';
 
 const CODE_LIFETIME_MINUTES = 10;
+/** An expired code's row still holds its failure count. */
+const CODE_RETENTION_MS = 24 * 3_600_000;
 const CODES_PER_EMAIL: RateLimitRule = {name: 'sign-in-email', maxRequestCount: 10, windowMinutes: 15};
 const CODES_PER_IP: RateLimitRule = {name: 'sign-in-ip', maxRequestCount: 100, windowMinutes: 15};
 
@@ -50,6 +53,14 @@ export class SignInService {
       throw new ForbiddenError('UNKNOWN_STAFF', `email ${email} belongs to no active staff member`);
     }
     return {token: await this.sessions.createSession(email, staff?.id ?? null), staff, shop: staff?.shop ?? null};
+  }
+
+  /** Anyone can request a code for any address, so rows must not accumulate. */
+  @Cron(CronExpression.EVERY_HOUR)
+  async deleteExpiredCodes(): Promise<void> {
+    const expiresAt = LessThan(new Date(Date.now() - CODE_RETENTION_MS));
+    const lockedUntil = Or(IsNull(), LessThan(new Date()));
+    await this.dataSource.manager.delete(SignInCode, {expiresAt, lockedUntil});
   }
 
   /** Returns false instead of throwing on a wrong code, so that the failure count commits. */

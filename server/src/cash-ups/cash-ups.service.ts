@@ -4,6 +4,7 @@ import type {Actor} from '../auth/actor.js';
 import {ConflictError, NotFoundError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
 import {loadPage, type Page} from '../common/pagination.js';
+import {lockRecord} from '../common/shop-records.js';
 import {isConstraintViolation} from '../database/database-errors.js';
 import {CashMovement} from './cash-movement.entity.js';
 import {loadActivity, summarizeCashUp} from './cash-up-summaries.js';
@@ -27,12 +28,6 @@ async function loadSummary(manager: EntityManager, shopId: string, id: string): 
   const cashUp = await selectCashUps(manager).where({id, shopId}).getOne();
   if (!cashUp) throw new NotFoundError('CashUp', id);
   return summarizeCashUp(cashUp, await loadActivity(manager, [id]));
-}
-
-async function lockCashUp(manager: EntityManager, shopId: string, id: string): Promise<CashUp> {
-  const cashUp = await manager.findOne(CashUp, {where: {id, shopId}, lock: {mode: 'for_no_key_update'}});
-  if (!cashUp) throw new NotFoundError('CashUp', id);
-  return cashUp;
 }
 
 function assertOpen({id, closedAt}: CashUp): void {
@@ -69,7 +64,7 @@ export class CashUpsService {
   createCashMovement({shop, staff}: Actor, id: string, body: CreateCashMovementBody): Promise<CashUpSummary> {
     const {clientId, direction, amount, reason} = body;
     return this.dataSource.transaction(async manager => {
-      const cashUp = await lockCashUp(manager, shop.id, id);
+      const cashUp = await lockRecord(manager, CashUp, shop.id, id);
       if (!(await manager.existsBy(CashMovement, {cashUpId: id, clientId}))) {
         assertOpen(cashUp);
         await manager.insert(CashMovement, {
@@ -88,7 +83,7 @@ export class CashUpsService {
   /** A repeat with the same count returns the first result. */
   closeCashUp({shop, staff}: Actor, id: string, {countedCash, note}: CloseCashUpBody): Promise<CashUpSummary> {
     return this.dataSource.transaction(async manager => {
-      const cashUp = await lockCashUp(manager, shop.id, id);
+      const cashUp = await lockRecord(manager, CashUp, shop.id, id);
       if (cashUp.countedCash !== countedCash) {
         assertOpen(cashUp);
         const {expectedCash} = await loadSummary(manager, shop.id, id);

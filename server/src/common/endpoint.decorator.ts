@@ -1,9 +1,10 @@
 import {applyDecorators, HttpCode, Param, SerializeOptions} from '@nestjs/common';
 import {Reflector} from '@nestjs/core';
 import {ApiBearerAuth, ApiOperation, ApiResponse} from '@nestjs/swagger';
-import {z} from 'zod';
+import type {z} from 'zod';
 import type {ResourceTag} from '../domain/live-updates.js';
 import type {Permission} from '../domain/permissions.js';
+import {idSchema} from './schemas.js';
 
 /** `public` needs no session; `session` also admits a verified user who has no shop yet. */
 export type AccessRule = Permission | 'session' | 'public';
@@ -35,5 +36,5 @@ export function Endpoint({summary, access, response, tags = [], status = 200}: E
 }
 
 export function IdParam(name = 'id'): ParameterDecorator {
-  return Param(name, {schema: z.guid().toLowerCase()});
+  return Param(name, {schema: idSchema});
 }

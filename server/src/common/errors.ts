@@ -54,3 +54,9 @@ export class ServiceUnavailableError extends ApiError {
     super(503, code, message, details);
   }
 }
+
+export class ClientIdInUseError extends BadRequestError {
+  constructor() {
+    super('CLIENT_ID_IN_USE', 'clientId belongs to a different request', {field: 'clientId'});
+  }
+}

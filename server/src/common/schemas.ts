@@ -13,6 +13,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export const idSchema = z.guid().toLowerCase();
 export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.emailLength).check(z.email());
+export const blankableEmailSchema = z.union([z.literal(''), emailSchema]);
 export const amountSchema = z.int32().min(0).max(LIMITS.amount);
 export const qtySchema = z.int32().min(1).max(LIMITS.qty);
 export const percentSchema = z.number().min(0).max(100).refine(isValidPercent, 'must have at most 3 decimals');

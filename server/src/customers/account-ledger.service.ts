@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import type {EntityManager} from 'typeorm';
-import {ConflictError, NotFoundError} from '../common/errors.js';
+import {ConflictError} from '../common/errors.js';
+import {lockRecord} from '../common/shop-records.js';
 import {getAvailableCredit} from '../domain/accounts.js';
 import {LIMITS} from '../domain/limits.js';
 import {AccountEntry} from './account-entry.entity.js';
@@ -13,10 +14,8 @@ export type AccountEntryInput = Pick<AccountEntry, 'kind' | 'amount' | 'staffId'
 @Injectable()
 export class AccountLedgerService {
   /** Throws a 404 if `id` is not one of the shop's customers. */
-  async lockCustomer(manager: EntityManager, shopId: string, id: string): Promise<Customer> {
-    const customer = await manager.findOne(Customer, {where: {id, shopId}, lock: {mode: 'for_no_key_update'}});
-    if (!customer) throw new NotFoundError('Customer', id);
-    return customer;
+  lockCustomer(manager: EntityManager, shopId: string, id: string): Promise<Customer> {
+    return lockRecord(manager, Customer, shopId, id);
   }
 
   /**

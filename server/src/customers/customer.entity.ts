@@ -2,6 +2,9 @@ import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from '
 import {CreatedAtColumn, PercentColumn, TimestampColumn} from '../database/columns.js';
 import {Shop} from '../shops/shop.entity.js';
 
+/** Replaces a name wherever a customer's details are erased. */
+export const ERASED_NAME = 'Erased customer';
+
 @Entity()
 @Index(['shopId', 'searchText', 'id'])
 @Check('credit_limit_minor >= 0')

@@ -1,9 +1,10 @@
 import {z} from 'zod';
-import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
+import {textSearchSchema} from '../common/list-filters.js';
+import {createPageSchema} from '../common/pagination.js';
 import {
   amountSchema,
+  blankableEmailSchema,
   createTextSchema,
-  emailSchema,
   idSchema,
   percentSchema,
   timestampSchema,
@@ -12,7 +13,7 @@ import {LIMITS} from '../domain/limits.js';
 
 const customerFieldsSchema = z.object({
   name: createTextSchema(LIMITS.nameLength).min(1),
-  email: z.union([z.literal(''), emailSchema]),
+  email: blankableEmailSchema,
   phone: createTextSchema(LIMITS.shortTextLength),
   address: createTextSchema(LIMITS.noteLength),
   notes: createTextSchema(LIMITS.noteLength),
@@ -33,11 +34,10 @@ export type CreateCustomerBody = z.infer<typeof createCustomerSchema>;
 export const updateCustomerSchema = customerFieldsSchema.partial().meta({id: 'UpdateCustomerBody'});
 export type UpdateCustomerBody = z.infer<typeof updateCustomerSchema>;
 
-export const CUSTOMER_FILTERS = ['all', 'owing', 'inCredit', 'overLimit'] as const;
+const CUSTOMER_FILTERS = ['all', 'owing', 'inCredit', 'overLimit'] as const;
 export type CustomerFilter = (typeof CUSTOMER_FILTERS)[number];
 
-export const listCustomersSchema = pageQuerySchema.extend({
-  q: createTextSchema(LIMITS.queryLength).optional(),
+export const listCustomersSchema = textSearchSchema.extend({
   filter: z.enum(CUSTOMER_FILTERS).default('all'),
 });
 export type ListCustomersQuery = z.infer<typeof listCustomersSchema>;

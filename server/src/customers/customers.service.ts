@@ -1,24 +1,25 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import {assertPermission, type Actor} from '../auth/actor.js';
-import {ConflictError, NotFoundError} from '../common/errors.js';
+import {ConflictError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {buildFilterCounts} from '../common/list-filters.js';
 import {loadPage, type Page} from '../common/pagination.js';
+import {loadRecord} from '../common/shop-records.js';
 import {getSearchTerms} from '../domain/search.js';
 import {AccountLedgerService} from './account-ledger.service.js';
 import {buildCustomerSearchText} from './customer-search.js';
-import {Customer} from './customer.entity.js';
-import {
-  CUSTOMER_FILTERS,
-  type CreateCustomerBody,
-  type CustomerCounts,
-  type CustomerFilter,
-  type ListCustomersQuery,
-  type UpdateCustomerBody,
+import {Customer, ERASED_NAME} from './customer.entity.js';
+import type {
+  CreateCustomerBody,
+  CustomerCounts,
+  CustomerFilter,
+  ListCustomersQuery,
+  UpdateCustomerBody,
 } from './customers.schemas.js';
 
 /** An erased customer stays listed until their balance is settled. */
-const CONDITIONS_BY_FILTER: Record<CustomerFilter, string> = {
+const FILTER_CONDITIONS: Record<CustomerFilter, string> = {
   all: '(erased_at IS NULL OR balance_minor <> 0)',
   owing: 'balance_minor > 0',
   inCredit: 'balance_minor < 0',
@@ -39,10 +40,8 @@ export class CustomersService {
     private readonly ledger: AccountLedgerService,
   ) {}
 
-  async getCustomer({shop}: Actor, id: string): Promise<Customer> {
-    const customer = await this.dataSource.manager.findOneBy(Customer, {id, shopId: shop.id});
-    if (!customer) throw new NotFoundError('Customer', id);
-    return customer;
+  getCustomer({shop}: Actor, id: string): Promise<Customer> {
+    return loadRecord(this.dataSource.manager, Customer, shop.id, id);
   }
 
   listCustomers({shop}: Actor, {q = '', filter, ...pageQuery}: ListCustomersQuery): Promise<Page<Customer>> {
@@ -50,17 +49,14 @@ export class CustomersService {
     const builder = this.dataSource.manager
       .createQueryBuilder(Customer, 'customer')
       .where({shopId: shop.id})
-      .andWhere(CONDITIONS_BY_FILTER[filter])
+      .andWhere(FILTER_CONDITIONS[filter])
       .andWhere("' ' || search_text LIKE ALL (:patterns)", {patterns});
     return loadPage(builder, pageQuery, {keys: ['searchText', 'id'], direction: 'ASC'});
   }
 
   async countCustomers({shop}: Actor): Promise<CustomerCounts> {
-    const counts = CUSTOMER_FILTERS.map(
-      filter => `count(*) FILTER (WHERE ${CONDITIONS_BY_FILTER[filter]}) AS "${filter}"`,
-    );
     const [row] = await this.dataSource.query<[CustomerCounts]>(
-      `SELECT ${counts.join(', ')}, coalesce(sum(greatest(balance_minor, 0)), 0) AS "totalOwedMinor"
+      `SELECT ${buildFilterCounts(FILTER_CONDITIONS)}, coalesce(sum(greatest(balance_minor, 0)), 0) AS "totalOwedMinor"
        FROM customer WHERE shop_id = $1`,
       [shop.id],
     );
@@ -107,9 +103,11 @@ export class CustomersService {
   /** Removes the personal details and ends the credit terms. The balance, entries and sales remain. */
   eraseCustomer({shop}: Actor, id: string): Promise<Customer> {
     return this.dataSource.transaction(async manager => {
+      // The lock order puts the orders that the handlers change before the customer.
+      const storedCustomer = await loadRecord(manager, Customer, shop.id, id);
+      for (const eraseCopies of this.erasureHandlers) await eraseCopies(manager, storedCustomer);
       const customer = await this.ledger.lockCustomer(manager, shop.id, id);
-      for (const eraseCopies of this.erasureHandlers) await eraseCopies(manager, customer);
-      const details = {name: 'Erased customer', email: '', phone: '', address: '', notes: ''};
+      const details = {name: ERASED_NAME, email: '', phone: '', address: '', notes: ''};
       const changes = {
         ...details,
         searchText: buildCustomerSearchText(details),

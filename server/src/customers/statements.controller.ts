@@ -1,13 +1,9 @@
 import {Controller, Get, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
+import {dateRangeSchema, type DateRange} from '../common/local-dates.js';
 import {pageQuerySchema, type PageQuery} from '../common/pagination.js';
-import {
-  accountEntryPageSchema,
-  statementQuerySchema,
-  statementSchema,
-  type StatementQuery,
-} from './statements.schemas.js';
+import {accountEntryPageSchema, statementSchema} from './statements.schemas.js';
 import {StatementsService} from './statements.service.js';
 
 @Controller('customers/:id')
@@ -39,7 +35,7 @@ export class StatementsController {
   getStatement(
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
-    @Query({schema: statementQuerySchema}) query: StatementQuery,
+    @Query({schema: dateRangeSchema}) query: DateRange,
   ) {
     return this.statements.getStatement(actor, id, query);
   }

@@ -18,12 +18,6 @@ const accountEntrySchema = z
 
 export const accountEntryPageSchema = createPageSchema(accountEntrySchema).meta({id: 'AccountEntryPage'});
 
-/** Local dates, inclusive. */
-export const statementQuerySchema = z
-  .object({from: z.iso.date(), to: z.iso.date()})
-  .refine(({from, to}) => from <= to, {path: ['to'], message: 'must not be before from'});
-export type StatementQuery = z.infer<typeof statementQuerySchema>;
-
 export const statementSchema = z
   .object({
     customer: customerSchema,

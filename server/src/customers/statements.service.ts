@@ -1,19 +1,18 @@
 import {Injectable} from '@nestjs/common';
-import moment from 'moment-timezone';
 import {And, DataSource, LessThan, MoreThanOrEqual, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {BadRequestError} from '../common/errors.js';
+import {getDayStart, getNextDayStart, type DateRange} from '../common/local-dates.js';
 import {loadPage, type Page, type PageQuery} from '../common/pagination.js';
 import {sumBy} from '../domain/money.js';
 import {AccountEntry} from './account-entry.entity.js';
 import {calculateAgeing, type AgeingBand, type DatedCharge} from './ageing.js';
 import type {Customer} from './customer.entity.js';
 import {CustomersService} from './customers.service.js';
-import type {StatementQuery} from './statements.schemas.js';
 
 const MAX_STATEMENT_ENTRY_COUNT = 2_000;
 
-export interface Statement extends StatementQuery {
+export interface Statement extends DateRange {
   customer: Customer;
   openingBalanceMinor: number;
   closingBalanceMinor: number;
@@ -34,11 +33,11 @@ export class StatementsService {
     return loadPage(builder, query, {keys: ['at', 'id'], direction: 'DESC'});
   }
 
-  async getStatement(actor: Actor, customerId: string, {from, to}: StatementQuery): Promise<Statement> {
+  async getStatement(actor: Actor, customerId: string, {from, to}: DateRange): Promise<Statement> {
     const {timeZone} = actor.shop;
     const customer = await this.customers.getCustomer(actor, customerId);
-    const startTime = moment.tz(from, timeZone).toDate();
-    const endTime = moment.tz(to, timeZone).add(1, 'day').startOf('day').toDate();
+    const startTime = getDayStart(from, timeZone);
+    const endTime = getNextDayStart(to, timeZone);
 
     // One snapshot, so that the entries, balances and ageing agree while the account is in use.
     return this.dataSource.transaction('REPEATABLE READ', async manager => {

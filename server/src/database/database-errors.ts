@@ -14,3 +14,8 @@ export function isDataException(error: unknown): error is Error {
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return getDatabaseError(error)?.constraint === constraintName;
 }
+
+/** TypeORM names every primary key `PK_<hash>`. */
+export function isPrimaryKeyViolation(error: unknown): boolean {
+  return getDatabaseError(error)?.constraint?.startsWith('PK_') ?? false;
+}

@@ -3,7 +3,7 @@ export interface CoverColors {
   foreground: string;
 }
 
-export const COVER_COLORS = [
+const COVER_COLORS = [
   {background: '#1E3A5F', foreground: '#E9D8A6'},
   {background: '#7F1D1D', foreground: '#FDE8C8'},
   {background: '#14532D', foreground: '#E7F0C8'},

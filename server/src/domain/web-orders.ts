@@ -11,8 +11,8 @@ export type WebPaymentMethod = (typeof WEB_PAYMENT_METHODS)[number];
 export const CANCEL_REASONS = ['shop', 'shopper', 'expired', 'outOfStock', 'notCollected'] as const;
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 
-export const REFUND_STATUSES = ['pending', 'succeeded', 'failed', 'review'] as const;
-export type RefundStatus = (typeof REFUND_STATUSES)[number];
+export const ONLINE_REFUND_STATUSES = ['pending', 'succeeded', 'failed', 'review'] as const;
+export type OnlineRefundStatus = (typeof ONLINE_REFUND_STATUSES)[number];
 
 export const NEW_ORDER_EXPIRY_MINUTES = 60;
 
@@ -37,6 +37,7 @@ export const WEB_ORDER_TRANSITIONS = {
   markShipped: {from: ['picking', 'ready'], to: 'shipped', fulfilment: 'ship'},
   markCollected: {from: ['picking', 'ready'], to: 'collected', fulfilment: 'collect', paymentMethod: 'online'},
   payAtTill: {from: ['picking', 'ready'], to: 'collected', paymentMethod: 'till'},
+  voidSale: {from: ['collected'], to: 'ready', paymentMethod: 'till'},
   cancel: {from: ['new', 'paid', 'picking', 'ready'], to: 'cancelled'},
 } as const satisfies Record<string, Transition>;
 

@@ -1,6 +1,7 @@
 import {Injectable, type StreamableFile} from '@nestjs/common';
 import moment from 'moment-timezone';
 import {DataSource} from 'typeorm';
+import {getDayStart, getNextDayStart} from '../common/local-dates.js';
 import {FIELD_LABELS, type ImportField} from '../domain/imports.js';
 import {formatDecimal} from '../domain/money.js';
 import {TENDER_LABELS} from '../domain/sales.js';
@@ -101,10 +102,7 @@ const MOVEMENT_COLUMNS: ExportColumn[] = [
 
 /** Returns the first instant of the period and the first after it. */
 function getPeriodBounds({timeZone}: Shop, {from, to}: ExportPeriod): (Date | string)[] {
-  return [
-    from ? moment.tz(from, timeZone).toDate() : '-infinity',
-    to ? moment.tz(to, timeZone).add(1, 'day').toDate() : 'infinity',
-  ];
+  return [from ? getDayStart(from, timeZone) : '-infinity', to ? getNextDayStart(to, timeZone) : 'infinity'];
 }
 
 @Injectable()

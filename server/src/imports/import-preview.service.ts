@@ -2,11 +2,12 @@ import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {BadRequestError} from '../common/errors.js';
+import {lockRecord} from '../common/shop-records.js';
 import {hasNameColumn, IMPORT_FIELDS, type ImportField} from '../domain/imports.js';
 import type {TableRow} from './files/table.js';
 import {ImportChunk} from './import-chunk.entity.js';
-import type {ImportJob} from './import-job.entity.js';
-import {assertStatus, lockImportJob} from './import-jobs.js';
+import {ImportJob} from './import-job.entity.js';
+import {assertImportStatus} from './import-status.js';
 import {ImportRow} from './import-row.entity.js';
 import type {PreviewImportBody} from './imports.schemas.js';
 import {RecordImporters} from './record-importers.js';
@@ -54,8 +55,8 @@ export class ImportPreviewService {
   /** Validates the whole file and stores each row's outcome. It changes no title or customer. */
   previewImport({shop}: Actor, id: string, body: PreviewImportBody): Promise<ImportJob> {
     return this.dataSource.transaction(async manager => {
-      const job = await lockImportJob(manager, shop.id, id);
-      assertStatus(job, ['uploaded', 'previewed']);
+      const job = await lockRecord(manager, ImportJob, shop.id, id);
+      assertImportStatus(job, ['uploaded', 'previewed']);
       Object.assign(job, body, {createCount: 0, updateCount: 0, unchangedCount: 0, refusedCount: 0, noticeCount: 0});
       assertValidMapping(job);
 

@@ -103,7 +103,8 @@ export class ImportsController {
 
   @Delete(':id')
   @Endpoint({summary: 'Discard or stop an import', access: 'data:import', response: emptySchema, tags: ['Imports']})
-  deleteImport(@CurrentActor() actor: Actor, @IdParam() id: string) {
-    return this.imports.deleteImport(actor, id);
+  async deleteImport(@CurrentActor() actor: Actor, @IdParam() id: string) {
+    await this.imports.deleteImport(actor, id);
+    return {};
   }
 }

@@ -3,9 +3,9 @@ import {Cron, CronExpression} from '@nestjs/schedule';
 import moment from 'moment';
 import {DataSource, LessThan, Not, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {NotFoundError} from '../common/errors.js';
 import {truncateText} from '../common/plain-text.js';
 import {loadPage, type Page} from '../common/pagination.js';
+import {loadRecord, lockRecord} from '../common/shop-records.js';
 import {formatProblem} from '../domain/import-problems.js';
 import type {ImportKind} from '../domain/imports.js';
 import {streamCsv, unescapeFormula} from '../exports/csv-stream.js';
@@ -15,7 +15,7 @@ import type {TemporaryFile} from './file-upload.js';
 import {readTable, type Table} from './files/read-table.js';
 import {ImportChunk} from './import-chunk.entity.js';
 import {ImportJob} from './import-job.entity.js';
-import {assertStatus, lockImportJob} from './import-jobs.js';
+import {assertImportStatus} from './import-status.js';
 import {ImportRow} from './import-row.entity.js';
 import {ImportRunnerService} from './import-runner.service.js';
 import type {ListImportRowsQuery} from './imports.schemas.js';
@@ -55,10 +55,8 @@ export class ImportsService {
     return {items: await this.dataSource.manager.findBy(ImportJob, {shopId: shop.id}), nextCursor: null};
   }
 
-  async getImport({shop}: Actor, id: string): Promise<ImportJob> {
-    const job = await this.dataSource.manager.findOneBy(ImportJob, {id, shopId: shop.id});
-    if (!job) throw new NotFoundError('ImportJob', id);
-    return job;
+  private getImport({shop}: Actor, id: string): Promise<ImportJob> {
+    return loadRecord(this.dataSource.manager, ImportJob, shop.id, id);
   }
 
   /** Stores the file's rows with a suggested mapping, in place of the shop's previous import of `kind`. */
@@ -88,9 +86,9 @@ export class ImportsService {
   /** Starts a previewed import or resumes a failed one. A repeated request changes nothing. */
   async startImport({shop, staff}: Actor, id: string): Promise<ImportJob> {
     const startedJob = await this.dataSource.transaction(async manager => {
-      const job = await lockImportJob(manager, shop.id, id);
+      const job = await lockRecord(manager, ImportJob, shop.id, id);
       if (job.status === 'importing' || job.status === 'completed') return job;
-      assertStatus(job, ['previewed', 'failed']);
+      assertImportStatus(job, ['previewed', 'failed']);
       await manager.delete(ImportChunk, {jobId: id});
       return manager.save(Object.assign(job, {status: 'importing', staffId: staff.id, failureCount: 0}));
     });
@@ -99,12 +97,11 @@ export class ImportsService {
   }
 
   /** Also stops an import in progress. The batches that it has written remain. */
-  async deleteImport({shop}: Actor, id: string): Promise<object> {
+  async deleteImport({shop}: Actor, id: string): Promise<void> {
     const job = await this.dataSource.transaction(async manager =>
-      manager.remove(await lockImportJob(manager, shop.id, id)),
+      manager.remove(await lockRecord(manager, ImportJob, shop.id, id)),
     );
     if (job.status === 'importing') this.liveUpdates.publishChange(shop.id, TAGS_BY_KIND[job.kind]);
-    return {};
   }
 
   /** The file keeps the original columns, so it can be corrected and imported. */
@@ -136,7 +133,7 @@ export class ImportsService {
     await manager.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`import:${shopId}:${kind}`]);
     const job = await manager.findOne(ImportJob, {where: {shopId, kind}, lock: {mode: 'pessimistic_write'}});
     if (!job) return;
-    assertStatus(job, ['uploaded', 'previewed', 'failed', 'completed']);
+    assertImportStatus(job, ['uploaded', 'previewed', 'failed', 'completed']);
     await manager.remove(job);
   }
 }

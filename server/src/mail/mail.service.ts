@@ -34,7 +34,10 @@ export class MailService {
 
   /** Sends immediately and rejects on failure. Never call it inside a transaction. */
   async sendMail(mail: Mail): Promise<void> {
-    await this.transport.sendMail(mail);
+    await this.transport.sendMail(mail).catch((error: unknown) => {
+      // An SMTP refusal quotes the recipient, and callers log the error.
+      throw new Error(String(error).replace(/[^\s<]+@[^\s>]+/g, '[address]'));
+    });
   }
 
   /** Sends with retries after the transaction of `manager` commits. */

@@ -1,9 +1,10 @@
 import {Injectable, Logger} from '@nestjs/common';
 import {Cron, CronExpression} from '@nestjs/schedule';
-import {DataSource, type EntityManager} from 'typeorm';
+import {DataSource, IsNull, LessThan, type EntityManager} from 'typeorm';
 import {OutboxMessage} from './outbox-message.entity.js';
 
 const MAX_ATTEMPT_COUNT = 30;
+const FAILED_RETENTION_MS = 30 * 24 * 3_600_000;
 const LEASE_MS = 120_000;
 const FIRST_RETRY_DELAY_MS = 10_000;
 const MAX_RETRY_DELAY_MS = 3_600_000;
@@ -37,6 +38,13 @@ export class OutboxService {
     for (let message = await this.claimMessage(); message; message = await this.claimMessage()) {
       await this.deliverMessage(message);
     }
+  }
+
+  /** A message that has used all its attempts can hold a customer's details and an order's token. */
+  @Cron(CronExpression.EVERY_DAY_AT_3AM)
+  async deleteFailedMessages(): Promise<void> {
+    const createdAt = LessThan(new Date(Date.now() - FAILED_RETENTION_MS));
+    await this.dataSource.manager.delete(OutboxMessage, {nextAttemptAt: IsNull(), createdAt});
   }
 
   /** Leases one due message, so that another instance takes it only if this one dies. */

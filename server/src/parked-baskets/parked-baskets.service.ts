@@ -1,19 +1,33 @@
-import {Injectable} from '@nestjs/common';
+import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {Cron, CronExpression} from '@nestjs/schedule';
-import {DataSource, In, IsNull, LessThan} from 'typeorm';
+import {DataSource, IsNull, LessThan, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {ConflictError, NotFoundError} from '../common/errors.js';
 import {loadPage, type Page, type PageQuery} from '../common/pagination.js';
-import {Customer} from '../customers/customer.entity.js';
+import {assertRecordsExist} from '../common/shop-records.js';
+import {Customer, ERASED_NAME} from '../customers/customer.entity.js';
+import {CustomersService} from '../customers/customers.service.js';
 import {Title} from '../titles/title.entity.js';
 import {ParkedBasket} from './parked-basket.entity.js';
 import type {ParkBasketBody} from './parked-baskets.schemas.js';
 
 const RESUMED_RETENTION_MS = 7 * 24 * 3_600_000;
 
+/** A basket's label defaults to its customer's name. */
+async function eraseLabels(manager: EntityManager, {id, shopId}: Customer): Promise<void> {
+  await manager.update(ParkedBasket, {shopId, customerId: id}, {label: ERASED_NAME});
+}
+
 @Injectable()
-export class ParkedBasketsService {
-  constructor(private readonly dataSource: DataSource) {}
+export class ParkedBasketsService implements OnModuleInit {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly customers: CustomersService,
+  ) {}
+
+  onModuleInit(): void {
+    this.customers.registerErasureHandler(eraseLabels);
+  }
 
   listParkedBaskets({shop}: Actor, query: PageQuery): Promise<Page<ParkedBasket>> {
     const builder = this.selectBaskets(shop.id).andWhere({resumedAt: IsNull()});
@@ -64,11 +78,7 @@ export class ParkedBasketsService {
   private async assertReferencesExist(shopId: string, {lines, customerId}: ParkBasketBody): Promise<void> {
     const {manager} = this.dataSource;
     const titleIds = lines.map(line => line.titleId);
-    const titles = await manager.find(Title, {select: {id: true}, where: {shopId, id: In(titleIds)}});
-    const unknownTitleId = titleIds.find(id => !titles.some(title => title.id === id));
-    if (unknownTitleId) throw new NotFoundError('Title', unknownTitleId);
-    if (customerId && !(await manager.existsBy(Customer, {id: customerId, shopId}))) {
-      throw new NotFoundError('Customer', customerId);
-    }
+    await assertRecordsExist(manager, Title, shopId, titleIds);
+    if (customerId) await assertRecordsExist(manager, Customer, shopId, [customerId]);
   }
 }

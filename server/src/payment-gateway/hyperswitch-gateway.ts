@@ -1,6 +1,6 @@
 import {createHmac, timingSafeEqual} from 'node:crypto';
 import type {z} from 'zod';
-import {UnauthorizedError} from '../common/errors.js';
+import {BadRequestError, UnauthorizedError} from '../common/errors.js';
 import {
   errorResponseSchema,
   paymentResponseSchema,
@@ -97,7 +97,11 @@ export class HyperswitchGateway implements PaymentGateway {
     if (!this.verifySignature(body, headers[SIGNATURE_HEADER])) {
       throw new UnauthorizedError('SIGNATURE_INVALID', `${SIGNATURE_HEADER} is missing or does not match the body`);
     }
-    return webhookSchema.safeParse(JSON.parse(body.toString())).data ?? null;
+    try {
+      return webhookSchema.safeParse(JSON.parse(body.toString())).data ?? null;
+    } catch {
+      throw new BadRequestError('BAD_REQUEST', 'body is not JSON');
+    }
   }
 
   private verifySignature(body: Buffer, signature: unknown): boolean {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {REFUND_STATUSES} from '../domain/web-orders.js';
+import {ONLINE_REFUND_STATUSES} from '../domain/web-orders.js';
 import type {GatewayEvent, GatewayPayment, GatewayPaymentStatus, GatewayRefund} from './payment-gateway.js';
 
 /** Every other status, such as a partial capture or a fraud review, is `review`. */
@@ -30,7 +30,7 @@ export const paymentResponseSchema = z
   }));
 
 export const refundResponseSchema = z
-  .object({status: z.enum(REFUND_STATUSES).catch('review'), error_message: z.string().nullish()})
+  .object({status: z.enum(ONLINE_REFUND_STATUSES).catch('review'), error_message: z.string().nullish()})
   .transform<GatewayRefund>(refund => ({status: refund.status, errorMessage: refund.error_message ?? null}));
 
 export const errorResponseSchema = z.object({error: z.object({code: z.string(), message: z.string()})});

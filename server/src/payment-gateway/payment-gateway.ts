@@ -1,4 +1,4 @@
-import type {RefundStatus} from '../domain/web-orders.js';
+import type {OnlineRefundStatus} from '../domain/web-orders.js';
 
 /** Injection token for `PaymentGateway | null`: null when no gateway is configured. */
 export const PAYMENT_GATEWAY = Symbol('PAYMENT_GATEWAY');
@@ -36,7 +36,7 @@ export interface RefundRequest {
 }
 
 export interface GatewayRefund {
-  status: RefundStatus;
+  status: OnlineRefundStatus;
   errorMessage: string | null;
 }
 

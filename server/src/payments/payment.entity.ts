@@ -11,11 +11,14 @@ import {
   Unique,
   type Relation,
 } from 'typeorm';
+import {Customer} from '../customers/customer.entity.js';
 import {CheckOneOf, TimestampColumn} from '../database/columns.js';
 import {PAYMENT_STATUSES, TENDERS, type PaymentStatus, type Tender} from '../domain/sales.js';
+import {Return} from '../returns/return.entity.js';
 import {Sale} from '../sales/sale.entity.js';
 import {Shop} from '../shops/shop.entity.js';
 import {Staff} from '../staff/staff.entity.js';
+import {WebOrder} from '../web-orders/web-order.entity.js';
 
 export const CLIENT_ID_CONSTRAINT = 'UQ_087219ebf2a6b056fc42d16f821';
 
@@ -57,15 +60,19 @@ export class Payment {
 
   @Index({where: 'return_id IS NOT NULL'})
   @Column('uuid', {nullable: true})
+  // Deferred, because a return takes its number, and so is inserted, after its refunds.
+  @ForeignKey(() => Return, {deferrable: 'INITIALLY DEFERRED'})
   returnId: string | null;
 
   @Index({where: 'web_order_id IS NOT NULL'})
   @Column('uuid', {nullable: true})
+  @ForeignKey(() => WebOrder)
   webOrderId: string | null;
 
   /** Set only on a payment towards an account balance. */
   @Index({where: 'customer_id IS NOT NULL'})
   @Column('uuid', {nullable: true})
+  @ForeignKey(() => Customer)
   customerId: string | null;
 
   /** The payment that this refund reverses. Its tender may differ, as when cash replaces a card refund. */

@@ -1,6 +1,6 @@
 import {Injectable} from '@nestjs/common';
 import {Any, DataSource, LessThan, MoreThan, Not, type EntityManager} from 'typeorm';
-import {BadRequestError, ConflictError, NotFoundError} from '../common/errors.js';
+import {ClientIdInUseError, ConflictError, NotFoundError} from '../common/errors.js';
 import {loadPage, type Page} from '../common/pagination.js';
 import {isConstraintViolation} from '../database/database-errors.js';
 import {sumBy} from '../domain/money.js';
@@ -41,8 +41,7 @@ export class PaymentsService {
   async recordPayments(manager: EntityManager, source: PaymentSource, drafts: PaymentDraft[]): Promise<Payment[]> {
     const payments = drafts.map(draft => buildPayment(source, draft));
     await manager.insert(Payment, payments).catch((error: unknown) => {
-      if (!isConstraintViolation(error, CLIENT_ID_CONSTRAINT)) throw error;
-      throw new BadRequestError('CLIENT_ID_IN_USE', 'clientId belongs to another Payment', {field: 'clientId'});
+      throw isConstraintViolation(error, CLIENT_ID_CONSTRAINT) ? new ClientIdInUseError() : error;
     });
     for (const payment of payments) {
       const isOnlineRefund = payment.isOnline && payment.amount < 0 && payment.status === 'pending';
@@ -51,13 +50,10 @@ export class PaymentsService {
     return payments;
   }
 
-  /** Lists the succeeded payments of a sale or a web order, oldest first. The caller must have locked that record. */
-  async listRefundablePayments(
-    manager: EntityManager,
-    owner: {saleId: string} | {webOrderId: string},
-  ): Promise<RefundablePayment[]> {
+  /** Lists the succeeded payments of a sale, oldest first. The sale must be locked. */
+  async listRefundablePayments(manager: EntityManager, saleId: string): Promise<RefundablePayment[]> {
     const payments = await manager.find(Payment, {
-      where: {...owner, status: 'succeeded', amount: MoreThan(0)},
+      where: {saleId, status: 'succeeded', amount: MoreThan(0)},
       order: {sequenceNo: 'ASC'},
     });
     const refunds = await manager.findBy(Payment, {
@@ -114,8 +110,13 @@ export class PaymentsService {
     return payment;
   }
 
-  /** Links a web order's payments to the sale that fulfils it. Each keeps its time, so it counts on the day paid. */
-  async linkWebOrderPayments(manager: EntityManager, webOrderId: string, saleId: string): Promise<void> {
-    await manager.update(Payment, {webOrderId, status: 'succeeded', amount: MoreThan(0)}, {saleId});
+  /** Links the payment that paid for a web order to its sale. It keeps its time, so it counts on the day paid. */
+  async linkWebOrderPayment(
+    manager: EntityManager,
+    webOrderId: string,
+    processorRef: string,
+    saleId: string,
+  ): Promise<void> {
+    await manager.update(Payment, {webOrderId, processorRef, amount: MoreThan(0)}, {saleId});
   }
 }

@@ -1,10 +1,11 @@
 import {z} from 'zod';
+import {textSearchSchema} from '../common/list-filters.js';
 import {createPageSchema} from '../common/pagination.js';
 import {amountSchema, createTextSchema, idSchema, qtySchema, timestampSchema} from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
 import {MAX_DOCUMENT_LINE_COUNT, PURCHASE_ORDER_STATUSES} from '../domain/ordering.js';
 import {specialOrderSchema} from '../special-orders/special-orders.schemas.js';
-import {createLinesSchema, lineTitleSchema, supplierSchema, textSearchSchema} from '../suppliers/suppliers.schemas.js';
+import {createLinesSchema, lineTitleSchema, supplierSchema} from '../suppliers/suppliers.schemas.js';
 
 const orderLineSchema = z.object({titleId: idSchema, qtyOrdered: qtySchema, unitCost: amountSchema.optional()});
 export type OrderLineInput = z.infer<typeof orderLineSchema>;

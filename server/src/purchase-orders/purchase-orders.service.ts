@@ -2,14 +2,16 @@ import {Injectable} from '@nestjs/common';
 import moment from 'moment-timezone';
 import {Any, DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {assertStatus, lockDocument} from '../common/document-status.js';
+import {assertStatus} from '../common/document-status.js';
 import {ConflictError, NotFoundError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {buildContainsCondition} from '../common/list-filters.js';
 import {loadPage, type Page} from '../common/pagination.js';
+import {loadRecord, lockRecord} from '../common/shop-records.js';
 import {MAX_DOCUMENT_LINE_COUNT, PURCHASE_ORDER_ACTIONS} from '../domain/ordering.js';
 import {incrementCounter} from '../shops/shop-counters.js';
 import {resolveUnitCosts} from '../suppliers/document-lines.js';
-import {buildContainsCondition, loadSupplier} from '../suppliers/suppliers.service.js';
+import {Supplier} from '../suppliers/supplier.entity.js';
 import {PurchaseOrderLine} from './purchase-order-line.entity.js';
 import {findOrderDetail, selectOrderSummaries, upsertOrderLines} from './purchase-order-queries.js';
 import {PurchaseOrder} from './purchase-order.entity.js';
@@ -80,7 +82,7 @@ export class PurchaseOrdersService {
       if (!(await manager.existsBy(PurchaseOrderLine, {purchaseOrderId: id}))) {
         throw new ConflictError('DOCUMENT_EMPTY', `PurchaseOrder ${id} has no lines`);
       }
-      const {leadDays} = await loadSupplier(manager, order.shopId, order.supplierId);
+      const {leadDays} = await loadRecord(manager, Supplier, order.shopId, order.supplierId);
       const dueDate = moment.tz(actor.shop.timeZone).add(leadDays, 'days').format('YYYY-MM-DD');
       await manager.update(PurchaseOrder, id, {status: 'sent', sentAt: new Date(), dueDate});
     });
@@ -106,13 +108,13 @@ export class PurchaseOrdersService {
     applyChange: (manager: EntityManager, lockedOrder: PurchaseOrder) => Promise<void>,
   ): Promise<PurchaseOrder> {
     await this.dataSource.transaction(async manager =>
-      applyChange(manager, await lockDocument(manager, PurchaseOrder, actor.shop.id, id)),
+      applyChange(manager, await lockRecord(manager, PurchaseOrder, actor.shop.id, id)),
     );
     return this.getOrder(actor, id);
   }
 
   private async buildDraftLines(manager: EntityManager, {shopId, supplierId}: OrderKeys, lines: OrderLineInput[]) {
-    const supplier = await loadSupplier(manager, shopId, supplierId);
+    const supplier = await loadRecord(manager, Supplier, shopId, supplierId);
     return (await resolveUnitCosts(manager, supplier, lines)).map(line => ({...line, qtyReceived: 0}));
   }
 }

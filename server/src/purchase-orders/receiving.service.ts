@@ -1,16 +1,17 @@
 import {Injectable} from '@nestjs/common';
 import {Any, DataSource, type EntityManager} from 'typeorm';
 import {assertPermission, type Actor} from '../auth/actor.js';
-import {assertStatus, lockDocument} from '../common/document-status.js';
+import {assertStatus} from '../common/document-status.js';
 import {ConflictError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {loadRecord, lockRecord} from '../common/shop-records.js';
 import {sumBy} from '../domain/money.js';
 import {proposeUnitCost, PURCHASE_ORDER_ACTIONS} from '../domain/ordering.js';
 import {incrementCounter} from '../shops/shop-counters.js';
 import {SpecialOrderStockService} from '../special-orders/special-order-stock.service.js';
 import {SpecialOrder} from '../special-orders/special-order.entity.js';
 import {StockService, type LockedTitles} from '../stock/stock.service.js';
-import {loadSupplier} from '../suppliers/suppliers.service.js';
+import {Supplier} from '../suppliers/supplier.entity.js';
 import {Delivery} from './delivery.entity.js';
 import {PurchaseOrderLine} from './purchase-order-line.entity.js';
 import {selectOrderSummaries, upsertOrderLines} from './purchase-order-queries.js';
@@ -38,9 +39,9 @@ export class ReceivingService {
 
   receiveOrder(actor: Actor, id: string, body: ReceiveOrderBody): Promise<DeliveryResult> {
     return this.runDelivery(actor, id, body, async manager => {
-      const order = await lockDocument(manager, PurchaseOrder, actor.shop.id, id);
+      const order = await lockRecord(manager, PurchaseOrder, actor.shop.id, id);
       assertStatus(order, PURCHASE_ORDER_ACTIONS.receive);
-      const supplier = await loadSupplier(manager, order.shopId, order.supplierId);
+      const supplier = await loadRecord(manager, Supplier, order.shopId, order.supplierId);
       const orderLines = await manager.findBy(PurchaseOrderLine, {purchaseOrderId: id});
       const linesByTitleId = new Map(orderLines.map(line => [line.titleId, line]));
       const locks = await this.lockDelivery(manager, actor, body);
@@ -68,7 +69,7 @@ export class ReceivingService {
     const {clientId: id, supplierId} = body;
     const shopId = actor.shop.id;
     return this.runDelivery(actor, id, body, async manager => {
-      const supplier = await loadSupplier(manager, shopId, supplierId);
+      const supplier = await loadRecord(manager, Supplier, shopId, supplierId);
       const locks = await this.lockDelivery(manager, actor, body);
       const lines = body.lines.map(({titleId, qty, unitCost}) => ({
         titleId,

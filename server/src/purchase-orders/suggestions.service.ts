@@ -2,7 +2,7 @@ import {Injectable} from '@nestjs/common';
 import moment from 'moment';
 import {DataSource} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {NotFoundError} from '../common/errors.js';
+import {assertRecordsExist} from '../common/shop-records.js';
 import {LIMITS} from '../domain/limits.js';
 import {MAX_DOCUMENT_LINE_COUNT, RECENT_SALES_DAYS} from '../domain/ordering.js';
 import {Title} from '../titles/title.entity.js';
@@ -64,8 +64,7 @@ export class SuggestionsService {
   }
 
   async listOpenLines({shop}: Actor, titleId: string): Promise<OpenOrderLines> {
-    if (!(await this.dataSource.manager.existsBy(Title, {id: titleId, shopId: shop.id})))
-      throw new NotFoundError('Title', titleId);
+    await assertRecordsExist(this.dataSource.manager, Title, shop.id, [titleId]);
     const items = await this.dataSource.query<OpenOrderLines['items']>(
       `SELECT po.id AS "purchaseOrderId", po.number, po.status, po.due_date AS "dueDate",
               supplier.name AS "supplierName", line.qty_ordered - line.qty_received AS "qtyOutstanding"

@@ -1,10 +1,9 @@
-import moment from 'moment-timezone';
+import {getDayStart, getNextDayStart, type DateRange} from '../common/local-dates.js';
 import type {Shop} from '../shops/shop.entity.js';
-import type {DateRange} from './reports.schemas.js';
 
 /** Returns the SQL parameters $1 to $3 of a report: the shop's id, and the instants that start and follow `range`. */
 export function getPeriodParameters({id, timeZone}: Shop, {from, to}: DateRange): [string, Date, Date] {
-  return [id, moment.tz(from, timeZone).toDate(), moment.tz(to, timeZone).add(1, 'day').startOf('day').toDate()];
+  return [id, getDayStart(from, timeZone), getNextDayStart(to, timeZone)];
 }
 
 /** Voided sales count in no period. */

@@ -2,8 +2,8 @@ import {Controller, Get, Query} from '@nestjs/common';
 import type {z} from 'zod';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint} from '../common/endpoint.decorator.js';
+import {dateRangeSchema, type DateRange} from '../common/local-dates.js';
 import {
-  dateRangeSchema,
   marginReportSchema,
   salesSummarySchema,
   slowStockPageSchema,
@@ -13,7 +13,6 @@ import {
   taxReportSchema,
   titleSalesPageSchema,
   titleSalesQuerySchema,
-  type DateRange,
   type SlowStockQuery,
   type TitleSalesQuery,
 } from './reports.schemas.js';

@@ -1,15 +1,8 @@
 import {z} from 'zod';
+import {dateRangeSchema, localDateSchema} from '../common/local-dates.js';
 import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
 import {timestampSchema} from '../common/schemas.js';
 import {TENDERS} from '../domain/sales.js';
-
-const localDateSchema = z.iso.date().refine(date => date >= '1970-01-01', 'must not precede 1970-01-01');
-
-/** Local dates, both inclusive. */
-export const dateRangeSchema = z
-  .object({from: localDateSchema, to: localDateSchema})
-  .refine(({from, to}) => from <= to, {path: ['to'], message: 'must not precede from'});
-export type DateRange = z.infer<typeof dateRangeSchema>;
 
 /** Pages can be large, so that an export needs few of them. */
 const reportPageShape = {...pageQuerySchema.shape, limit: z.coerce.number().int().min(1).max(10_000).default(50)};

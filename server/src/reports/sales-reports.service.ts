@@ -1,17 +1,10 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
+import type {DateRange} from '../common/local-dates.js';
 import {loadOffsetPage, type Page} from '../common/pagination.js';
 import type {Shop} from '../shops/shop.entity.js';
 import {getPeriodParameters, RETURN_IN_PERIOD, RETURNED_LINES, SALE_IN_PERIOD} from './report-period.js';
-import type {
-  DateRange,
-  MarginRow,
-  SalesSummary,
-  TakingsRow,
-  TaxRow,
-  TitleSalesQuery,
-  TitleSalesRow,
-} from './reports.schemas.js';
+import type {MarginRow, SalesSummary, TakingsRow, TaxRow, TitleSalesQuery, TitleSalesRow} from './reports.schemas.js';
 
 @Injectable()
 export class SalesReportsService {

@@ -1,6 +1,6 @@
 import {Injectable} from '@nestjs/common';
-import moment from 'moment-timezone';
 import {DataSource} from 'typeorm';
+import {getDayStart} from '../common/local-dates.js';
 import {loadOffsetPage, type Page} from '../common/pagination.js';
 import type {Shop} from '../shops/shop.entity.js';
 import type {SlowStockQuery, SlowStockRow, StockValueRow} from './reports.schemas.js';
@@ -34,7 +34,7 @@ export class StockReportsService {
            )
            ORDER BY "costValue" DESC, id LIMIT $3 OFFSET $4
          ) slow ORDER BY "costValue" DESC, id`,
-        [shop.id, moment.tz(query.since, shop.timeZone).toDate(), limit, offset],
+        [shop.id, getDayStart(query.since, shop.timeZone), limit, offset],
       ),
     );
   }

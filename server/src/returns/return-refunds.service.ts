@@ -11,7 +11,7 @@ import {
   type RefundSource,
 } from '../domain/refund-allocation.js';
 import {buildRefundDraft} from '../payments/build-payment.js';
-import {Payment} from '../payments/payment.entity.js';
+import type {Payment} from '../payments/payment.entity.js';
 import {PaymentsService} from '../payments/payments.service.js';
 import {lockSale} from '../sales/sale-queries.js';
 import type {Sale} from '../sales/sale.entity.js';
@@ -37,7 +37,7 @@ export class ReturnRefundsService {
   ) {}
 
   async listRefundSources(manager: EntityManager, saleId: string): Promise<PaymentRefundSource[]> {
-    const refundablePayments = await this.payments.listRefundablePayments(manager, {saleId});
+    const refundablePayments = await this.payments.listRefundablePayments(manager, saleId);
     return refundablePayments.map(({payment, refundableAmount}) => ({
       payment,
       refundableAmount,
@@ -69,9 +69,7 @@ export class ReturnRefundsService {
   async recordRefunds(manager: EntityManager, actor: Actor, request: RefundRequest): Promise<void> {
     const {returnId, allocations, body} = request;
     if (allocations.length === 0) return;
-    if (await manager.existsBy(Payment, {shopId: actor.shop.id, clientId: body.clientId})) {
-      throw new ConflictError('CLIENT_ID_REUSED', `clientId ${body.clientId} belongs to another Payment`);
-    }
+
     await this.creditAccount(manager, actor, request);
     await this.payments.recordPayments(
       manager,

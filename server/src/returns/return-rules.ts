@@ -1,15 +1,8 @@
-import moment from 'moment-timezone';
 import {ConflictError, NotFoundError} from '../common/errors.js';
 import {calculateLineRefunds, getDefaultRestock, getReturnableQty} from '../domain/returns.js';
 import type {Sale} from '../sales/sale.entity.js';
-import type {Shop} from '../shops/shop.entity.js';
 import type {ReturnLine} from './return-line.entity.js';
 import type {CreateReturnBody} from './returns.schemas.js';
-
-/** Returns the shop's calendar days since the sale, so that the window's last day lasts until local midnight. */
-export function getSaleAgeDays({createdAt}: Pick<Sale, 'createdAt'>, {timeZone}: Pick<Shop, 'timeZone'>): number {
-  return moment.tz(timeZone).startOf('day').diff(moment.tz(createdAt, timeZone).startOf('day'), 'days');
-}
 
 function assertReturnable(sale: Sale, inputs: CreateReturnBody['lines']): void {
   if (sale.status !== 'paid') {

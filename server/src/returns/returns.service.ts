@@ -3,6 +3,7 @@ import {Any, DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {ForbiddenError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {countDaysSince} from '../common/local-dates.js';
 import {loadPage, type Page} from '../common/pagination.js';
 import {sumBy} from '../domain/money.js';
 import {hasPermission} from '../domain/permissions.js';
@@ -18,7 +19,7 @@ import {StockService} from '../stock/stock.service.js';
 import {ReturnLine} from './return-line.entity.js';
 import {findReturns, loadReturn} from './return-queries.js';
 import {ReturnRefundsService} from './return-refunds.service.js';
-import {buildReturnLines, getSaleAgeDays} from './return-rules.js';
+import {buildReturnLines} from './return-rules.js';
 import {Return} from './return.entity.js';
 import type {CreateReturnBody, ListReturnsQuery, ReturnDetail} from './returns.schemas.js';
 
@@ -83,7 +84,7 @@ export class ReturnsService {
 
     const reasons = getApprovalReasons(
       {
-        saleAgeDays: getSaleAgeDays(sale, shop),
+        saleAgeDays: countDaysSince(sale.createdAt, shop.timeZone),
         saleLines: sale.lines,
         refundTotal: total,
         isTenderChanged: hasTenderChange(allocations, body.isReaderUnavailable ?? false),

@@ -11,7 +11,7 @@ import {RateLimitsService, type RateLimitRule} from '../rate-limits/rate-limits.
 import {findSale} from '../sales/sale-queries.js';
 import type {EmailReceiptBody} from './sales-history.schemas.js';
 
-const RECEIPT_MAIL_LIMIT: RateLimitRule = {name: 'receiptMail', maxRequestCount: 500, windowMinutes: 60};
+const RECEIPT_MAIL_LIMIT: RateLimitRule = {name: 'receipt-mail', maxRequestCount: 500, windowMinutes: 60};
 
 function buildMailRows({itemRows, totalRow, detailRows}: Receipt): MailRow[] {
   const convertRow = ({label, note, amount}: ReceiptRow): MailRow => ({label, detail: note, value: amount});
@@ -27,7 +27,7 @@ export class ReceiptMailService {
     private readonly rateLimits: RateLimitsService,
   ) {}
 
-  async emailReceipt(actor: Actor, {saleClientId, email, isGift}: EmailReceiptBody): Promise<object> {
+  async emailReceipt(actor: Actor, {saleClientId, email, isGift}: EmailReceiptBody): Promise<void> {
     const {shop} = actor;
     const fullReceipt = await this.loadReceipt(actor, saleClientId);
     const receipt = isGift ? convertToGiftReceipt(fullReceipt) : fullReceipt;
@@ -49,7 +49,6 @@ export class ReceiptMailService {
         ].filter(Boolean),
       }),
     );
-    return {};
   }
 
   private async loadReceipt({shop}: Actor, clientId: string): Promise<Receipt> {

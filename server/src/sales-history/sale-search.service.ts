@@ -1,6 +1,6 @@
 import {Injectable} from '@nestjs/common';
-import moment from 'moment-timezone';
-import {Between, DataSource, Not, type SelectQueryBuilder} from 'typeorm';
+import {And, Between, DataSource, LessThan, MoreThanOrEqual, Not, type SelectQueryBuilder} from 'typeorm';
+import {getDayStart, getNextDayStart} from '../common/local-dates.js';
 import {encodeCursor, loadPage, type Page, type PageQuery} from '../common/pagination.js';
 import {getLookupCodes} from '../domain/barcodes.js';
 import {parseReceiptCode, type ReceiptReference} from '../domain/receipt-search.js';
@@ -62,8 +62,8 @@ export class SaleSearchService {
       : null;
     if (numberedSale) builder.andWhere({id: Not(numberedSale.id)});
     if (date) {
-      const day = moment.tz(date, shop.timeZone);
-      builder.andWhere({createdAt: Between(day.toDate(), day.clone().endOf('day').toDate())});
+      const [start, end] = [getDayStart(date, shop.timeZone), getNextDayStart(date, shop.timeZone)];
+      builder.andWhere({createdAt: And(MoreThanOrEqual(start), LessThan(end))});
     }
     if (q === '') return loadSalePage(builder, pageQuery);
 

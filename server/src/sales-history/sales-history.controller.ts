@@ -44,7 +44,8 @@ export class SalesHistoryController {
 
   @Post('receipt-emails')
   @Endpoint({summary: "E-mail a sale's receipt", access: 'sales:write', response: emptySchema, status: 202})
-  emailReceipt(@CurrentActor() actor: Actor, @Body({schema: emailReceiptSchema}) body: EmailReceiptBody) {
-    return this.receiptMail.emailReceipt(actor, body);
+  async emailReceipt(@CurrentActor() actor: Actor, @Body({schema: emailReceiptSchema}) body: EmailReceiptBody) {
+    await this.receiptMail.emailReceipt(actor, body);
+    return {};
   }
 }

@@ -1,15 +1,15 @@
 import {z} from 'zod';
-import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
-import {createTextSchema, emailSchema, idSchema, timestampSchema} from '../common/schemas.js';
-import {LIMITS} from '../domain/limits.js';
+import {textSearchSchema} from '../common/list-filters.js';
+import {localDateSchema} from '../common/local-dates.js';
+import {createPageSchema} from '../common/pagination.js';
+import {emailSchema, idSchema, timestampSchema} from '../common/schemas.js';
 import {SALE_STATUSES, TENDERS} from '../domain/sales.js';
 import {returnSchema} from '../returns/returns.schemas.js';
 import {saleSchema} from '../sales/sales.schemas.js';
 
-export const listSalesQuerySchema = pageQuerySchema.extend({
-  q: createTextSchema(LIMITS.queryLength).optional(),
+export const listSalesQuerySchema = textSearchSchema.extend({
   filter: z.enum(['all', 'unfinished']).default('all'),
-  date: z.iso.date().optional(),
+  date: localDateSchema.optional(),
   customerId: idSchema.optional(),
 });
 export type ListSalesQuery = z.infer<typeof listSalesQuerySchema>;

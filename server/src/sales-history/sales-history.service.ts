@@ -1,10 +1,10 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
+import {countDaysSince} from '../common/local-dates.js';
 import type {Page} from '../common/pagination.js';
 import {findReturns} from '../returns/return-queries.js';
 import {ReturnRefundsService} from '../returns/return-refunds.service.js';
-import {getSaleAgeDays} from '../returns/return-rules.js';
 import {loadSale} from '../sales/sale-queries.js';
 import {SaleSearchService} from './sale-search.service.js';
 import type {ListSalesQuery, SaleSummary} from './sales-history.schemas.js';
@@ -28,7 +28,7 @@ export class SalesHistoryService {
     return {
       sale,
       customerEmail: sale.customer?.email ?? '',
-      saleAgeDays: getSaleAgeDays(sale, shop),
+      saleAgeDays: countDaysSince(sale.createdAt, shop.timeZone),
       refundSources: await this.refunds.listRefundSources(manager, id),
       returns: await findReturns(manager, {saleId: id}),
     };

@@ -14,6 +14,8 @@ export interface ReservationHandler {
   lockReservation(manager: EntityManager, shopId: string, id: string): Promise<ReservedLine[] | null>;
   /** Releases the order's reserved copies and closes it. Its titles are locked, and `sale` has lowered `onHand`. */
   completeReservation(manager: EntityManager, id: string, sale: Sale): Promise<void>;
+  /** Reserves the order's copies again if the voided `sale` collected all of them. The order and titles are locked. */
+  reopenReservation(manager: EntityManager, id: string, sale: Sale): Promise<void>;
 }
 
 type ReservationLink = Pick<Sale, 'shopId' | 'reservationKind' | 'reservationId'>;
@@ -43,5 +45,10 @@ export class ReservationsService {
     } catch (error) {
       this.logger.error(`Sale ${sale.id} could not complete ${reservationKind} ${reservationId}: ${String(error)}`);
     }
+  }
+
+  async reopenReservation(manager: EntityManager, sale: Sale): Promise<void> {
+    if (!sale.reservationId) return;
+    await this.handlers.get(sale.reservationKind)?.reopenReservation(manager, sale.reservationId, sale);
   }
 }

@@ -1,6 +1,7 @@
 import type {EntityManager, FindOptionsWhere} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {NotFoundError} from '../common/errors.js';
+import {loadRecord} from '../common/shop-records.js';
 import {Staff} from '../staff/staff.entity.js';
 import {Sale} from './sale.entity.js';
 
@@ -34,7 +35,5 @@ export async function lockSale(manager: EntityManager, shopId: string, id: strin
 
 /** Queued cash keeps its seller, who may have been deactivated since. */
 export async function loadSeller(manager: EntityManager, {shop, staff}: Actor, sellerId = staff.id): Promise<Staff> {
-  const seller = sellerId === staff.id ? staff : await manager.findOneBy(Staff, {id: sellerId, shopId: shop.id});
-  if (!seller) throw new NotFoundError('Staff', sellerId);
-  return seller;
+  return sellerId === staff.id ? staff : loadRecord(manager, Staff, shop.id, sellerId);
 }

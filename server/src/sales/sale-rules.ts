@@ -1,4 +1,5 @@
 import {BadRequestError, ConflictError} from '../common/errors.js';
+import {sumBy} from '../domain/money.js';
 import type {PaymentDraft} from '../payments/build-payment.js';
 import type {Sale} from './sale.entity.js';
 import type {PaymentInput} from './sales.schemas.js';
@@ -48,4 +49,8 @@ export function assertNoPendingPayment({id, payments}: Sale): void {
 
 export function assertOpen({id, status}: Sale): void {
   if (status !== 'open') throw new ConflictError('SALE_CLOSED', `Sale ${id} has status ${status}, not open`);
+}
+
+export function getSoldQty({lines}: Sale, titleId: string): number {
+  return sumBy(lines, line => (line.titleId === titleId ? line.qty : 0));
 }

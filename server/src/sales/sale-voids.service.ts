@@ -1,12 +1,13 @@
 import {Injectable} from '@nestjs/common';
-import moment from 'moment-timezone';
 import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {ConflictError} from '../common/errors.js';
+import {countDaysSince} from '../common/local-dates.js';
 import {calculateRefundDue, findVoidObstacle} from '../domain/sales.js';
 import {buildRefundDraft, type PaymentDraft} from '../payments/build-payment.js';
 import {PaymentsService, type RefundablePayment} from '../payments/payments.service.js';
 import {ApprovalsService} from '../staff/approvals.service.js';
+import {ReservationsService} from './reservations.service.js';
 import {SalePostingService} from './sale-posting.service.js';
 import {lockSale, type SaleDetail} from './sale-queries.js';
 import {assertNoPendingPayment, assertOpen} from './sale-rules.js';
@@ -17,7 +18,7 @@ type RefundOptions = Partial<RefundSaleBody>;
 
 function assertVoidable(sale: Sale, timeZone: string): void {
   if (sale.status !== 'paid') throw new ConflictError('SALE_NOT_PAID', `Sale ${sale.id} has status ${sale.status}`);
-  const obstacle = findVoidObstacle(sale, moment.tz(timeZone).isSame(sale.createdAt, 'day'));
+  const obstacle = findVoidObstacle(sale, countDaysSince(sale.createdAt, timeZone) === 0);
   if (obstacle) throw new ConflictError(obstacle, `Sale ${sale.id} cannot be voided: ${obstacle}`);
 }
 
@@ -44,6 +45,7 @@ export class SaleVoidsService {
     private readonly approvals: ApprovalsService,
     private readonly payments: PaymentsService,
     private readonly posting: SalePostingService,
+    private readonly reservations: ReservationsService,
   ) {}
 
   abandonSale(actor: Actor, id: string, {tillId}: AbandonSaleBody): Promise<SaleDetail> {
@@ -63,9 +65,11 @@ export class SaleVoidsService {
       const sale = await lockSale(manager, actor.shop.id, id);
       if (sale.status === 'voided') return sale;
       assertVoidable(sale, actor.shop.timeZone);
+      await this.reservations.lockReservation(manager, sale);
       await this.markVoided(manager, sale, {voidedBy: actor.staff.id, voidApprovedBy: approver.id, voidReason: reason});
       await this.recordRefunds(manager, actor, sale, {tillId});
       await this.posting.restoreStock(manager, sale, actor.staff.id);
+      await this.reservations.reopenReservation(manager, sale);
       return sale;
     });
   }
@@ -100,7 +104,7 @@ export class SaleVoidsService {
   private async recordRefunds(manager: EntityManager, {staff}: Actor, sale: Sale, options: RefundOptions) {
     const {id: saleId, shopId} = sale;
     const customer = await this.posting.lockCustomer(manager, shopId, sale.customerId);
-    const refundables = await this.payments.listRefundablePayments(manager, {saleId});
+    const refundables = await this.payments.listRefundablePayments(manager, saleId);
     const refunds = await this.payments.recordPayments(
       manager,
       {shopId, saleId, staffId: staff.id, tillId: options.tillId},

@@ -17,6 +17,7 @@ import {RESERVATION_KINDS, SALE_STATUSES, type ReservationKind, type SaleStatus}
 import {Payment} from '../payments/payment.entity.js';
 import {Shop} from '../shops/shop.entity.js';
 import {Staff} from '../staff/staff.entity.js';
+import {WebOrder} from '../web-orders/web-order.entity.js';
 import {SaleLine} from './sale-line.entity.js';
 
 @Entity()
@@ -64,6 +65,7 @@ export class Sale {
 
   /** The order, already paid online, whose collection or shipping created this sale. */
   @Column('uuid', {nullable: true})
+  @ForeignKey(() => WebOrder)
   webOrderId: string | null;
 
   @Column('text', {nullable: true})

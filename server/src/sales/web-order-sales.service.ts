@@ -11,6 +11,8 @@ import {Sale} from './sale.entity.js';
 
 export interface WebOrderSaleInput {
   webOrderId: string;
+  /** The gateway's id of the payment that paid for the order. A surplus payment is no part of the sale. */
+  paymentRef: string;
   /** As the shopper was charged. Shipping is a line whose `titleId` is null. */
   lines: Pick<SaleLine, 'titleId' | 'title' | 'qty' | 'unitPrice' | 'taxRatePct'>[];
   at?: Date;
@@ -28,7 +30,7 @@ export class WebOrderSalesService {
    * The caller locks the order first, and releases its reserved copies afterwards.
    */
   async insertWebOrderSale(manager: EntityManager, {shop, staff}: Actor, input: WebOrderSaleInput): Promise<Sale> {
-    const {webOrderId, at = new Date()} = input;
+    const {webOrderId, paymentRef, at = new Date()} = input;
     const id = crypto.randomUUID();
     const titles = await this.posting.lockTitles(manager, shop.id, input.lines);
     const lines = input.lines.map<SaleLine>(({titleId, title, qty, unitPrice, taxRatePct}, lineIndex) => ({
@@ -67,7 +69,7 @@ export class WebOrderSalesService {
 
     await manager.insert(Sale, sale);
     await manager.insert(SaleLine, lines);
-    await this.payments.linkWebOrderPayments(manager, webOrderId, id);
+    await this.payments.linkWebOrderPayment(manager, webOrderId, paymentRef, id);
     await this.posting.removeStock(manager, sale);
     return sale;
   }

@@ -5,6 +5,7 @@ import {Session} from '../auth/session.entity.js';
 import {ConflictError} from '../common/errors.js';
 import {convertMajorToMinor} from '../domain/money.js';
 import {tokenizeText} from '../domain/search.js';
+import {Payment} from '../payments/payment.entity.js';
 import {Staff} from '../staff/staff.entity.js';
 import {ShopCounter} from './shop-counter.entity.js';
 import {Shop} from './shop.entity.js';
@@ -61,11 +62,16 @@ export class ShopsService {
   }
 
   private async assertCurrencyEditable(manager: EntityManager, shop: Shop): Promise<void> {
-    const {receiptNo} = await manager.findOneByOrFail(ShopCounter, {shopId: shop.id});
-    if (receiptNo > 0) {
-      throw new ConflictError('CURRENCY_LOCKED', `currency ${shop.currency} is fixed after the first sale`, {
-        field: 'currency',
-      });
+    const {receiptNo, webOrderNo} = await manager.findOneByOrFail(ShopCounter, {shopId: shop.id});
+    // Money can be taken before any receipt: online, on account or for part of a sale.
+    if (receiptNo > 0 || webOrderNo > 0 || (await manager.existsBy(Payment, {shopId: shop.id}))) {
+      throw new ConflictError(
+        'CURRENCY_LOCKED',
+        `currency ${shop.currency} is fixed after the first sale, web order or payment`,
+        {
+          field: 'currency',
+        },
+      );
     }
   }
 }

@@ -1,7 +1,8 @@
 import {Injectable} from '@nestjs/common';
 import {Any, DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {assertStatus, lockDocument} from '../common/document-status.js';
+import {assertStatus} from '../common/document-status.js';
+import {lockRecord} from '../common/shop-records.js';
 import {SPECIAL_ORDER_ACTIONS} from '../domain/ordering.js';
 import {MailService} from '../mail/mail.service.js';
 import {assertAvailableStock} from '../stock/available-stock.js';
@@ -58,7 +59,7 @@ export class SpecialOrderStockService {
   /** Completes a waiting order from the copies on the shelf. */
   reserveFromStock(actor: Actor, id: string): Promise<void> {
     return this.dataSource.transaction(async manager => {
-      const order = await lockDocument(manager, SpecialOrder, actor.shop.id, id);
+      const order = await lockRecord(manager, SpecialOrder, actor.shop.id, id);
       if (order.status === 'ready') return;
       assertStatus(order, SPECIAL_ORDER_ACTIONS.reserve);
       const title = await this.stock.lockTitle(manager, order.shopId, order.titleId);
@@ -70,11 +71,11 @@ export class SpecialOrderStockService {
 
   cancelOrder(actor: Actor, id: string): Promise<void> {
     return this.dataSource.transaction(async manager => {
-      const order = await lockDocument(manager, SpecialOrder, actor.shop.id, id);
+      const order = await lockRecord(manager, SpecialOrder, actor.shop.id, id);
       if (order.status === 'cancelled') return;
       assertStatus(order, SPECIAL_ORDER_ACTIONS.cancel);
       const title = await this.stock.lockTitle(manager, order.shopId, order.titleId);
-      await this.closeOrder(manager, order, 'cancelled', actor.staff.id);
+      await this.closeOrder(manager, order, {status: 'cancelled'}, actor.staff.id);
       if (order.email) await this.mail.enqueueMail(manager, buildCancelledMail(actor.shop, order, title));
     });
   }
@@ -83,11 +84,23 @@ export class SpecialOrderStockService {
   async closeOrder(
     manager: EntityManager,
     order: SpecialOrder,
-    status: 'collected' | 'cancelled',
+    outcome: {status: 'collected'; saleId: string} | {status: 'cancelled'},
     staffId: string,
   ): Promise<void> {
-    await manager.update(SpecialOrder, order.id, {status, reservedQty: 0, closedAt: new Date()});
+    await manager.update(SpecialOrder, order.id, {...outcome, reservedQty: 0, closedAt: new Date()});
     await this.releaseCopies(manager, order, order.reservedQty, staffId);
+  }
+
+  /** Puts a collected order's copies aside again. The order and its title must be locked. */
+  async reopenOrder(
+    manager: EntityManager,
+    {id, shopId, titleId, qty}: SpecialOrder,
+    staffId: string | null,
+  ): Promise<void> {
+    await manager.update(SpecialOrder, id, {status: 'ready', reservedQty: qty, saleId: null, closedAt: null});
+    await this.stock.recordMovements(manager, {shopId, staffId, reason: 'specialOrderReserve', refId: id}, [
+      {titleId, qty: 0, reservedQty: qty},
+    ]);
   }
 
   /** Lowers the title's `reserved`. The caller updates the order. */

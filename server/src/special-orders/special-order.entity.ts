@@ -7,6 +7,7 @@ import {
   type SpecialOrderSource,
   type SpecialOrderStatus,
 } from '../domain/ordering.js';
+import {Sale} from '../sales/sale.entity.js';
 import {Shop} from '../shops/shop.entity.js';
 import {Title} from '../titles/title.entity.js';
 
@@ -61,6 +62,11 @@ export class SpecialOrder {
 
   @Column('text', {default: ''})
   note: string;
+
+  /** The sale that collected it. */
+  @Column('uuid', {nullable: true})
+  @ForeignKey(() => Sale)
+  saleId: string | null;
 
   @CreatedAtColumn()
   createdAt: Date;

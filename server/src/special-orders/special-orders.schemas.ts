@@ -1,9 +1,10 @@
 import {z} from 'zod';
+import {textSearchSchema} from '../common/list-filters.js';
 import {createPageSchema} from '../common/pagination.js';
-import {createTextSchema, emailSchema, idSchema, qtySchema, timestampSchema} from '../common/schemas.js';
+import {blankableEmailSchema, createTextSchema, idSchema, qtySchema, timestampSchema} from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
 import {SPECIAL_ORDER_SOURCES, SPECIAL_ORDER_STATUSES} from '../domain/ordering.js';
-import {lineTitleSchema, textSearchSchema} from '../suppliers/suppliers.schemas.js';
+import {lineTitleSchema} from '../suppliers/suppliers.schemas.js';
 
 export const createSpecialOrderSchema = z
   .object({
@@ -12,7 +13,7 @@ export const createSpecialOrderSchema = z
     qty: qtySchema,
     customerId: idSchema.optional(),
     name: createTextSchema(LIMITS.nameLength).min(1),
-    email: emailSchema.or(z.literal('')).optional(),
+    email: blankableEmailSchema.optional(),
     phone: createTextSchema(LIMITS.shortTextLength).optional(),
     note: createTextSchema(LIMITS.noteLength).optional(),
   })

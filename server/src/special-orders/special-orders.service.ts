@@ -2,11 +2,12 @@ import {Injectable} from '@nestjs/common';
 import {Any, DataSource} from 'typeorm';
 import {ConflictError, NotFoundError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {buildContainsCondition} from '../common/list-filters.js';
 import {loadPage, type Page} from '../common/pagination.js';
+import {assertRecordsExist, loadRecord} from '../common/shop-records.js';
 import {Customer} from '../customers/customer.entity.js';
 import {OPEN_SPECIAL_ORDER_STATUSES, type SpecialOrderSource} from '../domain/ordering.js';
 import {LiveUpdatesGateway} from '../live-updates/live-updates.gateway.js';
-import {buildContainsCondition} from '../suppliers/suppliers.service.js';
 import {Title} from '../titles/title.entity.js';
 import {SpecialOrder} from './special-order.entity.js';
 import type {ListSpecialOrdersQuery} from './special-orders.schemas.js';
@@ -72,12 +73,9 @@ export class SpecialOrdersService {
   private async insertSpecialOrder({clientId: id, ...fields}: SpecialOrderRequest): Promise<SpecialOrder> {
     const {manager} = this.dataSource;
     const {shopId, titleId, customerId} = fields;
-    const title = await manager.findOneBy(Title, {id: titleId, shopId});
-    if (!title) throw new NotFoundError('Title', titleId);
+    const title = await loadRecord(manager, Title, shopId, titleId);
     if (!title.trackStock) throw new ConflictError('TITLE_UNTRACKED', `Title ${titleId} has trackStock false`);
-    if (customerId && !(await manager.existsBy(Customer, {id: customerId, shopId}))) {
-      throw new NotFoundError('Customer', customerId);
-    }
+    if (customerId) await assertRecordsExist(manager, Customer, shopId, [customerId]);
     await manager.insert(SpecialOrder, {id, ...fields});
     return this.getSpecialOrder(shopId, id);
   }

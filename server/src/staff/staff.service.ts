@@ -1,9 +1,10 @@
 import {Injectable} from '@nestjs/common';
-import {DataSource, In, type EntityManager} from 'typeorm';
+import {DataSource, In} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {Session} from '../auth/session.entity.js';
-import {ConflictError, ForbiddenError, NotFoundError} from '../common/errors.js';
+import {ConflictError, ForbiddenError} from '../common/errors.js';
 import {loadPage, type Page, type PageQuery} from '../common/pagination.js';
+import {loadRecord} from '../common/shop-records.js';
 import {isConstraintViolation} from '../database/database-errors.js';
 import type {Role} from '../domain/permissions.js';
 import {canManageRole} from '../domain/staff.js';
@@ -18,12 +19,6 @@ function assertCanManage({staff}: Actor, role: Role): void {
     const code = role === 'bookseller' ? 'NOT_PERMITTED' : 'OWNER_REQUIRED';
     throw new ForbiddenError(code, `role ${staff.role} cannot manage role ${role}`);
   }
-}
-
-async function getStaff(manager: EntityManager, shopId: string, id: string): Promise<Staff> {
-  const staff = await manager.findOneBy(Staff, {id, shopId});
-  if (!staff) throw new NotFoundError('Staff', id);
-  return staff;
 }
 
 @Injectable()
@@ -61,7 +56,7 @@ export class StaffService {
     const updatedStaff = await this.dataSource.transaction(async manager => {
       // Locking the whole staff stops two owners from removing each other at the same time.
       await manager.find(Staff, {where: {shopId}, order: {id: 'ASC'}, lock: {mode: 'for_no_key_update'}});
-      const staff = await getStaff(manager, shopId, id);
+      const staff = await loadRecord(manager, Staff, shopId, id);
       assertCanManage(actor, staff.role);
       assertCanManage(actor, body.role ?? staff.role);
 
@@ -82,7 +77,7 @@ export class StaffService {
 
   /** Sets the actor's own PIN, or that of a person whom the actor manages. */
   async setPin(actor: Actor, id: string, pin: string): Promise<void> {
-    const staff = await getStaff(this.dataSource.manager, actor.shop.id, id);
+    const staff = await loadRecord(this.dataSource.manager, Staff, actor.shop.id, id);
     if (staff.id !== actor.staff.id) assertCanManage(actor, staff.role);
     await this.pins.storePin(id, pin);
   }

@@ -1,8 +1,9 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {ConflictError, NotFoundError} from '../common/errors.js';
+import {ConflictError} from '../common/errors.js';
 import {loadPage, type Page, type PageQuery} from '../common/pagination.js';
+import {assertRecordsExist} from '../common/shop-records.js';
 import {Title} from '../titles/title.entity.js';
 import {StockMovement} from './stock-movement.entity.js';
 import type {AdjustStockBody} from './stock.schemas.js';
@@ -17,7 +18,7 @@ export class MovementsService {
 
   async listMovements({shop}: Actor, titleId: string, query: PageQuery): Promise<Page<StockMovement>> {
     const {manager} = this.dataSource;
-    if (!(await manager.existsBy(Title, {id: titleId, shopId: shop.id}))) throw new NotFoundError('Title', titleId);
+    await assertRecordsExist(manager, Title, shop.id, [titleId]);
     return loadPage(this.selectMovements(manager).where({titleId}), query, {keys: ['at', 'id'], direction: 'DESC'});
   }
 

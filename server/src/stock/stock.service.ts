@@ -68,6 +68,15 @@ export class StockService {
     return titles.getTitle(titleId);
   }
 
+  /** Returns the changes that release what the order `refId` holds of `titleIds`. The titles must be locked. */
+  listReleaseChanges(manager: EntityManager, refId: string, titleIds: string[]): Promise<StockChange[]> {
+    return manager.query(
+      `SELECT title_id AS "titleId", 0 AS qty, -sum(reserved_qty) AS "reservedQty"
+       FROM stock_movement WHERE ref_id = $1 AND title_id = ANY($2) GROUP BY title_id`,
+      [refId, titleIds],
+    );
+  }
+
   /**
    * Writes one movement per change and updates the titles' counters in one statement, skipping untracked titles.
    * The titles must be locked. It locks the shop's counter row.

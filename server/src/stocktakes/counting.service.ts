@@ -1,19 +1,14 @@
 import {Injectable} from '@nestjs/common';
-import {Any, DataSource, type EntityManager} from 'typeorm';
+import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {NotFoundError} from '../common/errors.js';
 import {loadPage, type Page, type PageQuery} from '../common/pagination.js';
+import {assertRecordsExist, loadRecord, lockRecord} from '../common/shop-records.js';
 import {Title} from '../titles/title.entity.js';
 import {StocktakeCount} from './stocktake-count.entity.js';
 import {StocktakeLine} from './stocktake-line.entity.js';
-import {assertCounting, IS_IN_SCOPE_SQL, loadStocktake} from './stocktake-queries.js';
+import {assertCounting, IS_IN_SCOPE_SQL} from './stocktake-queries.js';
+import {Stocktake} from './stocktake.entity.js';
 import type {AddCountsBody, CountedTitle, CountTotals, Progress} from './stocktakes.schemas.js';
-
-async function assertTitlesExist(manager: EntityManager, shopId: string, titleIds: string[]): Promise<void> {
-  const titles = await manager.find(Title, {select: {id: true}, where: {shopId, id: Any(titleIds)}});
-  const unknownId = titleIds.find(titleId => !titles.some(title => title.id === titleId));
-  if (unknownId) throw new NotFoundError('Title', unknownId);
-}
 
 /** Recalculates the lines of `titleIds` from each one's last recount and the counts since. */
 function updateLines(manager: EntityManager, stocktakeId: string, titleIds: string[]): Promise<CountTotals['totals']> {
@@ -50,8 +45,8 @@ export class CountingService {
       countedAt: new Date(receivedAtMs - ageMs),
     }));
     return this.dataSource.transaction(async manager => {
-      assertCounting(await loadStocktake(manager, shop.id, stocktakeId, {isLocked: true}));
-      await assertTitlesExist(manager, shop.id, titleIds);
+      assertCounting(await lockRecord(manager, Stocktake, shop.id, stocktakeId));
+      await assertRecordsExist(manager, Title, shop.id, titleIds);
       await manager.createQueryBuilder().insert().into(StocktakeCount).values(rows).orIgnore().execute();
       return {totals: await updateLines(manager, stocktakeId, titleIds)};
     });
@@ -59,7 +54,7 @@ export class CountingService {
 
   async getProgress({shop}: Actor, id: string): Promise<Progress> {
     const {manager} = this.dataSource;
-    await loadStocktake(manager, shop.id, id);
+    await loadRecord(manager, Stocktake, shop.id, id);
     const [progress] = await manager.query<[Progress]>(
       `SELECT count(line.counted_qty) AS "countedTitleCount", coalesce(sum(line.counted_qty), 0) AS "countedCopyCount",
               count(*) FILTER (WHERE line.counted_qty IS NULL AND title.on_hand <> 0) AS "uncountedTitleCount"
@@ -74,7 +69,7 @@ export class CountingService {
 
   async listCountedTitles({shop}: Actor, id: string, query: PageQuery): Promise<Page<CountedTitle>> {
     const {manager} = this.dataSource;
-    await loadStocktake(manager, shop.id, id);
+    await loadRecord(manager, Stocktake, shop.id, id);
     const builder = manager
       .createQueryBuilder(StocktakeLine, 'line')
       .innerJoinAndSelect('line.title', 'title')

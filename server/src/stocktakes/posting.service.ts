@@ -1,8 +1,9 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
+import {lockRecord} from '../common/shop-records.js';
 import {StockService, type MovementSource, type StockChange} from '../stock/stock.service.js';
-import {assertCounting, IS_IN_SCOPE_SQL, LIVE_LINES_SQL, loadStocktake} from './stocktake-queries.js';
+import {assertCounting, IS_IN_SCOPE_SQL, LIVE_LINES_SQL} from './stocktake-queries.js';
 import {Stocktake} from './stocktake.entity.js';
 import type {PostStocktakeBody} from './stocktakes.schemas.js';
 
@@ -50,7 +51,7 @@ export class PostingService implements OnModuleInit {
   /** A repeat returns the posted stocktake unchanged. */
   postStocktake({shop, staff}: Actor, id: string, {zeroesUncounted}: PostStocktakeBody): Promise<Stocktake> {
     return this.dataSource.transaction(async manager => {
-      const stocktake = await loadStocktake(manager, shop.id, id, {isLocked: true});
+      const stocktake = await lockRecord(manager, Stocktake, shop.id, id);
       if (stocktake.status === 'posted') return stocktake;
       assertCounting(stocktake);
 

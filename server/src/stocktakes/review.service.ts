@@ -1,9 +1,10 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
-import {z} from 'zod';
 import type {Actor} from '../auth/actor.js';
-import {decodeCursor, encodeCursor, type Page} from '../common/pagination.js';
-import {LIVE_LINES_SQL, loadStocktake} from './stocktake-queries.js';
+import {loadOffsetPage, type Page} from '../common/pagination.js';
+import {loadRecord} from '../common/shop-records.js';
+import {LIVE_LINES_SQL} from './stocktake-queries.js';
+import {Stocktake} from './stocktake.entity.js';
 import type {ReviewLine, ReviewQuery, ReviewSummary} from './stocktakes.schemas.js';
 
 const POSTED_LINES_SQL =
@@ -32,24 +33,25 @@ export class ReviewService {
   }
 
   /** Pages by offset, because the order is by a value that is calculated for every line in any case. */
-  async listLines(actor: Actor, id: string, {group, cursor, limit}: ReviewQuery): Promise<Page<ReviewLine>> {
-    const offset = cursor ? decodeCursor(cursor, z.int32().min(0)) : 0;
-    const rows = await this.dataSource.query<ReviewLine[]>(
-      `${await this.buildReviewCte(actor, id)}
-       SELECT title.id, title.title, title.author, title.location, counted_qty AS "countedQty",
-              expected_qty AS "expectedQty", difference_qty AS "differenceQty", value AS "differenceValue"
-       FROM review JOIN title ON title.id = review.title_id
-       WHERE review_group = $2
-       ORDER BY abs(value) DESC, title.sort_title, title.id
-       LIMIT $3 OFFSET $4`,
-      [id, group, limit + 1, offset],
+  async listLines(actor: Actor, id: string, query: ReviewQuery): Promise<Page<ReviewLine>> {
+    const reviewCte = await this.buildReviewCte(actor, id);
+    return loadOffsetPage(query, (limit, offset) =>
+      this.dataSource.query<ReviewLine[]>(
+        `${reviewCte}
+         SELECT title.id, title.title, title.author, title.location, counted_qty AS "countedQty",
+           expected_qty AS "expectedQty", difference_qty AS "differenceQty", value AS "differenceValue"
+         FROM review JOIN title ON title.id = review.title_id
+         WHERE review_group = $2
+         ORDER BY abs(value) DESC, title.sort_title, title.id
+         LIMIT $3 OFFSET $4`,
+        [id, query.group, limit, offset],
+      ),
     );
-    return {items: rows.slice(0, limit), nextCursor: rows.length > limit ? encodeCursor(offset + limit) : null};
   }
 
   /** Returns a WITH clause that defines `review` for stocktake $1. Throws a 404 unless `id` is the actor's shop's. */
   private async buildReviewCte({shop}: Actor, id: string): Promise<string> {
-    const {status} = await loadStocktake(this.dataSource.manager, shop.id, id);
+    const {status} = await loadRecord(this.dataSource.manager, Stocktake, shop.id, id);
     return `
       WITH compared AS MATERIALIZED (${status === 'posted' ? POSTED_LINES_SQL : LIVE_LINES_SQL}), review AS (
         SELECT compared.*, difference_qty, difference_qty::bigint * cost_minor AS value,

@@ -1,5 +1,4 @@
-import type {EntityManager} from 'typeorm';
-import {ConflictError, NotFoundError} from '../common/errors.js';
+import {ConflictError} from '../common/errors.js';
 import {Stocktake} from './stocktake.entity.js';
 
 /** Whether `title` is one that `stocktake` counts. */
@@ -23,20 +22,6 @@ export const LIVE_LINES_SQL = `
   JOIN title ON title.shop_id = stocktake.shop_id
   LEFT JOIN stocktake_line line ON line.stocktake_id = $1 AND line.title_id = title.id
   WHERE stocktake.id = $1 AND (line.title_id IS NOT NULL OR (${IS_IN_SCOPE_SQL} AND title.on_hand <> 0))`;
-
-export async function loadStocktake(
-  manager: EntityManager,
-  shopId: string,
-  id: string,
-  {isLocked = false} = {},
-): Promise<Stocktake> {
-  const stocktake = await manager.findOne(Stocktake, {
-    where: {id, shopId},
-    lock: isLocked ? {mode: 'for_no_key_update'} : undefined,
-  });
-  if (!stocktake) throw new NotFoundError('Stocktake', id);
-  return stocktake;
-}
 
 export function assertCounting({id, status}: Stocktake): void {
   if (status !== 'counting') throw new ConflictError('STOCKTAKE_CLOSED', `stocktake ${id} has status ${status}`);

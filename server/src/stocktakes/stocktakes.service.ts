@@ -4,8 +4,9 @@ import type {Actor} from '../auth/actor.js';
 import {ConflictError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
 import {loadPage, type Page, type PageQuery} from '../common/pagination.js';
+import {loadRecord, lockRecord} from '../common/shop-records.js';
 import {isConstraintViolation} from '../database/database-errors.js';
-import {assertCounting, loadStocktake} from './stocktake-queries.js';
+import {assertCounting} from './stocktake-queries.js';
 import {OPEN_LOCATION_INDEX, Stocktake} from './stocktake.entity.js';
 import type {CreateStocktakeBody} from './stocktakes.schemas.js';
 
@@ -19,7 +20,7 @@ export class StocktakesService {
   }
 
   getStocktake({shop}: Actor, id: string): Promise<Stocktake> {
-    return loadStocktake(this.dataSource.manager, shop.id, id);
+    return loadRecord(this.dataSource.manager, Stocktake, shop.id, id);
   }
 
   createStocktake({shop}: Actor, body: CreateStocktakeBody): Promise<Stocktake> {
@@ -31,7 +32,7 @@ export class StocktakesService {
 
   cancelStocktake({shop, staff}: Actor, id: string): Promise<Stocktake> {
     return this.dataSource.transaction(async manager => {
-      const stocktake = await loadStocktake(manager, shop.id, id, {isLocked: true});
+      const stocktake = await lockRecord(manager, Stocktake, shop.id, id);
       if (stocktake.status === 'cancelled') return stocktake;
       assertCounting(stocktake);
       return manager.save(Stocktake, {

@@ -1,9 +1,10 @@
 import {z} from 'zod';
+import {textSearchSchema} from '../common/list-filters.js';
 import {createPageSchema} from '../common/pagination.js';
 import {amountSchema, createTextSchema, idSchema, qtySchema, timestampSchema} from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
 import {SUPPLIER_RETURN_STATUSES} from '../domain/ordering.js';
-import {createLinesSchema, lineTitleSchema, supplierSchema, textSearchSchema} from '../suppliers/suppliers.schemas.js';
+import {createLinesSchema, lineTitleSchema, supplierSchema} from '../suppliers/suppliers.schemas.js';
 
 const referenceSchema = createTextSchema(LIMITS.shortTextLength).optional();
 

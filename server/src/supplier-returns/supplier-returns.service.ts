@@ -1,16 +1,18 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {assertStatus, lockDocument} from '../common/document-status.js';
+import {assertStatus} from '../common/document-status.js';
 import {NotFoundError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {buildContainsCondition} from '../common/list-filters.js';
 import {loadPage, type Page} from '../common/pagination.js';
+import {loadRecord, lockRecord} from '../common/shop-records.js';
 import {SUPPLIER_RETURN_ACTIONS} from '../domain/ordering.js';
 import {incrementCounter} from '../shops/shop-counters.js';
 import {assertAvailableStock} from '../stock/available-stock.js';
 import {StockService} from '../stock/stock.service.js';
 import {resolveUnitCosts} from '../suppliers/document-lines.js';
-import {buildContainsCondition, loadSupplier} from '../suppliers/suppliers.service.js';
+import {Supplier} from '../suppliers/supplier.entity.js';
 import {SupplierReturnLine} from './supplier-return-line.entity.js';
 import {SupplierReturn} from './supplier-return.entity.js';
 import type {
@@ -35,7 +37,11 @@ async function buildLines(
   supplierReturnId: string,
   draft: SupplierReturnDraft,
 ) {
-  const lines = await resolveUnitCosts(manager, await loadSupplier(manager, shopId, draft.supplierId), draft.lines);
+  const lines = await resolveUnitCosts(
+    manager,
+    await loadRecord(manager, Supplier, shopId, draft.supplierId),
+    draft.lines,
+  );
   return lines.map(line => ({...line, supplierReturnId}));
 }
 
@@ -142,7 +148,7 @@ export class SupplierReturnsService {
     applyChange: (manager: EntityManager, lockedReturn: SupplierReturn) => Promise<void>,
   ): Promise<SupplierReturn> {
     await this.dataSource.transaction(async manager =>
-      applyChange(manager, await lockDocument(manager, SupplierReturn, actor.shop.id, id)),
+      applyChange(manager, await lockRecord(manager, SupplierReturn, actor.shop.id, id)),
     );
     return this.getReturn(actor, id);
   }

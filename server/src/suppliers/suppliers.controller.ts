@@ -1,14 +1,13 @@
 import {Body, Controller, Get, Patch, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
+import {textSearchSchema, type TextSearchQuery} from '../common/list-filters.js';
 import {
   createSupplierSchema,
   supplierPageSchema,
   supplierSchema,
-  textSearchSchema,
   updateSupplierSchema,
   type CreateSupplierBody,
-  type TextSearchQuery,
   type UpdateSupplierBody,
 } from './suppliers.schemas.js';
 import {SuppliersService} from './suppliers.service.js';

@@ -1,12 +1,12 @@
 import {z} from 'zod';
-import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
-import {createTextSchema, emailSchema, idSchema, percentSchema} from '../common/schemas.js';
+import {createPageSchema} from '../common/pagination.js';
+import {blankableEmailSchema, createTextSchema, idSchema, percentSchema} from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
 import {MAX_DOCUMENT_LINE_COUNT, MAX_LEAD_DAYS} from '../domain/ordering.js';
 
 const supplierFieldsSchema = z.object({
   name: createTextSchema(LIMITS.nameLength).min(1),
-  email: emailSchema.or(z.literal('')),
+  email: blankableEmailSchema,
   accountRef: createTextSchema(LIMITS.shortTextLength),
   leadDays: z.int32().min(0).max(MAX_LEAD_DAYS),
   discountPct: percentSchema,
@@ -21,9 +21,6 @@ export type CreateSupplierBody = z.infer<typeof createSupplierSchema>;
 
 export const updateSupplierSchema = supplierFieldsSchema.partial().meta({id: 'UpdateSupplierBody'});
 export type UpdateSupplierBody = z.infer<typeof updateSupplierSchema>;
-
-export const textSearchSchema = pageQuerySchema.extend({q: createTextSchema(LIMITS.queryLength).default('')});
-export type TextSearchQuery = z.infer<typeof textSearchSchema>;
 
 export const supplierSchema = z
   .object({

@@ -1,37 +1,25 @@
 import {Injectable} from '@nestjs/common';
-import {DataSource, type EntityManager} from 'typeorm';
+import {DataSource} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {NotFoundError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {buildContainsCondition, type TextSearchQuery} from '../common/list-filters.js';
 import {loadPage, type Page} from '../common/pagination.js';
+import {loadRecord} from '../common/shop-records.js';
 import {Supplier} from './supplier.entity.js';
-import type {CreateSupplierBody, TextSearchQuery, UpdateSupplierBody} from './suppliers.schemas.js';
-
-export async function loadSupplier(manager: EntityManager, shopId: string, id: string): Promise<Supplier> {
-  const supplier = await manager.findOneBy(Supplier, {id, shopId});
-  if (!supplier) throw new NotFoundError('Supplier', id);
-  return supplier;
-}
-
-/** Returns the SQL condition that one of `expressions` contains the parameter `q`, ignoring case. */
-export function buildContainsCondition(...expressions: string[]): string {
-  return `strpos(lower(concat_ws(' ', ${expressions.join(', ')})), lower(:q)) > 0`;
-}
+import type {CreateSupplierBody, UpdateSupplierBody} from './suppliers.schemas.js';
 
 @Injectable()
 export class SuppliersService {
   constructor(private readonly dataSource: DataSource) {}
 
-  listSuppliers({shop}: Actor, query: TextSearchQuery): Promise<Page<Supplier>> {
-    const builder = this.dataSource
-      .createQueryBuilder(Supplier, 'supplier')
-      .where({shopId: shop.id})
-      .andWhere(buildContainsCondition('supplier.name', 'supplier.accountRef'), {q: query.q});
-    return loadPage(builder, query, {keys: ['name', 'id'], direction: 'ASC'});
+  listSuppliers({shop}: Actor, {q, ...pageQuery}: TextSearchQuery): Promise<Page<Supplier>> {
+    const builder = this.dataSource.createQueryBuilder(Supplier, 'supplier').where({shopId: shop.id});
+    if (q) builder.andWhere(buildContainsCondition('supplier.name', 'supplier.accountRef'), {q});
+    return loadPage(builder, pageQuery, {keys: ['name', 'id'], direction: 'ASC'});
   }
 
   getSupplier({shop}: Actor, id: string): Promise<Supplier> {
-    return loadSupplier(this.dataSource.manager, shop.id, id);
+    return loadRecord(this.dataSource.manager, Supplier, shop.id, id);
   }
 
   createSupplier(actor: Actor, {clientId: id = crypto.randomUUID(), ...fields}: CreateSupplierBody): Promise<Supplier> {

@@ -1,10 +1,11 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource, type SelectQueryBuilder} from 'typeorm';
+import {buildFilterCounts} from '../common/list-filters.js';
 import {loadOffsetPage, loadPage, type Page, type PageQuery} from '../common/pagination.js';
 import {getLookupCodes} from '../domain/barcodes.js';
 import {getSearchTerms} from '../domain/search.js';
 import {Title} from './title.entity.js';
-import {TITLE_FILTERS, type ListTitlesQuery, type TitleFilter} from './titles.schemas.js';
+import type {ListTitlesQuery, TitleFilter} from './titles.schemas.js';
 
 const FILTER_CONDITIONS: Record<TitleFilter, string> = {
   all: 'NOT archived',
@@ -51,9 +52,8 @@ export class TitleSearchService {
   }
 
   async countTitles(shopId: string): Promise<Record<TitleFilter, number>> {
-    const columns = TITLE_FILTERS.map(filter => `count(*) FILTER (WHERE ${FILTER_CONDITIONS[filter]}) AS "${filter}"`);
     const [counts] = await this.dataSource.query<[Record<TitleFilter, number>]>(
-      `SELECT ${columns.join(', ')} FROM title WHERE shop_id = $1`,
+      `SELECT ${buildFilterCounts(FILTER_CONDITIONS)} FROM title WHERE shop_id = $1`,
       [shopId],
     );
     return counts;

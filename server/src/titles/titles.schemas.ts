@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {textSearchSchema} from '../common/list-filters.js';
 import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
 import {amountSchema, createTextSchema, idSchema, percentSchema, timestampSchema} from '../common/schemas.js';
 import {normalizeBarcode, normalizeIsbn} from '../domain/barcodes.js';
@@ -46,11 +47,10 @@ export const updateTitleSchema = titleFieldsSchema
   .meta({id: 'UpdateTitleBody'});
 export type UpdateTitleBody = z.infer<typeof updateTitleSchema>;
 
-export const TITLE_FILTERS = ['all', 'lowStock', 'outOfStock', 'onWeb', 'flagged', 'archived'] as const;
+const TITLE_FILTERS = ['all', 'lowStock', 'outOfStock', 'onWeb', 'flagged', 'archived'] as const;
 export type TitleFilter = (typeof TITLE_FILTERS)[number];
 
-export const listTitlesSchema = pageQuerySchema.extend({
-  q: createTextSchema(LIMITS.queryLength).optional(),
+export const listTitlesSchema = textSearchSchema.extend({
   filter: z.enum(TITLE_FILTERS).default('all'),
 });
 export type ListTitlesQuery = z.infer<typeof listTitlesSchema>;

@@ -1,8 +1,9 @@
 import {Injectable} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
 import {assertPermission, type Actor} from '../auth/actor.js';
-import {ConflictError, NotFoundError} from '../common/errors.js';
+import {ConflictError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {assertRecordsExist, loadRecord} from '../common/shop-records.js';
 import {isConstraintViolation} from '../database/database-errors.js';
 import type {Permission} from '../domain/permissions.js';
 import {incrementCounter} from '../shops/shop-counters.js';
@@ -39,10 +40,8 @@ export class TitlesService {
     private readonly stock: StockService,
   ) {}
 
-  async getTitle({shop}: Actor, id: string): Promise<Title> {
-    const title = await this.dataSource.manager.findOneBy(Title, {id, shopId: shop.id});
-    if (!title) throw new NotFoundError('Title', id);
-    return title;
+  getTitle({shop}: Actor, id: string): Promise<Title> {
+    return loadRecord(this.dataSource.manager, Title, shop.id, id);
   }
 
   /** `clientId`, when given, becomes the title's id, so that a repeated request creates nothing. */
@@ -63,7 +62,7 @@ export class TitlesService {
       .transaction(async manager => {
         const title = await this.stock.lockTitle(manager, shopId, id);
         this.assertChangeAllowed(actor, title, body);
-        await this.assertSupplierExists(manager, shopId, body.supplierId);
+        if (body.supplierId) await assertRecordsExist(manager, Supplier, shopId, [body.supplierId]);
 
         const searchColumns = buildSearchColumns({...title, ...body});
         const changeVersion = await incrementCounter(manager, shopId, 'changeVersion');
@@ -81,7 +80,7 @@ export class TitlesService {
     body: CreateTitleBody,
   ): Promise<Title> {
     const {onHand = 0, ...fields} = body;
-    await this.assertSupplierExists(manager, shop.id, body.supplierId);
+    if (body.supplierId) await assertRecordsExist(manager, Supplier, shop.id, [body.supplierId]);
 
     const searchColumns = buildSearchColumns({author: '', isbn: null, barcode: null, ...fields});
     const changeVersion = await incrementCounter(manager, shop.id, 'changeVersion');
@@ -100,16 +99,6 @@ export class TitlesService {
     if (title.trackStock && body.trackStock === false && (title.onHand !== 0 || title.reserved !== 0)) {
       const message = `trackStock cannot be false with onHand ${title.onHand} and reserved ${title.reserved}`;
       throw new ConflictError('TITLE_HAS_STOCK', message, {field: 'trackStock'});
-    }
-  }
-
-  private async assertSupplierExists(
-    manager: EntityManager,
-    shopId: string,
-    supplierId?: string | null,
-  ): Promise<void> {
-    if (supplierId && !(await manager.existsBy(Supplier, {id: supplierId, shopId}))) {
-      throw new NotFoundError('Supplier', supplierId);
     }
   }
 }

@@ -1,23 +1,15 @@
 import {Injectable} from '@nestjs/common';
-import moment from 'moment-timezone';
 import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {WEB_ORDER_TRANSITIONS, type WebOrderAction} from '../domain/web-orders.js';
 import {WebOrderSalesService, type WebOrderSaleInput} from '../sales/web-order-sales.service.js';
-import {loadWebsiteSettings} from '../website/website-settings.entity.js';
-import {lockWebOrder} from './web-order-queries.js';
+import {calculateCollectBy, lockWebOrder} from './web-order-queries.js';
 import {assertActionAllowed, WebOrderTransitionsService} from './web-order-transitions.service.js';
 import {WebOrder} from './web-order.entity.js';
 
 function buildSaleLines({lines, shippingFee, shippingTaxRatePct}: WebOrder): WebOrderSaleInput['lines'] {
   if (shippingFee === 0) return lines;
   return [...lines, {titleId: null, title: 'Delivery', qty: 1, unitPrice: shippingFee, taxRatePct: shippingTaxRatePct}];
-}
-
-/** The last day of the collection period counts until local midnight. */
-async function calculateCollectBy(manager: EntityManager, {shop}: WebOrder): Promise<Date> {
-  const {collectionDays} = await loadWebsiteSettings(manager, shop.id);
-  return moment.tz(shop.timeZone).add(collectionDays, 'days').endOf('day').toDate();
 }
 
 /** What staff do to an order. */
@@ -45,7 +37,10 @@ export class FulfilmentService {
   /** Hands over an order that was paid online, and records its sale. */
   completeOrder(actor: Actor, id: string, action: 'markShipped' | 'markCollected', tracking = ''): Promise<void> {
     return this.runAction(actor, id, action, async (manager, order) => {
-      const sale = await this.sales.insertWebOrderSale(manager, actor, {webOrderId: id, lines: buildSaleLines(order)});
+      const {paymentRef} = order;
+      if (paymentRef === null) throw new Error(`WebOrder ${id} with status ${order.status} has no paymentRef`);
+      const lines = buildSaleLines(order);
+      const sale = await this.sales.insertWebOrderSale(manager, actor, {webOrderId: id, paymentRef, lines});
       const changes = {saleId: sale.id, tracking: tracking || null, staffId: actor.staff.id};
       await this.transitions.applyAction(manager, order, action, changes);
     });

@@ -1,6 +1,6 @@
 import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
 import {CheckOneOf, CreatedAtColumn} from '../database/columns.js';
-import {REFUND_STATUSES, type RefundStatus} from '../domain/web-orders.js';
+import {ONLINE_REFUND_STATUSES, type OnlineRefundStatus} from '../domain/web-orders.js';
 import {Payment} from '../payments/payment.entity.js';
 import {OnlinePayment} from './online-payment.entity.js';
 import {WebOrder} from './web-order.entity.js';
@@ -8,7 +8,7 @@ import {WebOrder} from './web-order.entity.js';
 /** The progress of a refund at the gateway. Its Payment stays `pending`, as money owed, until an attempt succeeds. */
 @Entity()
 @Index(['status'], {where: "status <> 'succeeded'"})
-@CheckOneOf('status', REFUND_STATUSES)
+@CheckOneOf('status', ONLINE_REFUND_STATUSES)
 export class OnlineRefund {
   /** The id of the negative Payment. */
   @PrimaryColumn('uuid')
@@ -33,7 +33,7 @@ export class OnlineRefund {
   amount: number;
 
   @Column('text')
-  status: RefundStatus;
+  status: OnlineRefundStatus;
 
   @Column('text', {nullable: true})
   errorMessage: string | null;

@@ -32,6 +32,8 @@ export class WebOrderMailService {
     {heading, paragraphs}: WebOrderMessage,
     confirmationToken?: string,
   ): Promise<void> {
+    // An erased order has no address.
+    if (order.shopperEmail === '') return;
     const orderUrl = this.settings.PUBLIC_URL + getOrderPath(order);
     const mail = buildMail({
       to: order.shopperEmail,

@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import {Any, DataSource} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
+import {buildContainsCondition, buildFilterCounts} from '../common/list-filters.js';
 import {loadPage} from '../common/pagination.js';
 import {sumBy} from '../domain/money.js';
 import {Title} from '../titles/title.entity.js';
@@ -8,7 +9,7 @@ import {OnlineRefund} from './online-refund.entity.js';
 import {WebOrderLine} from './web-order-line.entity.js';
 import {loadWebOrder} from './web-order-queries.js';
 import {WebOrder} from './web-order.entity.js';
-import {WEB_ORDER_FILTERS, type ListWebOrdersQuery, type WebOrderFilter} from './web-orders.schemas.js';
+import type {ListWebOrdersQuery, WebOrderFilter} from './web-orders.schemas.js';
 
 const FILTER_CONDITIONS: Record<WebOrderFilter, string> = {
   all: 'true',
@@ -39,9 +40,8 @@ export class WebOrderQueueService {
       .where({shopId: shop.id})
       .andWhere(FILTER_CONDITIONS[filter]);
     if (q) {
-      const condition =
-        "(number::text = ltrim(:q, '#') OR strpos(lower(shopper_name || ' ' || shopper_email), lower(:q)) > 0)";
-      builder.andWhere(condition, {q});
+      const shopperCondition = buildContainsCondition('shopper_name', 'shopper_email');
+      builder.andWhere(`(number::text = ltrim(:q, '#') OR ${shopperCondition})`, {q});
     }
     const direction = OLDEST_FIRST_FILTERS.includes(filter) ? 'ASC' : 'DESC';
     const {items: orders, nextCursor} = await loadPage(builder, pageQuery, {keys: ['number'], direction});
@@ -64,9 +64,8 @@ export class WebOrderQueueService {
   }
 
   async countOrders({shop}: Actor): Promise<Record<WebOrderFilter, number>> {
-    const columns = WEB_ORDER_FILTERS.map(name => `count(*) FILTER (WHERE ${FILTER_CONDITIONS[name]}) AS "${name}"`);
     const [counts] = await this.dataSource.query<[Record<WebOrderFilter, number>]>(
-      `SELECT ${columns.join(', ')} FROM web_order WHERE shop_id = $1`,
+      `SELECT ${buildFilterCounts(FILTER_CONDITIONS)} FROM web_order WHERE shop_id = $1`,
       [shop.id],
     );
     return counts;

@@ -55,7 +55,7 @@ export class WebOrderTransitionsService {
     manager: EntityManager,
     order: WebOrder,
     action: WebOrderAction,
-    {staffId, ...changes}: OrderChanges & {staffId?: string} = {},
+    {staffId, ...changes}: OrderChanges & {staffId?: string | null} = {},
   ): Promise<void> {
     assertActionAllowed(order, action);
     const status = WEB_ORDER_TRANSITIONS[action].to;
@@ -93,14 +93,17 @@ export class WebOrderTransitionsService {
     reason: 'webReserve' | 'webRelease',
     staffId: string | null = null,
   ): Promise<void> {
-    const titles = await this.lockTitles(manager, order);
+    await this.lockTitles(manager, order);
+    const titleIds = order.lines.map(line => line.titleId);
     // A title that was untracked when it was ordered has no reserved copies to release.
-    const getReservedQty = (titleId: string, qty: number) =>
-      reason === 'webReserve' ? qty : -Math.min(qty, titles.getTitle(titleId).reserved);
+    const changes =
+      reason === 'webReserve'
+        ? order.lines.map(({titleId, qty}) => ({titleId, qty: 0, reservedQty: qty}))
+        : await this.stock.listReleaseChanges(manager, order.id, titleIds);
     await this.stock.recordMovements(
       manager,
       {shopId: order.shopId, staffId, reason, refId: order.id, refNumber: order.number},
-      order.lines.map(({titleId, qty}) => ({titleId, qty: 0, reservedQty: getReservedQty(titleId, qty)})),
+      changes,
     );
   }
 }

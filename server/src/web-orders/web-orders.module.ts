@@ -16,7 +16,7 @@ import {OnlineRefund} from './online-refund.entity.js';
 import {OnlineRefundsService} from './online-refunds.service.js';
 import {PaymentWebhookController} from './payment-webhook.controller.js';
 import {PaymentWebhookService} from './payment-webhook.service.js';
-import {WebOrderHooksService} from './web-order-hooks.service.js';
+import {WebOrderHandlers} from './web-order-handlers.js';
 import {WebOrderJobsService} from './web-order-jobs.service.js';
 import {WebOrderLine} from './web-order-line.entity.js';
 import {WebOrderMailService} from './web-order-mail.service.js';
@@ -44,7 +44,7 @@ import {WebOrdersController} from './web-orders.controller.js';
     OnlinePaymentsService,
     OnlineRefundsService,
     PaymentWebhookService,
-    WebOrderHooksService,
+    WebOrderHandlers,
     WebOrderJobsService,
     WebOrderMailService,
     WebOrderQueueService,

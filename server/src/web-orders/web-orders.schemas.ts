@@ -1,17 +1,18 @@
 import {z} from 'zod';
-import {createPageSchema, pageQuerySchema} from '../common/pagination.js';
+import {textSearchSchema} from '../common/list-filters.js';
+import {createPageSchema} from '../common/pagination.js';
 import {createTextSchema, timestampSchema} from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
 import {
   CANCEL_REASONS,
   FULFILMENTS,
-  REFUND_STATUSES,
+  ONLINE_REFUND_STATUSES,
   WEB_ORDER_STATUSES,
   WEB_PAYMENT_METHODS,
 } from '../domain/web-orders.js';
 
 /** `open` is paid, picking and ready; `completed` is shipped and collected; `attention` has a payment problem. */
-export const WEB_ORDER_FILTERS = [
+const WEB_ORDER_FILTERS = [
   'all',
   'open',
   'new',
@@ -24,9 +25,8 @@ export const WEB_ORDER_FILTERS = [
 ] as const;
 export type WebOrderFilter = (typeof WEB_ORDER_FILTERS)[number];
 
-export const listWebOrdersSchema = pageQuerySchema.extend({
+export const listWebOrdersSchema = textSearchSchema.extend({
   filter: z.enum(WEB_ORDER_FILTERS).default('all'),
-  q: createTextSchema(LIMITS.queryLength).optional(),
 });
 export type ListWebOrdersQuery = z.infer<typeof listWebOrdersSchema>;
 
@@ -79,7 +79,7 @@ const onlineRefundSchema = z
   .object({
     id: z.string(),
     amount: z.int(),
-    status: z.enum(REFUND_STATUSES),
+    status: z.enum(ONLINE_REFUND_STATUSES),
     errorMessage: z.string().nullable(),
     createdAt: timestampSchema,
   })

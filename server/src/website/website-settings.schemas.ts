@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {amountSchema, createTextSchema, emailSchema, idSchema} from '../common/schemas.js';
+import {amountSchema, blankableEmailSchema, createTextSchema, idSchema} from '../common/schemas.js';
 import {TIME_OF_DAY_PATTERN, WEBSITE_LIMITS} from '../domain/website.js';
 import {listTitlesSchema} from '../titles/titles.schemas.js';
 
@@ -13,7 +13,7 @@ export const updateWebsiteSettingsSchema = z
     webPublished: z.boolean(),
     headline: createTextSchema(WEBSITE_LIMITS.headlineLength),
     webBlurb: createTextSchema(WEBSITE_LIMITS.blurbLength),
-    contactEmail: z.union([z.literal(''), emailSchema]),
+    contactEmail: blankableEmailSchema,
     openingHours: z
       .array(openingHoursSchema.refine(({opens, closes}) => opens < closes, 'opens must be before closes'))
       .refine(days => new Set(days.map(day => day.weekday)).size === days.length, 'weekday must be unique'),

@@ -3,10 +3,8 @@ import {seedDemoShop} from '../../dev/demo/seed-demo-shop.js';
 import {createTestSession} from '../../dev/test-shops.js';
 import openApi from '../../openapi.json' with {type: 'json'};
 import {createClient, setUpServer} from '../support/test-server.js';
-import {createArbitrary} from './arbitraries.js';
-
-const SEED = Number(process.env.FUZZ_SEED ?? 1);
-const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 20);
+import {buildUrl, createArbitrary, RUN_COUNT, RUN_OPTIONS} from './arbitraries.js';
+import {MULTIPART_TYPE, multipartBody} from './uploads.js';
 
 const OPERATIONS = Object.entries(openApi.paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, operation]) => ({path, method, ...operation})),
@@ -36,27 +34,26 @@ function createIdArbitrary(name, path) {
   return fc.constantFrom(...ids);
 }
 
+function createBodyArbitrary(content, idsByName) {
+  if (content['multipart/form-data']) return multipartBody.map(data => ({type: MULTIPART_TYPE, data}));
+  if (!content['application/json']) return fc.constant(undefined);
+  return createArbitrary(content['application/json'].schema, '', idsByName).map(value => ({
+    type: 'json',
+    data: JSON.stringify(value),
+  }));
+}
+
 function createRequestArbitrary({path, parameters = [], requestBody}) {
   const idsByName = name => createIdArbitrary(name, path);
-  const bodySchema = requestBody?.content['application/json']?.schema;
+
   const parameterSchema = {
     properties: Object.fromEntries(parameters.map(parameter => [parameter.name, parameter.schema])),
     required: parameters.filter(parameter => parameter.required).map(parameter => parameter.name),
   };
   return fc.record({
     parameters: createArbitrary(parameterSchema, '', idsByName),
-    body: bodySchema ? createArbitrary(bodySchema, '', idsByName) : fc.constant(undefined),
+    body: createBodyArbitrary(requestBody?.content ?? {}, idsByName),
   });
-}
-
-function encodeValue(value) {
-  return encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value ?? null)).toWellFormed());
-}
-
-function buildUrl(path, parameters) {
-  const values = typeof parameters === 'object' ? {...parameters} : {};
-  const query = Object.entries(values).map(([name, value]) => `${name}=${encodeValue(value)}`);
-  return `${path.replace(/\{(\w+)\}/g, (_, name) => encodeValue(values[name]))}?${query.join('&')}`;
 }
 
 describe('bad input', () => {
@@ -66,11 +63,11 @@ describe('bad input', () => {
     await fc.assert(
       fc.asyncProperty(createRequestArbitrary(operation), async ({parameters, body}) => {
         const request = client[operation.method](buildUrl(operation.path, parameters));
-        const response = await (body === undefined ? request : request.type('json').send(JSON.stringify(body)));
+        const response = await (body === undefined ? request : request.type(body.type).send(body.data));
 
         expect(response.status).toBeLessThan(500);
       }),
-      {seed: SEED, numRuns: RUN_COUNT, endOnFailure: true},
+      RUN_OPTIONS,
     );
   });
 

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import openApi from '../../openapi.json' with {type: 'json'};
 
+export const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 20);
+export const RUN_OPTIONS = {seed: Number(process.env.FUZZ_SEED ?? 1), numRuns: RUN_COUNT, endOnFailure: true};
+
 export const HOSTILE_TEXTS = [
   '',
   ' ',
@@ -43,6 +46,11 @@ const hostileValue = fc.constantFrom(
   {},
   {toString: 1},
 );
+
+/** Replaces one value of `arbitrary` in twelve with a hostile one. */
+export function mixWithHostile(arbitrary) {
+  return fc.oneof({weight: 11, arbitrary}, {weight: 1, arbitrary: hostileValue});
+}
 
 function createStringArbitrary(schema, name, idsByName) {
   if (schema.format === 'uuid')
@@ -88,11 +96,25 @@ function createValidArbitrary(schema, name, idsByName) {
 
 /**
  * Returns values that mostly satisfy the JSON `schema`, at its extremes and with real ids, so that requests reach the
- * services. One value in twelve, at any depth, is hostile. `idsByName` returns an arbitrary of the ids for a field.
+ * services. A value at any depth can be hostile. `idsByName` returns an arbitrary of the ids for a field.
  */
 export function createArbitrary(schema, name, idsByName) {
-  return fc.oneof(
-    {weight: 11, arbitrary: createValidArbitrary(schema, name, idsByName)},
-    {weight: 1, arbitrary: hostileValue},
-  );
+  return mixWithHostile(createValidArbitrary(schema, name, idsByName));
+}
+
+export function encodeValue(value) {
+  return encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value ?? null)).toWellFormed());
+}
+
+/** Returns `fields` as a query string or a form body. An array repeats its field. */
+export function encodeFields(fields) {
+  return Object.entries(fields)
+    .flatMap(([name, values]) => [values].flat().map(value => `${name}=${encodeValue(value)}`))
+    .join('&');
+}
+
+/** Returns a URL with each `{name}` of `path` filled in from `parameters`, which also form its query. */
+export function buildUrl(path, parameters) {
+  const values = typeof parameters === 'object' ? {...parameters} : {};
+  return `${path.replace(/\{(\w+)\}/g, (_, name) => encodeValue(values[name]))}?${encodeFields(values)}`;
 }

@@ -24,6 +24,12 @@ function sellCopies(order, qty) {
   return createCashSale(owner, [buildLine(title, {qty})], {reservation: {kind: 'specialOrder', id: order.id}});
 }
 
+/** Resolves when another transaction waits for a lock that the transaction of `manager` holds. */
+function waitUntilBlocking(manager) {
+  const query = 'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))';
+  return vi.waitUntil(async () => (await manager.query(query)).length > 0, {timeout: 20_000});
+}
+
 describe('special orders', () => {
   it('records a repeated request once', async () => {
     const clientId = crypto.randomUUID();
@@ -103,5 +109,30 @@ describe('special orders', () => {
 
     const erasedDetails = {name: 'Erased customer', email: '', phone: ''};
     expect((await getBody(owner, '/special-orders')).items).toMatchObject([erasedDetails, erasedDetails]);
+  });
+
+  it('is ready again when the sale that collected it is voided', async () => {
+    const order = await createSpecialOrder(owner, title);
+    await receiveCopies(1);
+    const sale = await sellCopies(order, 1);
+
+    await owner.post(`/sales/${sale.id}/void`, {}).expect(200);
+
+    expect(await reloadOrder(order)).toMatchObject({status: 'ready', reservedQty: 1, title: {onHand: 1, reserved: 1}});
+  });
+
+  it('is locked before its customer by an erasure, as by a sale', async () => {
+    const {body: customer} = await owner.post('/customers', {name: 'Ida Marsh'});
+    const order = await createSpecialOrder(owner, title, {customerId: customer.id});
+    let erasure;
+
+    await server.dataSource.transaction(async manager => {
+      await manager.query('SELECT FROM special_order WHERE id = $1 FOR NO KEY UPDATE', [order.id]);
+      erasure = owner.post(`/customers/${customer.id}/erase`).then(response => response.status);
+      await waitUntilBlocking(manager);
+      await manager.query('SELECT FROM customer WHERE id = $1 FOR NO KEY UPDATE NOWAIT', [customer.id]);
+    });
+
+    await expect(erasure).resolves.toBe(200);
   });
 });

@@ -6,7 +6,7 @@ export async function settlePayment(client, payment, status = 'succeeded') {
 }
 
 /** Sells `lines` for `payments`, approves each card payment, and returns the paid sale. */
-export async function createPaidSale(client, lines, payments, fields = {}) {
+async function createPaidSale(client, lines, payments, fields = {}) {
   const {body} = await client.post('/sales', {clientId: crypto.randomUUID(), lines, payments, ...fields}).expect(201);
   for (const payment of body.payments.filter(({status}) => status === 'pending')) await settlePayment(client, payment);
   return (await client.get(`/sales/${body.id}`)).body;

@@ -60,6 +60,15 @@ describe('shop setup', () => {
 
     expect(response.body).toMatchObject({statusCode: 409, code: 'CURRENCY_LOCKED'});
   });
+
+  it('fixes the currency after a payment that has no receipt', async () => {
+    const owner = await createOwnerClient(server, {currency: 'GBP'});
+    const {body: customer} = await owner.post('/customers', {name: 'Abbey School'});
+    const payment = {clientId: crypto.randomUUID(), tender: 'cash', amount: 500};
+    await owner.post(`/customers/${customer.id}/payments`, payment).expect(201);
+
+    await owner.patch('/shop', {currency: 'JPY'}).expect(409);
+  });
 });
 
 describe('with OWNER_EMAIL', () => {

@@ -64,4 +64,13 @@ describe('parked baskets', () => {
 
     await otherOwner.post('/parked-baskets', buildBasket()).expect(404);
   });
+
+  it('removes the name of an erased customer from a label', async () => {
+    const {body: customer} = await owner.post('/customers', {name: 'Ida Marsh'});
+    await owner.post('/parked-baskets', buildBasket({label: 'Ida Marsh', customerId: customer.id})).expect(201);
+
+    await owner.post(`/customers/${customer.id}/erase`).expect(200);
+
+    expect(await listLabels(owner)).toEqual(['Erased customer']);
+  });
 });

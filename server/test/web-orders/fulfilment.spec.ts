@@ -149,4 +149,37 @@ describe('a reservation', () => {
     expect(await getOrder(owner, order)).toMatchObject({status: 'cancelled', cancelReason: 'notCollected'});
     expect(await getTitle(owner, title.id)).toMatchObject({reserved: 1});
   });
+
+  it('is ready again when the sale that collected it is voided', async () => {
+    const order = await createReservation(server, owner.shop, {titles: [title]});
+    const sale = await createCashSale(owner, [buildLine(title)], {reservation: {kind: 'webOrder', id: order.id}});
+
+    await owner.post(`/sales/${sale.id}/void`, {}).expect(200);
+
+    expect(await getOrder(owner, order)).toMatchObject({status: 'ready', saleId: null, collectBy: expect.any(String)});
+    expect(await getTitle(owner, title.id)).toMatchObject({onHand: 3, reserved: 1});
+  });
+
+  it('stays collected when another sale that names it is voided', async () => {
+    const order = await createReservation(server, owner.shop, {titles: [title]});
+    const reservation = {kind: 'webOrder', id: order.id};
+    await createCashSale(owner, [buildLine(title)], {reservation});
+    const secondSale = await createCashSale(owner, [buildLine(title)], {reservation});
+
+    await owner.post(`/sales/${secondSale.id}/void`, {}).expect(200);
+
+    expect(await getOrder(owner, order)).toMatchObject({status: 'collected'});
+  });
+
+  it('releases no copy of another order when its title was untracked at confirmation', async () => {
+    const map = await createWebTitle(owner, {trackStock: false, onHand: 0});
+    const untrackedOrder = await createReservation(server, owner.shop, {titles: [map]});
+    await owner.patch(`/titles/${map.id}`, {trackStock: true}).expect(200);
+    await owner.post(`/titles/${map.id}/adjustments`, {clientId: crypto.randomUUID(), qty: 1, reason: 'Counted'});
+    await createReservation(server, owner.shop, {titles: [map]});
+
+    await owner.post(`/web-orders/${untrackedOrder.id}/cancel`, {}).expect(200);
+
+    expect(await getTitle(owner, map.id)).toMatchObject({reserved: 1});
+  });
 });

@@ -22,6 +22,19 @@ async function startCheckout(fields = {}) {
   return {order, paymentId: await startTestPayment(server, order)};
 }
 
+/** The first attempt fails, the second succeeds, and then the first succeeds late. */
+async function payTwice() {
+  const {order, paymentId: firstId} = await startCheckout();
+  gateway.setPaymentStatus(firstId, 'failed');
+  await gateway.sendPaymentWebhook(firstId);
+  const secondId = await startTestPayment(server, order);
+  for (const paymentId of [secondId, firstId]) {
+    gateway.setPaymentStatus(paymentId, 'succeeded');
+    await gateway.sendPaymentWebhook(paymentId);
+  }
+  return {order, firstId, secondId};
+}
+
 async function cancelOrder(order) {
   await owner.post(`/web-orders/${order.id}/cancel`, {}).expect(200);
   await drainOutbox(server);
@@ -81,19 +94,22 @@ describe('payment', () => {
   });
 
   it('refunds a second successful payment for one order', async () => {
-    const {order, paymentId: firstId} = await startCheckout();
-    gateway.setPaymentStatus(firstId, 'failed');
-    await gateway.sendPaymentWebhook(firstId);
-    const secondId = await startTestPayment(server, order);
+    const {order, firstId, secondId} = await payTwice();
 
-    for (const paymentId of [secondId, firstId]) {
-      gateway.setPaymentStatus(paymentId, 'succeeded');
-      await gateway.sendPaymentWebhook(paymentId);
-    }
     await drainOutbox(server);
 
     expect(await getOrder(owner, order)).toMatchObject({status: 'paid', paymentRef: secondId});
     expect(gateway.listRefunds(firstId)).toMatchObject([{amount: 1000}]);
+  });
+
+  it('leaves a surplus payment out of the sale', async () => {
+    const {order, secondId} = await payTwice();
+    await owner.post(`/web-orders/${order.id}/picked`).expect(200);
+
+    const collected = await owner.post(`/web-orders/${order.id}/collected`).expect(200);
+
+    const sale = await owner.get(`/sales/${collected.body.saleId}`);
+    expect(sale.body.payments).toMatchObject([{processorRef: secondId}]);
   });
 });
 

@@ -1239,8 +1239,8 @@ const injectedRtkApi = api
             params: {
               cursor: queryArg.cursor,
               limit: queryArg.limit,
-              filter: queryArg.filter,
               q: queryArg.q,
+              filter: queryArg.filter,
             },
           }),
           providesTags: ["WebOrders"],
@@ -2038,6 +2038,7 @@ export type ListWebOrdersApiResponse =
 export type ListWebOrdersApiArg = {
   cursor?: string;
   limit?: number;
+  q?: string;
   filter?:
     | "all"
     | "open"
@@ -2048,7 +2049,6 @@ export type ListWebOrdersApiArg = {
     | "completed"
     | "cancelled"
     | "attention";
-  q?: string;
 };
 export type CountWebOrdersApiResponse =
   /** status 200 Count web orders */ WebOrderCounts;
@@ -2910,7 +2910,7 @@ export type CreateSpecialOrderBody = {
   qty: number;
   customerId?: string;
   name: string;
-  email?: string | "";
+  email?: "" | string;
   phone?: string;
   note?: string;
 };
@@ -3276,7 +3276,7 @@ export type SupplierPage = {
 };
 export type CreateSupplierBody = {
   name: string;
-  email?: string | "";
+  email?: "" | string;
   accountRef?: string;
   leadDays?: number;
   discountPct?: number;
@@ -3284,7 +3284,7 @@ export type CreateSupplierBody = {
 };
 export type UpdateSupplierBody = {
   name?: string;
-  email?: string | "";
+  email?: "" | string;
   accountRef?: string;
   leadDays?: number;
   discountPct?: number;

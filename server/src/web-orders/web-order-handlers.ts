@@ -1,24 +1,25 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {In, type EntityManager} from 'typeorm';
-import type {Customer} from '../customers/customer.entity.js';
+import {ERASED_NAME, type Customer} from '../customers/customer.entity.js';
 import {CustomersService} from '../customers/customers.service.js';
 import {isActionAllowed} from '../domain/web-orders.js';
 import {ReservationsService, type ReservationHandler} from '../sales/reservations.service.js';
+import {getSoldQty} from '../sales/sale-rules.js';
 import type {Sale} from '../sales/sale.entity.js';
-import {lockWebOrder} from './web-order-queries.js';
+import {calculateCollectBy, findWebOrder, lockWebOrder} from './web-order-queries.js';
 import {WebOrderTransitionsService} from './web-order-transitions.service.js';
 import {WebOrder} from './web-order.entity.js';
 
 /** Open orders keep their details, which the shop needs to fulfil them. */
 async function eraseShopperDetails(manager: EntityManager, {shopId, email}: Customer): Promise<void> {
   const where = {shopId, shopperEmail: email, status: In(['shipped', 'collected', 'cancelled'])};
-  const details = {shopperName: 'Erased customer', shopperEmail: '', shopperPhone: '', address: '', note: ''};
+  const details = {shopperName: ERASED_NAME, shopperEmail: '', shopperPhone: '', address: '', note: ''};
   await manager.update(WebOrder, where, details);
 }
 
 /** Applies other modules' events to web orders: a reservation paid at the till, and a customer's erasure. */
 @Injectable()
-export class WebOrderHooksService implements OnModuleInit, ReservationHandler {
+export class WebOrderHandlers implements OnModuleInit, ReservationHandler {
   constructor(
     private readonly reservations: ReservationsService,
     private readonly customers: CustomersService,
@@ -39,5 +40,12 @@ export class WebOrderHooksService implements OnModuleInit, ReservationHandler {
   async completeReservation(manager: EntityManager, id: string, sale: Sale): Promise<void> {
     const order = await lockWebOrder(manager, {id, shopId: sale.shopId});
     await this.transitions.applyAction(manager, order, 'payAtTill', {saleId: sale.id, staffId: sale.staffId});
+  }
+
+  async reopenReservation(manager: EntityManager, id: string, sale: Sale): Promise<void> {
+    const order = await findWebOrder(manager, {id, saleId: sale.id});
+    if (!order || order.lines.some(({titleId, qty}) => getSoldQty(sale, titleId) < qty)) return;
+    const changes = {saleId: null, collectBy: await calculateCollectBy(manager, order), staffId: sale.voidedBy};
+    await this.transitions.applyAction(manager, order, 'voidSale', changes);
   }
 }
