@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {describeCard} from '#domain/sales';
 import type {Payment} from '../services/api';
@@ -34,7 +33,7 @@ function StepActions({step}: {step: CardStep}) {
 }
 
 /** Cannot be dismissed, because no other payment may be taken until the outcome is known. */
-export function CardPaymentSheet({step, children}: {step: CardStep; children: ReactNode}) {
+export function CardPaymentSheet({step}: {step: CardStep}) {
   const {colors} = useTheme();
   const {payment} = step;
   const isRefund = payment.amount < 0;
@@ -64,7 +63,6 @@ export function CardPaymentSheet({step, children}: {step: CardStep; children: Re
           </Text>
         )}
       </View>
-      {children}
     </Sheet>
   );
 }

@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {KeyboardAvoidingView, Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayout} from '../hooks/useLayout';
 import {ThemeScope, useTheme} from '../theme/ThemeScope';
 import {Button} from './Button';
-import {SheetLayer} from './scanner/SheetLayer';
+import {SheetLayer} from './SheetLayer';
 import {Text} from './Text';
 
 interface SheetProps {
@@ -20,63 +19,51 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/**
- * A short task over the current screen, open while it is mounted: a bottom sheet on a phone, a dialog on a tablet.
- * iOS presents a second sheet only if it is rendered inside the first.
- */
+/** A short task over the current screen, open while it is mounted: a bottom sheet on a phone, a dialog on a tablet. */
 export function Sheet({title, subtitle, onClose, footer, hasList, children}: SheetProps) {
   const {scheme} = useTheme();
   const {isPhone} = useLayout();
   const insets = useSafeAreaInsets();
-  const animationType = useReducedMotion() ? 'none' : 'fade';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={animationType}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => onClose?.()}>
-      <SheetLayer>
-        <ThemeScope scheme={scheme} className="flex-1">
-          <Pressable aria-hidden focusable={false} onPress={onClose} className="absolute inset-0 bg-scrim" />
-          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+    <SheetLayer onRequestClose={() => onClose?.()}>
+      <ThemeScope scheme={scheme} className="flex-1">
+        <Pressable aria-hidden focusable={false} onPress={onClose} className="absolute inset-0 bg-scrim" />
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+          <View
+            pointerEvents="box-none"
+            className={`flex-1 items-center ${isPhone ? 'justify-end' : 'justify-center pb-6'}`}
+            style={{paddingTop: insets.top + 16}}>
             <View
-              pointerEvents="box-none"
-              className={`flex-1 items-center ${isPhone ? 'justify-end' : 'justify-center pb-6'}`}
-              style={{paddingTop: insets.top + 16}}>
-              <View
-                className={`w-full max-w-[480px] shrink bg-surface ${isPhone ? 'rounded-t-card' : 'rounded-card'} ${hasList ? 'h-[620px]' : ''}`}
-                style={{paddingBottom: (isPhone ? insets.bottom : 0) + 20}}>
-                <View className="min-h-[68px] flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
-                  <View className="flex-1">
-                    <Text role="heading" variant="heading" numberOfLines={2}>
-                      {title}
+              className={`w-full max-w-[480px] shrink bg-surface ${isPhone ? 'rounded-t-card' : 'rounded-card'} ${hasList ? 'h-[620px]' : ''}`}
+              style={{paddingBottom: (isPhone ? insets.bottom : 0) + 20}}>
+              <View className="min-h-[68px] flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
+                <View className="flex-1">
+                  <Text role="heading" variant="heading" numberOfLines={2}>
+                    {title}
+                  </Text>
+                  {subtitle ? (
+                    <Text color="textSecondary" numberOfLines={2}>
+                      {subtitle}
                     </Text>
-                    {subtitle ? (
-                      <Text color="textSecondary" numberOfLines={2}>
-                        {subtitle}
-                      </Text>
-                    ) : null}
-                  </View>
-                  {onClose && <Button variant="ghost" isIconOnly icon="close" label="Close" onPress={onClose} />}
+                  ) : null}
                 </View>
-                {hasList ? (
-                  <View className="flex-1 gap-3 px-5 pt-1">{children}</View>
-                ) : (
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    className="grow-0"
-                    contentContainerClassName="gap-4 px-5 pt-1">
-                    {children}
-                  </ScrollView>
-                )}
-                {footer && <View className="gap-2 px-5 pt-5">{footer}</View>}
+                {onClose && <Button variant="ghost" isIconOnly icon="close" label="Close" onPress={onClose} />}
               </View>
+              {hasList ? (
+                <View className="flex-1 gap-3 px-5 pt-1">{children}</View>
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  className="grow-0"
+                  contentContainerClassName="gap-4 px-5 pt-1">
+                  {children}
+                </ScrollView>
+              )}
+              {footer && <View className="gap-2 px-5 pt-5">{footer}</View>}
             </View>
-          </KeyboardAvoidingView>
-        </ThemeScope>
-      </SheetLayer>
-    </Modal>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </SheetLayer>
   );
 }

@@ -99,7 +99,12 @@ export function useCardPayment() {
     runCardPayment: (payment: Payment) => runFlow(payment, askReader),
     /** Finds the outcome of an interrupted payment without moving money. */
     recoverCardPayment: (payment: Payment) => runFlow(payment, checkReader),
-    /** The caller renders it, inside its own Sheet if it has one. */
-    cardSheet: step && <CardPaymentSheet step={step}>{readerPrompt}</CardPaymentSheet>,
+    /** The caller renders it. */
+    cardSheet: step && (
+      <>
+        <CardPaymentSheet step={step} />
+        {readerPrompt}
+      </>
+    ),
   };
 }

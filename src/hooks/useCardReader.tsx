@@ -17,7 +17,7 @@ interface TillCardReader {
   isStandalone: boolean;
   /** Asks staff for the outcome of an attempt that `resolveAttempt` leaves unknown, and stores their answer. */
   askStaffForOutcome: (attemptId: string) => Promise<CardResult>;
-  /** The sheet that asks staff. The caller renders it, inside its own Sheet if it has one, as iOS requires. */
+  /** The sheet that asks staff. The caller renders it. */
   readerPrompt: ReactNode;
 }
 

@@ -21,7 +21,7 @@ export function CameraFrame({purpose, alternative, children}: CameraFrameProps) 
 
   if (permission === 'denied' || permission === 'unavailable') {
     return (
-      <ScrollView contentContainerClassName="grow">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
         {permission === 'denied' ? (
           <EmptyState
             icon="camera-off-outline"

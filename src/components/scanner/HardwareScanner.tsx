@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {TextInput} from 'react-native';
-import {useIsTopLayer} from './SheetLayer';
+import {useIsTopLayer} from '../SheetLayer';
 
 /** No event reports that another text field has lost focus, so that is polled. */
 const FOCUS_POLL_INTERVAL_MS = 200;
@@ -18,6 +18,7 @@ function focusIfIdle(input: TextInput | null): void {
 
 function ScannerField({onScan}: HardwareScannerProps) {
   const inputRef = useRef<TextInput>(null);
+  const [scanCount, setScanCount] = useState(0);
 
   useEffect(() => {
     focusIfIdle(inputRef.current);
@@ -25,8 +26,13 @@ function ScannerField({onScan}: HardwareScannerProps) {
     return () => clearInterval(timer);
   }, []);
 
+  // The native field ignores `clear` until React has rendered its last keystroke, which can arrive together with Enter.
+  useEffect(() => {
+    if (scanCount > 0) inputRef.current?.clear();
+  }, [scanCount]);
+
   function submitText(text: string) {
-    inputRef.current?.clear();
+    setScanCount(count => count + 1);
     if (text.trim() !== '') onScan?.(text.trim());
   }
 
@@ -36,6 +42,7 @@ function ScannerField({onScan}: HardwareScannerProps) {
       testID={onScan && 'hardware-scanner'}
       aria-label="Barcode reader input"
       showSoftInputOnFocus={false}
+      disableKeyboardShortcuts
       blurOnSubmit={false}
       autoCapitalize="none"
       autoComplete="off"

@@ -21,7 +21,10 @@ export function Rail() {
       }}>
       <ThemeScope scheme="dark" className="w-[88px] flex-1 items-center gap-3 py-4">
         <Logo />
-        <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="gap-1">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerClassName="gap-1">
           {sections.map(section => (
             <SectionButton
               key={section.route}

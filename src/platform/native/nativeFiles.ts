@@ -5,6 +5,12 @@ import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import type {Files} from '../Files';
 
+/** The formats that the server decodes. iOS's generic image type would also offer HEIC. */
+const IMAGE_TYPES =
+  Platform.OS === 'ios'
+    ? ['public.jpeg', 'public.png', 'org.webmproject.webp']
+    : ['image/jpeg', 'image/png', 'image/webp'];
+
 export const nativeFiles: Files = {
   async shareFile({name, mimeType, bytes}) {
     const path = `${CachesDirectoryPath}/${name}`;
@@ -26,7 +32,7 @@ export const nativeFiles: Files = {
 
   async pickFile(kind) {
     try {
-      const [file] = await pick({type: kind === 'image' ? types.images : types.allFiles});
+      const [file] = await pick({type: kind === 'image' ? IMAGE_TYPES : types.allFiles});
       const name = file.name ?? 'file';
       return {
         name,

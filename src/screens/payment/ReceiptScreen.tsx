@@ -61,7 +61,10 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
     <Pane className="flex-1 bg-background">
       <View
         className={`w-full flex-1 self-center px-4 ${isWide ? 'max-w-[940px] flex-row gap-16' : 'max-w-[520px] pb-4'}`}>
-        <ScrollView className="flex-1" contentContainerClassName="grow justify-center gap-4 py-6">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="flex-1"
+          contentContainerClassName="grow justify-center gap-4 py-6">
           {!isWide && outcome}
           <ReceiptCard receipt={receipt} />
         </ScrollView>

@@ -92,7 +92,7 @@ function SpecialOrderView({order}: {order: SpecialOrder}) {
   const {title, qty, reservedQty, status, readyAt, closedAt} = order;
   const badge = SPECIAL_ORDER_BADGES[status];
   return (
-    <ScrollView contentContainerClassName={DETAIL_CONTENT_CLASS}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={DETAIL_CONTENT_CLASS}>
       <View className="flex-row gap-5">
         <BookCover book={title} width={104} />
         <View className="flex-1 items-start gap-1">

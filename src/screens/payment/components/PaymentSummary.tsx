@@ -39,7 +39,12 @@ export function PaymentSummary({amountDue, sale, onBack}: PaymentSummaryProps) {
   return (
     <View
       className={isPhone ? '' : tabletSizeClass}
-      style={{backgroundColor: colors.navigationBackground, paddingTop: insets.top}}>
+      style={{
+        backgroundColor: colors.navigationBackground,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingBottom: isWide ? insets.bottom : 0,
+      }}>
       <DarkStatusBar />
       <ThemeScope
         scheme="dark"
