@@ -72,6 +72,7 @@ test('cash-up', async ({device, demoOwner}) => {
   await device.pressButton('Pay out');
   await captureScreen(device, 'cash-up-pay-out');
   await device.pressButton('Close');
+  await device.pressButton('Discard');
   await captureScreen(device, 'cash-up-open');
   await device.pressButton('Count and close');
   await device.pressButton(/^Cash counted/);

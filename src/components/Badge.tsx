@@ -2,6 +2,11 @@ import {View} from 'react-native';
 import {TONES, type Tone} from '../theme/tones';
 import {Text} from './Text';
 
+export interface StatusBadge {
+  label: string;
+  tone: Tone;
+}
+
 export function Badge({label, tone = 'neutral'}: {label: string; tone?: Tone}) {
   const {backgroundClass, color} = TONES[tone];
   return (

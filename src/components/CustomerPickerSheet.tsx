@@ -6,11 +6,11 @@ import {useClientId} from '../hooks/useClientId';
 import {useDebouncedValue} from '../hooks/useDebouncedValue';
 import {useOfflineReason} from '../hooks/useOfflineReason';
 import {useCreateCustomerMutation, type Customer} from '../services/api';
-import {Banner} from './Banner';
 import {Button} from './Button';
 import {CustomerRow} from './CustomerRow';
 import {EmptyState} from './EmptyState';
 import {FormTextField} from './form/FormFields';
+import {FormSheet} from './form/FormSheet';
 import {PagedList} from './PagedList';
 import {SearchField} from './SearchField';
 import {Sheet} from './Sheet';
@@ -30,25 +30,18 @@ function getDefaultContact(query: string) {
 
 function NewCustomerSheet({query, onSelect, onClose}: CustomerPickerSheetProps & {query: string}) {
   const clientId = useClientId();
-  const offlineReason = useOfflineReason();
   const [createCustomer] = useCreateCustomerMutation();
-  const {control, submitForm, isSubmitting, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: contactFormSchema,
     defaultValues: getDefaultContact(query),
     onSubmit: async values => onSelect(await createCustomer({createCustomerBody: {...values, clientId}}).unwrap()),
   });
   return (
-    <Sheet
-      title="New customer"
-      onClose={onClose}
-      footer={
-        <Button label="Add customer" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-      }>
+    <FormSheet title="New customer" onClose={onClose} form={formStatus} submitLabel="Add customer">
       <FormTextField control={control} name="name" kind="name" label="Name" autoFocus />
       <FormTextField control={control} name="email" kind="email" label="E-mail (optional)" />
       <FormTextField control={control} name="phone" kind="phone" label="Phone (optional)" />
-      <Banner message={formError} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -12,6 +12,14 @@ interface AppFormOptions<Input extends FieldValues, Output extends FieldValues> 
   onSubmit: (values: Output) => Promise<unknown>;
 }
 
+/** The part of `useAppForm`'s result that does not depend on the form's fields. */
+export interface FormStatus {
+  submitForm: () => unknown;
+  isSubmitting: boolean;
+  hasUnsavedChanges: boolean;
+  formError?: string;
+}
+
 /** A form that submits once at a time and shows a server error beside the field it names, or as `formError`. */
 export function useAppForm<Input extends FieldValues, Output extends FieldValues>({
   schema,

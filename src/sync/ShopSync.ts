@@ -1,6 +1,7 @@
 import {RESOURCE_TAGS, type ResourceTag} from '#domain/live-updates';
 import type {AppServices} from '../platform/AppServices';
 import {api, type CatalogueChanges, type Sale} from '../services/api';
+import {UNCACHED} from '../services/api/requestOptions';
 import {ALL_STAFF_QUERY} from '../services/api/staffQueries';
 import type {AppStore} from '../store';
 import {coalesceCalls} from '../utils/coalesceCalls';
@@ -13,7 +14,6 @@ import {unsentSalesCounted} from './unsentSalesSlice';
 
 const RETRY_INTERVAL_MS = 5_000;
 const REFRESH_INTERVAL_MS = 120_000;
-const UNCACHED = {subscribe: false, forceRefetch: true} as const;
 
 /** Keeps one shop's sale queue, catalogue and cached queries in step with the server. */
 export class ShopSync {

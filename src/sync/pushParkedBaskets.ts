@@ -3,8 +3,6 @@ import {isRefusal} from '../services/api/apiError';
 import type {AppStore} from '../store';
 import {parkedBasketSent, resumptionSent} from './parkedBasketsSlice';
 
-const UNTRACKED = {track: false};
-
 function rethrowUnlessRefusal(error: unknown): void {
   if (!isRefusal(error)) throw error;
 }
@@ -17,12 +15,14 @@ export async function pushParkedBaskets({dispatch, getState}: AppStore): Promise
     isOfCurrentShop,
   )) {
     const parkBasketBody = {clientId: id, label, lines, reservation, customerId: customer?.id, parkedAt};
-    await dispatch(api.endpoints.parkBasket.initiate({parkBasketBody}, UNTRACKED))
+    await dispatch(api.endpoints.parkBasket.initiate({parkBasketBody}, {track: false}))
       .unwrap()
       .then(() => dispatch(parkedBasketSent(id)), rethrowUnlessRefusal);
   }
   for (const {id} of getState().parkedBaskets.resumed.filter(isOfCurrentShop)) {
-    await dispatch(api.endpoints.resumeBasket.initiate({id}, UNTRACKED)).unwrap().catch(rethrowUnlessRefusal);
+    await dispatch(api.endpoints.resumeBasket.initiate({id}, {track: false}))
+      .unwrap()
+      .catch(rethrowUnlessRefusal);
     dispatch(resumptionSent(id));
   }
 }

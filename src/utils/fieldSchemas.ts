@@ -55,3 +55,6 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .pipe(z.email('Enter an e-mail address such as name@example.com.'));
+
+/** The API stores a missing address as ''. */
+export const optionalEmailSchema = allowBlank(emailSchema).transform(email => email ?? '');

@@ -9,6 +9,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function formatCopies(qty: number): string {
+  return formatCount(qty, 'copy', 'copies');
+}
+
 /** Returns `+5` or `−2`, with a true minus sign. */
 export function formatSignedNumber(value: number): string {
   return `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;

@@ -30,6 +30,29 @@ describe('Cash-up', () => {
     expect(await screen.findByLabelText('Difference £0.20 over')).toBeOnTheScreen();
   });
 
+  it('asks before discarding a count', async () => {
+    const {server} = await renderSignedInApp();
+    await openCashUp(server);
+    await pressButton('Count and close');
+    await pressButton('Count notes and coins');
+    await pressButton('One more £50.00');
+    await pressButton('Use £50.00');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('closes an untouched count without a question', async () => {
+    const {server} = await renderSignedInApp();
+    await openCashUp(server);
+    await pressButton('Count and close');
+
+    await pressButton('Close');
+
+    expect(screen.queryByRole('button', {name: 'Close cash-up'})).toBeNull();
+  });
+
   it('requires a reason for paying out', async () => {
     const {server} = await renderSignedInApp();
     await openCashUp(server);

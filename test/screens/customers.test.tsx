@@ -1,5 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createFakeReaderServices} from '../support/createFakeReaderServices';
+import {deferResponse} from '../support/deferResponse';
 import {buildPage, buildStaff, buildTitle} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
 import {fillField, openSection, pressButton, renderSignedInApp} from '../support/renderApp';
@@ -132,6 +133,22 @@ describe('Customers', () => {
     await pressButton('Record cash');
 
     expect(await screen.findByText('Nothing was taken from the card.')).toBeOnTheScreen();
+    expect(await reader.listTransactions()).toEqual([]);
+  });
+
+  it('does not charge a card when the sheet was closed before the server answered', async () => {
+    const {reader, readerServices} = await createFakeReaderServices();
+    const server = await openCustomer(readerServices);
+    const sendPayment = deferResponse(server, PAYMENTS_ROUTE);
+    await pressButton('Record payment');
+    await pressButton('Card');
+    fireEvent.press(screen.getByRole('button', {name: 'Charge card'}));
+    await waitFor(() => expect(server.getBodies(PAYMENTS_ROUTE)).toHaveLength(1));
+    await pressButton('Close');
+
+    await sendPayment(buildAccountPayment(server.getBodies(PAYMENTS_ROUTE)[0]));
+
+    expect(await screen.findByText('The card payment of £45.00 didn’t go through.')).toBeOnTheScreen();
     expect(await reader.listTransactions()).toEqual([]);
   });
 

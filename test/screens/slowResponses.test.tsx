@@ -1,16 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {deferResponse} from '../support/deferResponse';
 import {buildPage, buildTitle} from '../support/factories';
 import {addSaleRoutes} from '../support/fakeSaleRoutes';
 import {FakeServer} from '../support/FakeServer';
 import {pressButton, renderSignedInApp} from '../support/renderApp';
-
-/** Holds back the responses to `route`. Returns a function that sends `body` for them. */
-function deferResponse(server, route) {
-  let resolveResponse;
-  const response = new Promise(resolve => (resolveResponse = resolve));
-  server.setResponse(route, () => response);
-  return body => act(async () => resolveResponse(body));
-}
 
 describe('While a response is slow', () => {
   it('takes no cash for a sale that a card has paid', async () => {

@@ -9,6 +9,7 @@ export interface FieldProps {
   error?: string;
 }
 
+export const MANAGER_ONLY_HINT = 'Only a manager can change this.';
 export const CONTROL_CLASS = 'min-h-12 rounded-control border bg-surface px-3.5';
 
 /** A field's label, with its hint or error below the control. */

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 import {calculateRefundDue} from '#domain/sales';
+import {overrideCardPayment} from '../../features/cardPayments/overrideCardPayment';
 import {refreshSale} from '../../features/checkout/checkoutThunks';
 import {useCardPayment} from '../../hooks/useCardPayment';
 import {useReceiptPrinter} from '../../hooks/useReceiptPrinter';
@@ -8,7 +9,6 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {
   useAbandonSaleMutation,
   useRefundSaleMutation,
-  useSettlePaymentMutation,
   useVoidSaleMutation,
   type Payment,
   type RefundSaleBody,
@@ -32,7 +32,6 @@ export function useSaleReversal(initialSale: Sale) {
   const [sendVoid] = useVoidSaleMutation();
   const [sendAbandon] = useAbandonSaleMutation();
   const [sendRefund] = useRefundSaleMutation();
-  const [settlePayment] = useSettlePaymentMutation();
   const [sale, setSale] = useState(initialSale);
   const [knownPaymentIds] = useState(() => initialSale.payments.map(payment => payment.id));
   const [refundClientId, setRefundClientId] = useState(() => createUuid());
@@ -67,7 +66,7 @@ export function useSaleReversal(initialSale: Sale) {
   }
 
   async function overridePayment(payment: Payment, status: SettlePaymentBody['status']): Promise<void> {
-    await settlePayment({id: payment.id, settlePaymentBody: {status, message: 'Entered by a manager.'}}).unwrap();
+    await dispatch(overrideCardPayment(payment, status));
     setSale(await dispatch(refreshSale(id)));
   }
 

@@ -2,6 +2,7 @@ import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
 import {api, type AddSalePaymentBody, type Sale} from '../../services/api';
 import {isRefusal, parseApiError} from '../../services/api/apiError';
+import {UNCACHED} from '../../services/api/requestOptions';
 import type {AppThunk} from '../../store';
 import {selectIsOffline} from '../../sync/connectivitySlice';
 import {basketCleared, titleRepriced} from '../basket/basketSlice';
@@ -35,7 +36,7 @@ export function openSale(): AppThunk<Promise<Sale>> {
 
 export function refreshSale(id: string): AppThunk<Promise<Sale>> {
   return async dispatch => {
-    const sale = await dispatch(api.endpoints.getSale.initiate({id}, {subscribe: false, forceRefetch: true})).unwrap();
+    const sale = await dispatch(api.endpoints.getSale.initiate({id}, UNCACHED)).unwrap();
     dispatch(saleReceived(sale));
     return sale;
   };

@@ -2,11 +2,17 @@ import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
 import {formatDecimal} from '#domain/money';
 import type {Customer} from '../../services/api';
-import {allowBlank, createMoneySchema, createTextSchema, emailSchema, percentSchema} from '../../utils/fieldSchemas';
+import {
+  allowBlank,
+  createMoneySchema,
+  createTextSchema,
+  optionalEmailSchema,
+  percentSchema,
+} from '../../utils/fieldSchemas';
 
 export const contactFormSchema = z.object({
   name: createTextSchema(LIMITS.nameLength, 'Enter a name.'),
-  email: allowBlank(emailSchema).transform(email => email ?? ''),
+  email: optionalEmailSchema,
   phone: createTextSchema(LIMITS.shortTextLength),
 });
 

@@ -4,15 +4,15 @@ import {calculateMarginPct} from '#domain/pricing';
 import {SALE_TENDERS, TENDER_LABELS} from '#domain/sales';
 import type {GeneratedFile} from '../../platform/Files';
 import {api, type Shop} from '../../services/api';
+import {UNCACHED} from '../../services/api/requestOptions';
 import {createCsvFile} from '../../services/documents/csv';
 import type {AppDispatch} from '../../store';
+import type {DateRange} from '../../utils/dateRanges';
 import {getToday, LOCAL_DATE_FORMAT} from '../../utils/dates';
 import {formatIsbn} from '../../utils/isbn';
-import type {DateRange} from './dateRanges';
 import {sumTakings} from './takingsPeriods';
 
 const EXPORT_PAGE_SIZE = 10_000;
-const UNCACHED = {subscribe: false, forceRefetch: true} as const;
 
 export interface ExportContext {
   dispatch: AppDispatch;

@@ -2,7 +2,7 @@ import moment from 'moment';
 import {sumBy} from '#domain/money';
 import {TENDERS, type Tender} from '#domain/sales';
 import type {TakingsRow} from '../../services/api';
-import {countDays, type DateRange} from './dateRanges';
+import {countDays, type DateRange} from '../../utils/dateRanges';
 
 /** The shortest period that keeps the chart's bars readable. */
 const GRANULARITIES = [

@@ -1,11 +1,8 @@
+import type {StatusBadge} from '../../components/Badge';
 import {describeVariance} from '../../features/cashUp/cashUpSections';
-import type {Tone} from '../../theme/tones';
 
 /** `variance` is null while the cash-up is open. */
-export function getVarianceBadge(
-  variance: number | null,
-  formatMoney: (amount: number) => string,
-): {label: string; tone: Tone} {
+export function getVarianceBadge(variance: number | null, formatMoney: (amount: number) => string): StatusBadge {
   if (variance === null) return {label: 'Open', tone: 'primary'};
   const label = describeVariance(variance, formatMoney);
   if (variance === 0) return {label, tone: 'success'};

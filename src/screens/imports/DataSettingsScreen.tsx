@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {ImportKind} from '#domain/imports';
-import {Badge} from '../../components/Badge';
+import {Badge, type StatusBadge} from '../../components/Badge';
 import {Card} from '../../components/Card';
 import {FormLayout} from '../../components/form/FormLayout';
 import {Icon, type IconName} from '../../components/Icon';
@@ -11,7 +11,6 @@ import {SectionLabel} from '../../components/SectionLabel';
 import {SettingsPage} from '../../components/shell/SettingsPage';
 import type {RouteProps} from '../../navigation/types';
 import {useCountReferenceTitlesQuery, useListImportsQuery, type ImportJob} from '../../services/api';
-import type {Tone} from '../../theme/tones';
 import {formatCount} from '../../utils/text';
 import {ExportSheet, type ExportOption} from './components/ExportSheet';
 import {OnixSheet} from './components/OnixSheet';
@@ -53,7 +52,7 @@ const EXPORT_OPTIONS: ExportOption[] = [
   },
 ];
 
-const STATUS_BADGES: Record<ImportJob['status'], {label: string; tone: Tone}> = {
+const STATUS_BADGES: Record<ImportJob['status'], StatusBadge> = {
   uploaded: {label: 'Unfinished', tone: 'warning'},
   previewed: {label: 'Unfinished', tone: 'warning'},
   importing: {label: 'Importing', tone: 'primary'},

@@ -1,7 +1,7 @@
 import type {CancelReason, WebOrderState, WebOrderStatus} from '#domain/web-orders';
-import type {Tone} from '../../theme/tones';
+import type {StatusBadge} from '../../components/Badge';
 
-export const STATUS_BADGES: Record<WebOrderStatus, {label: string; tone: Tone}> = {
+export const STATUS_BADGES: Record<WebOrderStatus, StatusBadge> = {
   new: {label: 'New', tone: 'neutral'},
   paid: {label: 'Paid', tone: 'warning'},
   picking: {label: 'Picking', tone: 'warning'},

@@ -1,13 +1,7 @@
 import type {PurchaseOrderStatus, SpecialOrderStatus, SupplierReturnStatus} from '#domain/ordering';
+import type {StatusBadge} from '../../components/Badge';
 import type {PurchaseOrderSummary} from '../../services/api';
-import type {Tone} from '../../theme/tones';
 import {getToday} from '../../utils/dates';
-import {formatCount} from '../../utils/text';
-
-export interface StatusBadge {
-  label: string;
-  tone: Tone;
-}
 
 export const ORDER_BADGES: Record<PurchaseOrderStatus, StatusBadge> = {
   draft: {label: 'Draft', tone: 'neutral'},
@@ -33,10 +27,6 @@ export const SPECIAL_ORDER_BADGES: Record<SpecialOrderStatus, StatusBadge> = {
 
 export function listStatusOptions<Status extends string>(badges: Record<Status, StatusBadge>) {
   return (Object.keys(badges) as Status[]).map(value => ({value, label: badges[value].label}));
-}
-
-export function formatCopies(qty: number): string {
-  return formatCount(qty, 'copy', 'copies');
 }
 
 export function getOrderBadge({status, qtyOutstanding, dueDate}: PurchaseOrderSummary, timeZone: string): StatusBadge {

@@ -1,4 +1,4 @@
-import type {DateRange} from '../../features/reports/dateRanges';
+import type {DateRange} from '../../utils/dateRanges';
 
 export interface ReportProps {
   range: DateRange;

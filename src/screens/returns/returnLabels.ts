@@ -1,7 +1,7 @@
 import type {ApprovalReason, RefundStatus} from '#domain/returns';
-import type {Tone} from '../../theme/tones';
+import type {StatusBadge} from '../../components/Badge';
 
-export const REFUND_BADGES: Record<RefundStatus, {label: string; tone: Tone}> = {
+export const REFUND_BADGES: Record<RefundStatus, StatusBadge> = {
   refunded: {label: 'Refunded', tone: 'success'},
   pending: {label: 'Not confirmed', tone: 'warning'},
   due: {label: 'Refund due', tone: 'danger'},

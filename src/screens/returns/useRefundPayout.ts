@@ -1,15 +1,17 @@
+import {overrideCardPayment} from '../../features/cardPayments/overrideCardPayment';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCardPayment} from '../../hooks/useCardPayment';
 import {useReceiptPrinter} from '../../hooks/useReceiptPrinter';
-import {useSettlePaymentMutation, type Payment} from '../../services/api';
+import {useAppDispatch} from '../../hooks/useStore';
+import type {Payment} from '../../services/api';
 
 export type RefundPayout = ReturnType<typeof useRefundPayout>;
 
 /** Moves the money of refunds that the server has recorded. The caller renders `cardSheet`. */
 export function useRefundPayout() {
+  const dispatch = useAppDispatch();
   const {runCardPayment, recoverCardPayment, cardSheet} = useCardPayment();
   const {openCashDrawer} = useReceiptPrinter();
-  const [settlePayment] = useSettlePaymentMutation();
   const {runAction, isRunning} = useAsyncAction((action: () => Promise<void>) => action());
 
   async function payOutRefunds(refunds: Payment[]): Promise<void> {
@@ -25,8 +27,6 @@ export function useRefundPayout() {
     async recoverPayment(refund: Payment): Promise<void> {
       await recoverCardPayment(refund);
     },
-    async overridePayment({id}: Payment, status: 'succeeded' | 'failed'): Promise<void> {
-      await settlePayment({id, settlePaymentBody: {status, message: 'Entered by a manager.'}}).unwrap();
-    },
+    overridePayment: (refund: Payment, status: 'succeeded' | 'failed') => dispatch(overrideCardPayment(refund, status)),
   };
 }

@@ -1,6 +1,6 @@
 import {getProvisionalReference} from '#domain/sales';
+import type {StatusBadge} from '../../components/Badge';
 import type {SaleSummary} from '../../services/api';
-import type {Tone} from '../../theme/tones';
 
 type SaleState = Pick<SaleSummary, 'receiptNo' | 'status' | 'refundDue' | 'itemCount' | 'returnedCount'>;
 
@@ -18,7 +18,7 @@ export function summarizeTitles(firstTitle: string, lineCount: number): string {
 }
 
 /** Returns null for an ordinary paid sale. */
-export function getSaleBadge(sale: SaleState): {label: string; tone: Tone} | null {
+export function getSaleBadge(sale: SaleState): StatusBadge | null {
   if (sale.refundDue > 0) return {label: 'Refund due', tone: 'danger'};
   if (sale.status === 'voided') return {label: 'Voided', tone: 'danger'};
   if (sale.status !== 'paid') return {label: 'Part paid', tone: 'warning'};

@@ -1,13 +1,10 @@
 import {LIMITS} from '#domain/limits';
 import {formatDecimal} from '#domain/money';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/form/FormFields';
-import {FieldRow, FormLayout, FormSection} from '../../components/form/FormLayout';
-import {UnsavedChangesGuard} from '../../components/form/UnsavedChangesGuard';
+import {FieldRow, FormSection} from '../../components/form/FormLayout';
+import {FormPage} from '../../components/form/FormPage';
 import {SettingsPage} from '../../components/shell/SettingsPage';
 import {useAppForm} from '../../hooks/useAppForm';
-import {useOfflineReason} from '../../hooks/useOfflineReason';
 import {useShop} from '../../hooks/useSession';
 import {useToast} from '../../hooks/useToast';
 import {useUpdateShopMutation} from '../../services/api';
@@ -18,9 +15,8 @@ import {shopFormSchema} from './shopForm';
 export function ShopSettingsScreen() {
   const shop = useShop();
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const [updateShop] = useUpdateShopMutation();
-  const {control, submitForm, isSubmitting, hasUnsavedChanges, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: shopFormSchema.extend({
       managerRefundLimit: createMoneySchema(shop.currency),
       address: createTextSchema(LIMITS.noteLength),
@@ -41,13 +37,7 @@ export function ShopSettingsScreen() {
 
   return (
     <SettingsPage route="ShopSettings">
-      <FormLayout
-        footer={
-          <>
-            <Banner message={formError} />
-            <Button label="Save" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-          </>
-        }>
+      <FormPage form={formStatus} submitLabel="Save">
         <ShopFields control={control} />
         <FormSection title="On receipts and documents">
           <FormTextField control={control} name="address" kind="multiline" label="Address" />
@@ -65,8 +55,7 @@ export function ShopSettingsScreen() {
             hint="A manager approves refunds above this."
           />
         </FormSection>
-      </FormLayout>
-      <UnsavedChangesGuard isActive={hasUnsavedChanges} />
+      </FormPage>
     </SettingsPage>
   );
 }

@@ -7,7 +7,7 @@ import {
   createIntegerSchema,
   createMoneySchema,
   createTextSchema,
-  emailSchema,
+  optionalEmailSchema,
 } from '../../utils/fieldSchemas';
 
 const DEFAULT_HOURS = {opens: '09:00', closes: '17:30'};
@@ -35,7 +35,7 @@ export function createWebsiteFormSchema(currency: string) {
     webPublished: z.boolean(),
     headline: createTextSchema(WEBSITE_LIMITS.headlineLength),
     webBlurb: createTextSchema(WEBSITE_LIMITS.blurbLength),
-    contactEmail: allowBlank(emailSchema).transform(email => email ?? ''),
+    contactEmail: optionalEmailSchema,
     openingHours: z
       .array(daySchema)
       .transform(days => days.flatMap((hours, dayIndex) => (hours ? [{weekday: dayIndex + 1, ...hours}] : []))),

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import type {ResourceTag} from '#domain/live-updates';
 import type {ApiError} from './apiError';
 import {baseApi} from './baseApi';
+import {UNCACHED} from './requestOptions';
 
 interface Page<Item> {
   items: Item[];
@@ -13,7 +14,7 @@ interface ListEndpoint<Args, Item, State> {
   name: string;
   initiate: (
     args: Args,
-    options: {subscribe: false; forceRefetch: true},
+    options: typeof UNCACHED,
   ) => ThunkAction<{unwrap: () => Promise<Page<Item>>}, State, unknown, UnknownAction>;
 }
 
@@ -40,10 +41,7 @@ export function createPagedQuery<Args extends {cursor?: string}, Item, State>(
         providesTags: tags,
         queryFn: ({queryArg, pageParam}, {dispatch}) =>
           (dispatch as ThunkDispatch<State, unknown, UnknownAction>)(
-            endpoint.initiate({...queryArg, cursor: pageParam ?? undefined} as Args, {
-              subscribe: false,
-              forceRefetch: true,
-            }),
+            endpoint.initiate({...queryArg, cursor: pageParam ?? undefined} as Args, UNCACHED),
           )
             .unwrap()
             .then(

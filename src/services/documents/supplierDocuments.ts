@@ -1,7 +1,7 @@
 import {formatDecimal, formatMoney, sumBy} from '#domain/money';
 import type {Files, GeneratedFile} from '../../platform/Files';
 import {formatDate} from '../../utils/dates';
-import {formatCount, formatNumber} from '../../utils/text';
+import {formatCopies, formatCount, formatNumber} from '../../utils/text';
 import type {LineTitle, PurchaseOrder, Shop, Supplier, SupplierReturn} from '../api';
 import {createCsvFile} from './csv';
 import {startLetter} from './letterhead';
@@ -63,11 +63,7 @@ async function createDocumentPdf(files: Files, shop: Shop, content: SupplierDocu
   );
   writer.writeRow([
     {
-      text: `${formatCount(lines.length, 'title')}, ${formatCount(
-        sumBy(lines, line => line.qty),
-        'copy',
-        'copies',
-      )}`,
+      text: `${formatCount(lines.length, 'title')}, ${formatCopies(sumBy(lines, line => line.qty))}`,
       isSecondary: true,
     },
     {

@@ -1,13 +1,10 @@
 import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {ChipGroup} from '../../../components/Chip';
 import {FormTextField} from '../../../components/form/FormFields';
-import {Sheet} from '../../../components/Sheet';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useClientId} from '../../../hooks/useClientId';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useReceiptPrinter} from '../../../hooks/useReceiptPrinter';
 import {useToast} from '../../../hooks/useToast';
 import {useCreateCashMovementMutation} from '../../../services/api';
@@ -34,12 +31,11 @@ export function CashMovementSheet({cashUpId, direction, onClose}: CashMovementSh
   const {title, toast, reasons} = WORDING[direction];
   const clientId = useClientId();
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const {openCashDrawer} = useReceiptPrinter();
   const [createCashMovement] = useCreateCashMovementMutation();
-  const {form, control, submitForm, isSubmitting, formError} = useAppForm({
+  const {form, control, ...formStatus} = useAppForm({
     schema: formSchema,
-    defaultValues: {reason: ''},
+    defaultValues: {amount: undefined, reason: ''},
     async onSubmit(values) {
       await createCashMovement({id: cashUpId, createCashMovementBody: {...values, clientId, direction}}).unwrap();
       void openCashDrawer();
@@ -48,18 +44,14 @@ export function CashMovementSheet({cashUpId, direction, onClose}: CashMovementSh
     },
   });
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={<Button label={title} isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />}>
+    <FormSheet title={title} onClose={onClose} form={formStatus} submitLabel={title}>
       <CashField control={control} name="amount" label="Amount" />
       <FormTextField control={control} name="reason" label="Reason" />
       <ChipGroup
         options={reasons.map(reason => ({value: reason, label: reason}))}
         value={form.watch('reason')}
-        onChange={reason => form.setValue('reason', reason, {shouldValidate: true})}
+        onChange={reason => form.setValue('reason', reason, {shouldDirty: true, shouldValidate: true})}
       />
-      <Banner message={formError} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import {ScrollView, View} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
+import {DetailHeading} from '../../../components/DetailHeading';
 import {DetailRow} from '../../../components/DetailRow';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
@@ -17,7 +18,6 @@ import {useShop} from '../../../hooks/useSession';
 import {useShareFile} from '../../../hooks/useShareFile';
 import {useGetCashUpQuery, type CashMovement, type CashUp} from '../../../services/api';
 import {joinDetails} from '../../../utils/text';
-import {DetailHeading} from '../../sales/components/DetailHeading';
 import {getVarianceBadge} from '../getVarianceBadge';
 import {CashUpActions} from './CashUpActions';
 import {UnsyncedSalesWarning} from './UnsyncedSalesWarning';

@@ -1,14 +1,11 @@
 import {View} from 'react-native';
 import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/form/FormFields';
-import {Sheet} from '../../../components/Sheet';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {StatTile} from '../../../components/StatTile';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useToast} from '../../../hooks/useToast';
 import {useCloseCashUpMutation, type CashUp} from '../../../services/api';
 import {TONES} from '../../../theme/tones';
@@ -24,12 +21,11 @@ const formSchema = z.object({
 
 export function CloseCashUpSheet({cashUp, onClose}: {cashUp: CashUp; onClose: () => void}) {
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const {formatMoney} = useFormatters();
   const [closeCashUp] = useCloseCashUpMutation();
-  const {form, control, submitForm, isSubmitting, formError} = useAppForm({
+  const {form, control, ...formStatus} = useAppForm({
     schema: formSchema,
-    defaultValues: {note: ''},
+    defaultValues: {countedCash: undefined, note: ''},
     async onSubmit(closeCashUpBody) {
       await closeCashUp({id: cashUp.id, closeCashUpBody}).unwrap();
       showToast('Cash-up closed');
@@ -39,13 +35,12 @@ export function CloseCashUpSheet({cashUp, onClose}: {cashUp: CashUp; onClose: ()
   const countedCash: number | undefined = form.watch('countedCash');
   const variance = countedCash === undefined ? null : getVarianceBadge(countedCash - cashUp.expectedCash, formatMoney);
   return (
-    <Sheet
+    <FormSheet
       title="Count and close"
       subtitle="The count can’t be changed afterwards."
       onClose={onClose}
-      footer={
-        <Button label="Close cash-up" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-      }>
+      form={formStatus}
+      submitLabel="Close cash-up">
       <UnsyncedSalesWarning tillId={cashUp.tillId} />
       <CashField control={control} name="countedCash" label="Cash counted" isCountable />
       {variance && (
@@ -55,7 +50,6 @@ export function CloseCashUpSheet({cashUp, onClose}: {cashUp: CashUp; onClose: ()
         </View>
       )}
       <FormTextField control={control} name="note" label="Note (optional)" />
-      <Banner message={formError} />
-    </Sheet>
+    </FormSheet>
   );
 }

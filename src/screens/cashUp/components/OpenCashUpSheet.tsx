@@ -1,12 +1,9 @@
 import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/form/FormFields';
-import {Sheet} from '../../../components/Sheet';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useClientId} from '../../../hooks/useClientId';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useToast} from '../../../hooks/useToast';
 import {useOpenCashUpMutation, type CashUp} from '../../../services/api';
@@ -29,10 +26,9 @@ interface OpenCashUpSheetProps {
 export function OpenCashUpSheet({previous, defaultTillName, onOpened, onClose}: OpenCashUpSheetProps) {
   const clientId = useClientId();
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const tillId = useAppSelector(state => state.preferences.tillId);
   const [openCashUp] = useOpenCashUpMutation();
-  const {control, submitForm, isSubmitting, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: formSchema,
     defaultValues: {tillName: previous?.tillName ?? defaultTillName, openingFloat: previous?.openingFloat},
     async onSubmit(values) {
@@ -43,16 +39,14 @@ export function OpenCashUpSheet({previous, defaultTillName, onOpened, onClose}: 
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title="Open a float"
       subtitle="Cash taken from now on is added to it."
       onClose={onClose}
-      footer={
-        <Button label="Save float" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-      }>
+      form={formStatus}
+      submitLabel="Save float">
       <FormTextField control={control} name="tillName" label="Name of this till" />
       <CashField control={control} name="openingFloat" label="Cash in the drawer" isCountable />
-      <Banner message={formError} />
-    </Sheet>
+    </FormSheet>
   );
 }

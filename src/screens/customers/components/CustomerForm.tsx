@@ -1,19 +1,15 @@
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
+import {MANAGER_ONLY_HINT} from '../../../components/form/FieldFrame';
 import {FormTextField} from '../../../components/form/FormFields';
-import {FieldRow, FormLayout, FormSection} from '../../../components/form/FormLayout';
-import {UnsavedChangesGuard} from '../../../components/form/UnsavedChangesGuard';
+import {FieldRow, FormSection} from '../../../components/form/FormLayout';
+import {FormPage} from '../../../components/form/FormPage';
 import {
   createCustomerFormSchema,
   getCustomerInput,
   type CustomerFormOutput,
 } from '../../../features/customers/customerForm';
 import {useAppForm} from '../../../hooks/useAppForm';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {usePermission, useShop} from '../../../hooks/useSession';
 import type {Customer} from '../../../services/api';
-
-const MANAGER_ONLY_HINT = 'Only a manager can change this.';
 
 interface CustomerFormProps {
   /** Omitted for a new customer. */
@@ -23,9 +19,8 @@ interface CustomerFormProps {
 
 export function CustomerForm({customer, onSubmit}: CustomerFormProps) {
   const {currency} = useShop();
-  const offlineReason = useOfflineReason();
   const canSetCredit = usePermission('customers:credit');
-  const {control, submitForm, isSubmitting, hasUnsavedChanges, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: createCustomerFormSchema(currency),
     defaultValues: getCustomerInput(customer, currency),
     onSubmit,
@@ -33,13 +28,7 @@ export function CustomerForm({customer, onSubmit}: CustomerFormProps) {
   const creditFieldProps = {control, kind: 'decimal', readOnly: !canSetCredit} as const;
 
   return (
-    <FormLayout
-      footer={
-        <>
-          <Banner message={formError} />
-          <Button label="Save customer" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-        </>
-      }>
+    <FormPage form={formStatus} submitLabel="Save customer">
       <FormSection title="Contact">
         <FormTextField control={control} name="name" kind="name" label="Name" />
         <FieldRow>
@@ -75,7 +64,6 @@ export function CustomerForm({customer, onSubmit}: CustomerFormProps) {
           )}
         </FieldRow>
       </FormSection>
-      <UnsavedChangesGuard isActive={hasUnsavedChanges} />
-    </FormLayout>
+    </FormPage>
   );
 }

@@ -6,13 +6,11 @@ import {LIMITS} from '#domain/limits';
 import {formatDecimal, parseMoney} from '#domain/money';
 import {TENDER_LABELS} from '#domain/sales';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {ChipGroup} from '../../../components/Chip';
 import {FormTextField} from '../../../components/form/FormFields';
-import {Sheet} from '../../../components/Sheet';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useShop} from '../../../hooks/useSession';
 import {useToast} from '../../../hooks/useToast';
 import {useRecordAccountPaymentMutation, type Customer} from '../../../services/api';
@@ -31,14 +29,13 @@ export function RecordPaymentSheet({customer, onClose}: {customer: Customer; onC
   const {currency} = useShop();
   const {formatMoney} = useFormatters();
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const [recordAccountPayment] = useRecordAccountPaymentMutation();
   const [tender, setTender] = useState<AccountPaymentMethod>('cash');
   const {runPayment, cardSheet, failureMessage} = useAccountPayment(payment => {
     showToast(`Payment of ${formatMoney(payment.amount)} recorded`);
     onClose();
   });
-  const {control, submitForm, isSubmitting, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: z.object({
       amount: createMoneySchema(currency).refine(amount => amount > 0, 'Enter the amount paid.'),
       reference: createTextSchema(LIMITS.shortTextLength),
@@ -57,18 +54,12 @@ export function RecordPaymentSheet({customer, onClose}: {customer: Customer; onC
   const newBalance = customer.balanceMinor - (parseMoney(useWatch({control, name: 'amount'}), currency) ?? 0);
 
   return (
-    <Sheet
+    <FormSheet
       title="Record payment"
       subtitle={customer.name}
       onClose={onClose}
-      footer={
-        <Button
-          label={SUBMIT_LABELS[tender]}
-          isLoading={isSubmitting}
-          disabledReason={offlineReason}
-          onPress={submitForm}
-        />
-      }>
+      form={formStatus}
+      submitLabel={SUBMIT_LABELS[tender]}>
       <ChipGroup options={TENDER_OPTIONS} value={tender} onChange={setTender} />
       <FormTextField
         control={control}
@@ -79,8 +70,8 @@ export function RecordPaymentSheet({customer, onClose}: {customer: Customer; onC
         selectTextOnFocus
       />
       <FormTextField control={control} name="reference" label="Reference (optional)" hint="Shown on their statement." />
-      <Banner message={formError ?? failureMessage} />
+      <Banner message={failureMessage} />
       {cardSheet}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -15,18 +15,17 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useShop} from '../../../hooks/useSession';
 import {useGetStatementQuery, type Customer, type Statement} from '../../../services/api';
 import {createStatementPdf} from '../../../services/documents/statementPdf';
-import {LOCAL_DATE_FORMAT} from '../../../utils/dates';
+import {getPresetRange, PRESET_LABELS, type DateRange} from '../../../utils/dateRanges';
+import {getToday, LOCAL_DATE_FORMAT} from '../../../utils/dates';
 import {formatNumber} from '../../../utils/text';
 
 function getPresetPeriods(timeZone: string) {
-  const formatMonthStart = (monthsAgo: number) =>
-    moment.tz(timeZone).subtract(monthsAgo, 'months').startOf('month').format(LOCAL_DATE_FORMAT);
-  const today = moment.tz(timeZone).format(LOCAL_DATE_FORMAT);
-  const lastMonthEnd = moment.tz(timeZone).date(0).format(LOCAL_DATE_FORMAT);
+  const today = getToday(timeZone);
+  const quarterStart = moment.utc(today).subtract(2, 'months').startOf('month').format(LOCAL_DATE_FORMAT);
   return [
-    {label: 'This month', value: {from: formatMonthStart(0), to: today}},
-    {label: 'Last month', value: {from: formatMonthStart(1), to: lastMonthEnd}},
-    {label: '3 months', value: {from: formatMonthStart(2), to: today}},
+    {label: PRESET_LABELS.thisMonth, value: getPresetRange('thisMonth', today)},
+    {label: PRESET_LABELS.lastMonth, value: getPresetRange('lastMonth', today)},
+    {label: '3 months', value: {from: quarterStart, to: today}},
   ] as const;
 }
 
@@ -45,7 +44,7 @@ export function StatementSheet({customer, onClose}: {customer: Customer; onClose
   const shop = useShop();
   const {files} = useServices();
   const [presets] = useState(() => getPresetPeriods(shop.timeZone));
-  const [period, setPeriod] = useState<{from: string; to: string}>(presets[0].value);
+  const [period, setPeriod] = useState<DateRange>(presets[0].value);
   const isReversed = period.to < period.from;
   const statementQuery = useGetStatementQuery({id: customer.id, ...period}, {skip: isReversed});
   const statement = statementQuery.currentData;

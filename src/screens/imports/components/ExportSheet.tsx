@@ -1,4 +1,3 @@
-import moment from 'moment';
 import {useState} from 'react';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
@@ -10,7 +9,8 @@ import {Text} from '../../../components/Text';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useShop} from '../../../hooks/useSession';
-import {getToday, LOCAL_DATE_FORMAT} from '../../../utils/dates';
+import {getPresetRange} from '../../../utils/dateRanges';
+import {getToday} from '../../../utils/dates';
 import type {IconName} from '../../../components/Icon';
 import {useShareCsv} from '../useShareCsv';
 
@@ -26,7 +26,7 @@ export function ExportSheet({option, onClose}: {option: ExportOption; onClose: (
   const shareCsv = useShareCsv();
   const offlineReason = useOfflineReason();
   const today = getToday(useShop().timeZone);
-  const [from, setFrom] = useState(moment(today).startOf('month').format(LOCAL_DATE_FORMAT));
+  const [from, setFrom] = useState(getPresetRange('thisMonth', today).from);
   const [to, setTo] = useState(today);
   const [isAllTime, setIsAllTime] = useState(!option.hasPeriod);
   const periodError = !isAllTime && to < from ? 'Choose a day on or after the first.' : undefined;

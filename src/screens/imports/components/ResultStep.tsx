@@ -19,8 +19,8 @@ interface ResultStepProps {
 
 export function ResultStep({job, onChooseFile, onDone}: ResultStepProps) {
   const offlineReason = useOfflineReason();
-  const choosing = useAsyncAction(onChooseFile);
-  const finishing = useAsyncAction(onDone);
+  const chooseAction = useAsyncAction(onChooseFile);
+  const doneAction = useAsyncAction(onDone);
   const {noun, doneLabel} = IMPORT_WORDING[job.kind];
   const hasRefusedRows = job.refusedCount > 0;
   return (
@@ -52,16 +52,16 @@ export function ResultStep({job, onChooseFile, onDone}: ResultStepProps) {
       <View className="gap-3">
         <Button
           label={doneLabel}
-          isLoading={finishing.isRunning}
+          isLoading={doneAction.isRunning}
           disabledReason={offlineReason}
-          onPress={finishing.runAction}
+          onPress={doneAction.runAction}
         />
         <Button
           variant="secondary"
           label="Import another file"
-          isLoading={choosing.isRunning}
+          isLoading={chooseAction.isRunning}
           isDisabled={Boolean(offlineReason)}
-          onPress={choosing.runAction}
+          onPress={chooseAction.runAction}
         />
       </View>
     </FormLayout>

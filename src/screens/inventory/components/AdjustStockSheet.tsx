@@ -1,13 +1,10 @@
 import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {FormSelectField, FormTextField} from '../../../components/form/FormFields';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {createOptions} from '../../../components/form/SelectField';
-import {Sheet} from '../../../components/Sheet';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useClientId} from '../../../hooks/useClientId';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useToast} from '../../../hooks/useToast';
 import {useAdjustStockMutation, type Title} from '../../../services/api';
 import {createIntegerSchema, createTextSchema} from '../../../utils/fieldSchemas';
@@ -32,9 +29,8 @@ const formSchema = z.object({
 export function AdjustStockSheet({title, onClose}: {title: Title; onClose: () => void}) {
   const clientId = useClientId();
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const [adjustStock] = useAdjustStockMutation();
-  const {control, submitForm, isSubmitting, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: formSchema,
     defaultValues: {direction: title.onHand > 0 ? 'remove' : 'add', qty: '1', reason: '', note: ''},
     async onSubmit({direction, qty, reason, note}) {
@@ -45,18 +41,16 @@ export function AdjustStockSheet({title, onClose}: {title: Title; onClose: () =>
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title="Adjust stock"
       subtitle={`${title.onHand} on hand · ${title.title}`}
       onClose={onClose}
-      footer={
-        <Button label="Save adjustment" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-      }>
+      form={formStatus}
+      submitLabel="Save adjustment">
       <FormSelectField control={control} name="direction" label="Change" options={DIRECTION_OPTIONS} />
       <FormTextField control={control} name="qty" kind="integer" label="Copies" selectTextOnFocus />
       <FormSelectField control={control} name="reason" label="Reason" options={REASON_OPTIONS} />
       <FormTextField control={control} name="note" label="Note (optional)" />
-      <Banner message={formError} />
-    </Sheet>
+    </FormSheet>
   );
 }

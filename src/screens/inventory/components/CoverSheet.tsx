@@ -16,7 +16,7 @@ import type {PickedFile} from '../../../platform/Files';
 import {useDeleteCoverMutation, useUploadCoverMutation, type Title} from '../../../services/api';
 import {createFileBody} from '../../../services/api/createFileBody';
 
-const INLINE = {errorDisplay: 'inline'} as const;
+const INLINE_ERROR_OPTIONS = {errorDisplay: 'inline'} as const;
 
 interface PhotoSheetProps {
   onCapture: (photo: PickedFile) => Promise<void>;
@@ -28,7 +28,7 @@ function PhotoSheet({onCapture, onClose}: PhotoSheetProps) {
   const [capture, setCapture] = useState<PhotoCapture | null>(null);
   const {runAction, isRunning, errorMessage} = useAsyncAction(async () => {
     if (capture) await onCapture(await capture.takePhoto());
-  }, INLINE);
+  }, INLINE_ERROR_OPTIONS);
   return (
     <Sheet
       hasList
@@ -67,18 +67,18 @@ export function CoverSheet({title, onClose}: {title: Title; onClose: () => void}
     onClose();
   }
 
-  const chooseFile = useAsyncAction(async () => {
+  const chooseAction = useAsyncAction(async () => {
     const file = await files.pickFile('image');
     const exceedsLimit = (file?.size ?? 0) > MAX_COVER_MEGABYTES * 1_000_000;
     setIsTooLarge(exceedsLimit);
     if (file && !exceedsLimit) await saveCover(file);
-  }, INLINE);
+  }, INLINE_ERROR_OPTIONS);
 
-  const removeCover = useAsyncAction(async () => {
+  const removeAction = useAsyncAction(async () => {
     await deleteCover({id: title.id}).unwrap();
     showToast('Picture removed');
     onClose();
-  }, INLINE);
+  }, INLINE_ERROR_OPTIONS);
 
   return (
     <Sheet title="Cover" subtitle={title.title} onClose={onClose}>
@@ -92,7 +92,7 @@ export function CoverSheet({title, onClose}: {title: Title; onClose: () => void}
         message={
           isTooLarge
             ? `That picture is over ${MAX_COVER_MEGABYTES} MB. Choose a smaller one.`
-            : (chooseFile.errorMessage ?? removeCover.errorMessage)
+            : (chooseAction.errorMessage ?? removeAction.errorMessage)
         }
       />
       <View className="flex-row gap-3">
@@ -108,18 +108,18 @@ export function CoverSheet({title, onClose}: {title: Title; onClose: () => void}
           className="flex-1"
           icon="image-outline"
           label="Choose a file"
-          isLoading={chooseFile.isRunning}
+          isLoading={chooseAction.isRunning}
           disabledReason={offlineReason}
-          onPress={chooseFile.runAction}
+          onPress={chooseAction.runAction}
         />
       </View>
       {title.coverId && (
         <Button
           variant="ghost"
           label="Remove picture"
-          isLoading={removeCover.isRunning}
+          isLoading={removeAction.isRunning}
           isDisabled={Boolean(offlineReason)}
-          onPress={removeCover.runAction}
+          onPress={removeAction.runAction}
         />
       )}
       {isCameraOpen && <PhotoSheet onCapture={saveCover} onClose={() => setIsCameraOpen(false)} />}

@@ -1,9 +1,8 @@
-import {FlatList, View} from 'react-native';
+import {View} from 'react-native';
 import {Banner} from '../../../components/Banner';
-import {ErrorState} from '../../../components/ErrorState';
+import {HistoryList} from '../../../components/HistoryList';
 import {QueryView} from '../../../components/QueryView';
 import {SectionLabel} from '../../../components/SectionLabel';
-import {Skeleton} from '../../../components/Skeleton';
 import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
 import {useLayout} from '../../../hooks/useLayout';
@@ -57,28 +56,14 @@ export function TitleDetail({titleId}: {titleId: string}) {
   const titleQuery = useGetTitleQuery({id: titleId});
   const movementsQuery = useMovementPages({id: titleId});
 
-  function renderNoMovements(title: Title) {
-    if (movementsQuery.error) return <ErrorState error={movementsQuery.error} onRetry={movementsQuery.refetch} />;
-    if (!movementsQuery.items) return <Skeleton rowCount={2} />;
-    return (
-      <Text color="textSecondary">
-        {title.trackStock ? 'No stock has moved yet.' : 'Stock isn’t counted for this item.'}
-      </Text>
-    );
-  }
-
   return (
     <QueryView query={titleQuery}>
       {title => (
-        <FlatList
-          data={movementsQuery.items}
-          keyExtractor={movement => movement.id}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="p-6"
-          onEndReached={movementsQuery.loadMore}
-          ListHeaderComponent={<TitleOverview title={title} />}
-          ListEmptyComponent={renderNoMovements(title)}
-          renderItem={({item}) => <MovementRow movement={item} />}
+        <HistoryList
+          query={movementsQuery}
+          header={<TitleOverview title={title} />}
+          emptyMessage={title.trackStock ? 'No stock has moved yet.' : 'Stock isn’t counted for this item.'}
+          renderRow={movement => <MovementRow movement={movement} />}
         />
       )}
     </QueryView>

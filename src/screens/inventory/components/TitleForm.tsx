@@ -1,20 +1,17 @@
 import {useWatch} from 'react-hook-form';
 import {FORMAT_LABELS} from '#domain/stock';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
+import {MANAGER_ONLY_HINT} from '../../../components/form/FieldFrame';
 import {FormSelectField, FormSwitchField, FormTextField} from '../../../components/form/FormFields';
-import {FieldRow, FormLayout, FormSection} from '../../../components/form/FormLayout';
+import {FieldRow, FormSection} from '../../../components/form/FormLayout';
+import {FormPage} from '../../../components/form/FormPage';
 import {createOptions} from '../../../components/form/SelectField';
-import {UnsavedChangesGuard} from '../../../components/form/UnsavedChangesGuard';
 import {useAppForm} from '../../../hooks/useAppForm';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {usePermission, useShop} from '../../../hooks/useSession';
 import {createTitleFormSchema, type TitleFormInput, type TitleFormOutput} from '../titleForm';
 import {PreferredSupplierField} from './PreferredSupplierField';
 import {ReferenceFill} from './ReferenceFill';
 
 const FORMAT_OPTIONS = createOptions(FORMAT_LABELS);
-const MANAGER_ONLY_HINT = 'Only a manager can change this.';
 
 interface TitleFormProps {
   isNew: boolean;
@@ -24,10 +21,9 @@ interface TitleFormProps {
 
 export function TitleForm({isNew, defaultValues, onSubmit}: TitleFormProps) {
   const {currency, taxRatePct} = useShop();
-  const offlineReason = useOfflineReason();
   const isPriceLocked = !usePermission('prices:write') && !isNew;
   const isWebLocked = !usePermission('website:write');
-  const {form, control, submitForm, isSubmitting, hasUnsavedChanges, formError} = useAppForm({
+  const {form, control, ...formStatus} = useAppForm({
     schema: createTitleFormSchema(currency),
     defaultValues,
     onSubmit,
@@ -36,13 +32,7 @@ export function TitleForm({isNew, defaultValues, onSubmit}: TitleFormProps) {
   const priceFieldProps = {control, kind: 'decimal', readOnly: isPriceLocked} as const;
 
   return (
-    <FormLayout
-      footer={
-        <>
-          <Banner message={formError} />
-          <Button label="Save title" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-        </>
-      }>
+    <FormPage form={formStatus} submitLabel="Save title">
       {isNew && <ReferenceFill form={form} />}
       <FormSection title="The book">
         <FormTextField control={control} name="title" kind="name" label="Title" />
@@ -128,7 +118,6 @@ export function TitleForm({isNew, defaultValues, onSubmit}: TitleFormProps) {
         />
         <FormTextField control={control} name="description" kind="multiline" label="Description" />
       </FormSection>
-      <UnsavedChangesGuard isActive={hasUnsavedChanges} />
-    </FormLayout>
+    </FormPage>
   );
 }

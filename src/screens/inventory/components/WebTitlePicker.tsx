@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {BookCover} from '../../../components/BookCover';
 import {Button} from '../../../components/Button';
+import {CheckboxIcon} from '../../../components/CheckboxIcon';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {PagedList} from '../../../components/PagedList';
 import {Text} from '../../../components/Text';
@@ -22,11 +22,7 @@ function SelectableTitleRow({title, isSelected, onPress}: {title: Title; isSelec
       subtitle={joinDetails(title.author, title.location)}
       leading={
         <>
-          <Icon
-            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            size={24}
-            color={isSelected ? 'primaryText' : 'textSecondary'}
-          />
+          <CheckboxIcon isChecked={isSelected} />
           <BookCover book={title} />
         </>
       }

@@ -1,6 +1,6 @@
 import {ScrollView, View} from 'react-native';
-import {Badge} from '../../../components/Badge';
 import {Banner} from '../../../components/Banner';
+import {DetailHeading} from '../../../components/DetailHeading';
 import {QueryView} from '../../../components/QueryView';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {DETAIL_CONTENT_CLASS} from '../../../components/shell/ListDetailScreen';
@@ -36,17 +36,15 @@ function WebOrderContent({order}: {order: WebOrder}) {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={DETAIL_CONTENT_CLASS}>
-        <View className="gap-1">
-          <View className="flex-row items-center gap-3">
-            <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
-              {order.shopperName}
-            </Text>
-            <Badge {...STATUS_BADGES[order.status]} />
-          </View>
-          <Text color="textSecondary">
-            {joinDetails(`Order ${order.number}`, getFulfilmentLabel(order), formatRelativeTime(order.createdAt))}
-          </Text>
-        </View>
+        <DetailHeading
+          title={order.shopperName}
+          subtitle={joinDetails(
+            `Order ${order.number}`,
+            getFulfilmentLabel(order),
+            formatRelativeTime(order.createdAt),
+          )}
+          badge={STATUS_BADGES[order.status]}
+        />
         <PaymentProblems order={order} />
         <Banner tone="neutral" icon="information-outline" message={getStatusNote(order, formatDate)} />
         <Banner tone="warning" icon="message-text-outline" message={order.note} />

@@ -3,6 +3,7 @@ import {LIMITS} from '#domain/limits';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/form/FormFields';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useAppForm} from '../../../hooks/useAppForm';
@@ -22,9 +23,8 @@ const cancelFormSchema = z.object({note: createTextSchema(LIMITS.noteLength)});
 
 export function ShipOrderSheet({order, onClose}: OrderSheetProps) {
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const [markShipped] = useMarkWebOrderShippedMutation();
-  const {control, submitForm, isSubmitting, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: shipFormSchema,
     defaultValues: {tracking: ''},
     async onSubmit(shipWebOrderBody) {
@@ -34,13 +34,12 @@ export function ShipOrderSheet({order, onClose}: OrderSheetProps) {
     },
   });
   return (
-    <Sheet
+    <FormSheet
       title={`Ship order ${order.number}`}
       subtitle={order.shopperName}
       onClose={onClose}
-      footer={
-        <Button label="Mark shipped" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-      }>
+      form={formStatus}
+      submitLabel="Mark shipped">
       <FormTextField
         control={control}
         name="tracking"
@@ -49,8 +48,7 @@ export function ShipOrderSheet({order, onClose}: OrderSheetProps) {
         autoCorrect={false}
         autoFocus
       />
-      <Banner message={formError} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

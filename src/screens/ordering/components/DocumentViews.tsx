@@ -1,18 +1,17 @@
 import type {ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
-import {Badge} from '../../../components/Badge';
+import {Badge, type StatusBadge} from '../../../components/Badge';
 import {BookCover} from '../../../components/BookCover';
+import {DetailHeading} from '../../../components/DetailHeading';
 import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
 import {Money} from '../../../components/Money';
 import {SectionLabel} from '../../../components/SectionLabel';
-import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import type {LineTitle} from '../../../services/api';
 import {formatCount, joinDetails} from '../../../utils/text';
-import type {StatusBadge} from '../orderingText';
 
 interface DocumentRowProps {
   icon: IconName;
@@ -62,15 +61,7 @@ export function DocumentDetail<Line extends {title: LineTitle; unitCost: number}
       contentContainerClassName="p-6"
       ListHeaderComponent={
         <View className="gap-4 pb-1">
-          <View className="gap-1">
-            <View className="flex-row items-center justify-between gap-3">
-              <Text role="heading" variant="title" className="shrink">
-                {heading}
-              </Text>
-              <Badge {...badge} />
-            </View>
-            <Text color="textSecondary">{subheading}</Text>
-          </View>
+          <DetailHeading title={heading} subtitle={subheading} badge={badge} />
           {children}
           <SectionLabel label={formatCount(lines.length, 'title')} />
         </View>

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Pressable, View} from 'react-native';
 import {LIMITS} from '#domain/limits';
-import {Badge} from '../../../components/Badge';
+import {Badge, type StatusBadge} from '../../../components/Badge';
 import {BookCover} from '../../../components/BookCover';
 import {Icon} from '../../../components/Icon';
 import {KeypadSheet} from '../../../components/KeypadSheet';
@@ -9,7 +9,6 @@ import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
-import type {StatusBadge} from '../orderingText';
 import type {DraftLine} from './draftLines';
 import type {Draft} from './useDraftLines';
 

@@ -1,6 +1,6 @@
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {formatCopies} from '../orderingText';
+import {formatCopies} from '../../../utils/text';
 import type {Draft} from './useDraftLines';
 
 /** Confirms the last scan or search, whose line may be off screen. */

@@ -6,8 +6,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import type {DeliveryResult, SpecialOrder} from '../../../services/api';
-import {joinDetails} from '../../../utils/text';
-import {formatCopies} from '../orderingText';
+import {formatCopies, joinDetails} from '../../../utils/text';
 
 function describeNextStep({status, qty, reservedQty, email, phone}: SpecialOrder): string {
   if (status === 'waiting') return `${qty - reservedQty} more to come`;

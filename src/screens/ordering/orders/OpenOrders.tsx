@@ -5,8 +5,7 @@ import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useListOpenOrderLinesQuery} from '../../../services/api';
-import {formatNumber, joinDetails} from '../../../utils/text';
-import {formatCopies} from '../orderingText';
+import {formatCopies, formatNumber, joinDetails} from '../../../utils/text';
 
 export function OnOrderTile({titleId}: {titleId: string}) {
   const sentLines = useListOpenOrderLinesQuery({id: titleId}).currentData?.items.filter(

@@ -6,7 +6,7 @@ import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useCancelPurchaseOrderMutation, useClosePurchaseOrderMutation, type PurchaseOrder} from '../../../services/api';
-import {formatCopies} from '../orderingText';
+import {formatCopies} from '../../../utils/text';
 import {SendOrderSheet} from './SendOrderSheet';
 
 export function OrderActions({order}: {order: PurchaseOrder}) {

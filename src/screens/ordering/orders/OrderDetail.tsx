@@ -9,9 +9,9 @@ import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useShop} from '../../../hooks/useSession';
 import {useGetPurchaseOrderQuery, type PurchaseOrder, type PurchaseOrderLine} from '../../../services/api';
-import {formatNumber, joinDetails} from '../../../utils/text';
+import {formatCopies, formatNumber, joinDetails} from '../../../utils/text';
 import {DocumentDetail} from '../components/DocumentViews';
-import {formatCopies, getOrderBadge} from '../orderingText';
+import {getOrderBadge} from '../orderingText';
 import {OrderActions} from './OrderActions';
 
 function LineQty({line: {qtyOrdered, qtyReceived}, hasDeliveries}: {line: PurchaseOrderLine; hasDeliveries: boolean}) {

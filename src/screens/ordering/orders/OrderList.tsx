@@ -8,10 +8,10 @@ import {useLayout} from '../../../hooks/useLayout';
 import {useShop} from '../../../hooks/useSession';
 import {api} from '../../../services/api';
 import {createPagedQuery} from '../../../services/api/createPagedQuery';
-import {joinDetails} from '../../../utils/text';
+import {formatCopies, joinDetails} from '../../../utils/text';
 import {DocumentRow} from '../components/DocumentViews';
 import {ListFilters, NoMatchesState, useListFilters, type SelectionProps} from '../components/ListFilters';
-import {formatCopies, getOrderBadge, listStatusOptions, ORDER_BADGES} from '../orderingText';
+import {getOrderBadge, listStatusOptions, ORDER_BADGES} from '../orderingText';
 
 const STATUS_OPTIONS = listStatusOptions(ORDER_BADGES);
 

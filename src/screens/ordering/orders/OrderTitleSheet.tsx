@@ -16,8 +16,8 @@ import {
   type Title,
 } from '../../../services/api';
 import {createIntegerSchema} from '../../../utils/fieldSchemas';
+import {formatCopies} from '../../../utils/text';
 import {SupplierField, supplierIdSchema} from '../components/SupplierField';
-import {formatCopies} from '../orderingText';
 import {OpenOrderList} from './OpenOrders';
 
 const formSchema = z.object({supplierId: supplierIdSchema, qtyOrdered: createIntegerSchema(1, LIMITS.qty)});

@@ -25,13 +25,12 @@ import {
 } from '../../../services/api';
 import {parseApiError} from '../../../services/api/apiError';
 import {createTextSchema} from '../../../utils/fieldSchemas';
-import {joinDetails} from '../../../utils/text';
+import {formatCopies, joinDetails} from '../../../utils/text';
 import {SupplierField, supplierIdSchema} from '../components/SupplierField';
 import type {LineDescription} from '../lineEditor/DraftLineRow';
 import {listRequestLines, type DraftLine} from '../lineEditor/draftLines';
 import {LineEditor} from '../lineEditor/LineEditor';
 import {useDraftLines} from '../lineEditor/useDraftLines';
-import {formatCopies} from '../orderingText';
 import {DeliveryResultSheet} from './DeliveryResultSheet';
 
 const formSchema = z.object({

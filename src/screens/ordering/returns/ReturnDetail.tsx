@@ -13,9 +13,9 @@ import {useShop} from '../../../hooks/useSession';
 import {useShareFile} from '../../../hooks/useShareFile';
 import {useCancelSupplierReturnMutation, useGetSupplierReturnQuery, type SupplierReturn} from '../../../services/api';
 import {createReturnsNotePdf} from '../../../services/documents/supplierDocuments';
-import {joinDetails} from '../../../utils/text';
+import {formatCopies, joinDetails} from '../../../utils/text';
 import {DocumentDetail} from '../components/DocumentViews';
-import {formatCopies, RETURN_BADGES} from '../orderingText';
+import {RETURN_BADGES} from '../orderingText';
 import {CreditSheet, ShipReturnSheet} from './ReturnSheets';
 
 function ReturnActions({supplierReturn}: {supplierReturn: SupplierReturn}) {

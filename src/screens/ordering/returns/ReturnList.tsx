@@ -7,10 +7,10 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import {api} from '../../../services/api';
 import {createPagedQuery} from '../../../services/api/createPagedQuery';
-import {joinDetails} from '../../../utils/text';
+import {formatCopies, joinDetails} from '../../../utils/text';
 import {DocumentRow} from '../components/DocumentViews';
 import {ListFilters, NoMatchesState, useListFilters, type SelectionProps} from '../components/ListFilters';
-import {formatCopies, listStatusOptions, RETURN_BADGES} from '../orderingText';
+import {listStatusOptions, RETURN_BADGES} from '../orderingText';
 
 const STATUS_OPTIONS = listStatusOptions(RETURN_BADGES);
 

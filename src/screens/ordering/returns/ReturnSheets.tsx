@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
 import {formatDecimal} from '#domain/money';
 import {FormSwitchField, FormTextField} from '../../../components/form/FormFields';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {Text} from '../../../components/Text';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -13,8 +14,7 @@ import {
   type SupplierReturn,
 } from '../../../services/api';
 import {createMoneySchema, createTextSchema} from '../../../utils/fieldSchemas';
-import {FormSheet} from '../components/FormSheet';
-import {formatCopies} from '../orderingText';
+import {formatCopies} from '../../../utils/text';
 
 interface ReturnSheetProps {
   supplierReturn: SupplierReturn;

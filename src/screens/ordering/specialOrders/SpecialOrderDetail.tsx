@@ -25,8 +25,8 @@ import {
   useReserveSpecialOrderMutation,
   type SpecialOrder,
 } from '../../../services/api';
-import {joinDetails} from '../../../utils/text';
-import {formatCopies, SPECIAL_ORDER_BADGES} from '../orderingText';
+import {formatCopies, joinDetails} from '../../../utils/text';
+import {SPECIAL_ORDER_BADGES} from '../orderingText';
 import {OpenOrderList} from '../orders/OpenOrders';
 import {useCollectOrder} from './useCollectOrder';
 

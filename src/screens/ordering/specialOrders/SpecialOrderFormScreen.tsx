@@ -3,24 +3,22 @@ import {useController} from 'react-hook-form';
 import {z} from 'zod';
 import {normalizeIsbn} from '#domain/barcodes';
 import {LIMITS} from '#domain/limits';
-import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {CustomerPickerSheet} from '../../../components/CustomerPickerSheet';
 import {FormTextField} from '../../../components/form/FormFields';
-import {FieldRow, FormLayout, FormSection} from '../../../components/form/FormLayout';
+import {FieldRow, FormSection} from '../../../components/form/FormLayout';
+import {FormPage} from '../../../components/form/FormPage';
 import {PressableField} from '../../../components/form/PressableField';
-import {UnsavedChangesGuard} from '../../../components/form/UnsavedChangesGuard';
 import {Screen} from '../../../components/shell/Screen';
 import {TitlePickerSheet} from '../../../components/TitlePickerSheet';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useCatalogue} from '../../../hooks/useCatalogue';
 import {useClientId} from '../../../hooks/useClientId';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useToast} from '../../../hooks/useToast';
 import type {RouteProps} from '../../../navigation/types';
 import {useCreateSpecialOrderMutation, type Customer} from '../../../services/api';
-import {allowBlank, createIntegerSchema, createTextSchema, emailSchema} from '../../../utils/fieldSchemas';
+import {createIntegerSchema, createTextSchema, optionalEmailSchema} from '../../../utils/fieldSchemas';
 import {joinDetails} from '../../../utils/text';
 import {OpenOrderList} from '../orders/OpenOrders';
 
@@ -29,7 +27,7 @@ const formSchema = z
     titleId: z.string().min(1, 'Choose the book.'),
     qty: createIntegerSchema(1, LIMITS.qty),
     name: createTextSchema(LIMITS.nameLength, 'Enter the customer’s name.'),
-    email: allowBlank(emailSchema).transform(email => email ?? ''),
+    email: optionalEmailSchema,
     phone: createTextSchema(LIMITS.shortTextLength),
     note: createTextSchema(LIMITS.noteLength),
   })
@@ -41,14 +39,13 @@ const formSchema = z
 export function SpecialOrderFormScreen({navigation, route}: RouteProps<'SpecialOrderForm'>) {
   const clientId = useClientId();
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const {formatMoney} = useFormatters();
   const {index} = useCatalogue();
   const [createOrder] = useCreateSpecialOrderMutation();
   const [customer, setCustomer] = useState<Customer>();
   const [openSheet, setOpenSheet] = useState<'title' | 'customer' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const {form, control, submitForm, isSubmitting, hasUnsavedChanges, formError} = useAppForm({
+  const {form, control, ...formStatus} = useAppForm({
     schema: formSchema,
     defaultValues: {titleId: route.params?.titleId ?? '', qty: '1', name: '', email: '', phone: '', note: ''},
     async onSubmit(fields) {
@@ -81,18 +78,7 @@ export function SpecialOrderFormScreen({navigation, route}: RouteProps<'SpecialO
 
   return (
     <Screen title="Order for a customer" onBack={() => navigation.goBack()}>
-      <FormLayout
-        footer={
-          <>
-            <Banner message={formError} />
-            <Button
-              label="Save special order"
-              isLoading={isSubmitting}
-              disabledReason={offlineReason}
-              onPress={submitForm}
-            />
-          </>
-        }>
+      <FormPage form={formStatus} submitLabel="Save special order">
         <FormSection title="The book">
           <PressableField
             label="Title"
@@ -126,8 +112,7 @@ export function SpecialOrderFormScreen({navigation, route}: RouteProps<'SpecialO
             <FormTextField control={control} name="phone" kind="phone" label="Phone" />
           </FieldRow>
         </FormSection>
-      </FormLayout>
-      <UnsavedChangesGuard isActive={hasUnsavedChanges} />
+      </FormPage>
       {openSheet === 'title' && (
         <TitlePickerSheet
           isTrackedOnly

@@ -10,9 +10,9 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import {api, type SpecialOrder} from '../../../services/api';
 import {createPagedQuery} from '../../../services/api/createPagedQuery';
-import {joinDetails} from '../../../utils/text';
+import {formatCopies, joinDetails} from '../../../utils/text';
 import {ListFilters, NoMatchesState, useListFilters, type SelectionProps} from '../components/ListFilters';
-import {formatCopies, listStatusOptions, SPECIAL_ORDER_BADGES} from '../orderingText';
+import {listStatusOptions, SPECIAL_ORDER_BADGES} from '../orderingText';
 
 const STATUS_OPTIONS = listStatusOptions(SPECIAL_ORDER_BADGES);
 

@@ -13,8 +13,8 @@ import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePermission, useShop} from '../../../hooks/useSession';
 import {useGetSupplierQuery, useListPurchaseOrdersQuery, type Supplier} from '../../../services/api';
-import {formatCount, joinDetails} from '../../../utils/text';
-import {formatCopies, getOrderBadge} from '../orderingText';
+import {formatCopies, formatCount, joinDetails} from '../../../utils/text';
+import {getOrderBadge} from '../orderingText';
 import {SupplierSheet} from './SupplierSheet';
 
 const RECENT_ORDER_COUNT = 10;

@@ -3,6 +3,7 @@ import {LIMITS} from '#domain/limits';
 import {MAX_LEAD_DAYS} from '#domain/ordering';
 import {FormTextField} from '../../../components/form/FormFields';
 import {FieldRow} from '../../../components/form/FormLayout';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useClientId} from '../../../hooks/useClientId';
 import {useToast} from '../../../hooks/useToast';
@@ -11,14 +12,13 @@ import {
   allowBlank,
   createIntegerSchema,
   createTextSchema,
-  emailSchema,
+  optionalEmailSchema,
   percentSchema,
 } from '../../../utils/fieldSchemas';
-import {FormSheet} from '../components/FormSheet';
 
 const formSchema = z.object({
   name: createTextSchema(LIMITS.nameLength, 'Enter the supplier’s name.'),
-  email: allowBlank(emailSchema).transform(email => email ?? ''),
+  email: optionalEmailSchema,
   accountRef: createTextSchema(LIMITS.shortTextLength),
   leadDays: allowBlank(createIntegerSchema(0, MAX_LEAD_DAYS)).transform(days => days ?? 0),
   discountPct: allowBlank(percentSchema).transform(percent => percent ?? 0),

@@ -1,9 +1,9 @@
 import {scaleAmount, sumBy} from '#domain/money';
-import {getComparisonRange, type DateRange} from '../../../features/reports/dateRanges';
 import {sumTakings} from '../../../features/reports/takingsPeriods';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useGetSalesSummaryQuery, useGetStockValueReportQuery, useGetTakingsReportQuery} from '../../../services/api';
-import {formatCount, formatNumber} from '../../../utils/text';
+import {getComparisonRange, type DateRange} from '../../../utils/dateRanges';
+import {formatCopies, formatCount, formatNumber} from '../../../utils/text';
 import {FRESH_QUERY_OPTIONS} from '../reportTypes';
 import {StatCards} from './StatCards';
 
@@ -46,13 +46,7 @@ export function OverviewStats({range, takings}: {range: DateRange; takings: numb
           icon: 'bookshelf',
           label: 'Stock at cost',
           value: stockRows && formatMoney(sumBy(stockRows, row => row.costValue)),
-          note:
-            stockRows &&
-            formatCount(
-              sumBy(stockRows, row => row.copyCount),
-              'copy',
-              'copies',
-            ),
+          note: stockRows && formatCopies(sumBy(stockRows, row => row.copyCount)),
         },
       ]}
     />

@@ -5,9 +5,9 @@ import {Chip} from '../../../components/Chip';
 import {DateField} from '../../../components/form/DateField';
 import {createOptions} from '../../../components/form/SelectField';
 import {Sheet} from '../../../components/Sheet';
-import {formatRange, getPresetRange, PRESET_LABELS, type DateRange} from '../../../features/reports/dateRanges';
 import {useLayout} from '../../../hooks/useLayout';
 import {useShop} from '../../../hooks/useSession';
+import {formatRange, getPresetRange, PRESET_LABELS, type DateRange} from '../../../utils/dateRanges';
 import {getToday} from '../../../utils/dates';
 
 const PRESET_OPTIONS = createOptions(PRESET_LABELS);

@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {BookCover} from '../../../components/BookCover';
 import {Button} from '../../../components/Button';
+import {CheckboxIcon} from '../../../components/CheckboxIcon';
 import {EmptyState} from '../../../components/EmptyState';
-import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {Money} from '../../../components/Money';
 import {PagedList} from '../../../components/PagedList';
@@ -12,7 +12,7 @@ import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {api} from '../../../services/api';
 import {createPagedQuery} from '../../../services/api/createPagedQuery';
-import {formatCount, joinDetails} from '../../../utils/text';
+import {formatCopies, formatCount, joinDetails} from '../../../utils/text';
 import type {ReportProps} from '../reportTypes';
 
 const useSlowStockPages = createPagedQuery(api.endpoints.listSlowStock, ['Reports', 'SupplierReturns']);
@@ -65,11 +65,7 @@ export function SlowStockReport({slowSince}: ReportProps) {
               )}
               leading={
                 <>
-                  <Icon
-                    name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                    size={24}
-                    color={isSelected ? 'primaryText' : 'textSecondary'}
-                  />
+                  <CheckboxIcon isChecked={isSelected} />
                   <BookCover book={row} width={34} />
                 </>
               }
@@ -77,7 +73,7 @@ export function SlowStockReport({slowSince}: ReportProps) {
                 <View className="items-end">
                   <Money amount={row.costValue} variant="bodyStrong" />
                   <Text variant="footnote" color="textSecondary">
-                    {formatCount(row.availableQty, 'copy', 'copies')}
+                    {formatCopies(row.availableQty)}
                   </Text>
                 </View>
               }

@@ -1,5 +1,6 @@
 import {ScrollView, View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {DetailHeading} from '../../../components/DetailHeading';
 import {FormLayout} from '../../../components/form/FormLayout';
 import {UnsavedChangesGuard} from '../../../components/form/UnsavedChangesGuard';
 import {HardwareScanner} from '../../../components/scanner/HardwareScanner';
@@ -7,7 +8,6 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useLayout} from '../../../hooks/useLayout';
 import type {CreateReturnBody, SaleDetails} from '../../../services/api';
 import {formatCount, joinDetails} from '../../../utils/text';
-import {DetailHeading} from '../../sales/components/DetailHeading';
 import {getSaleName} from '../../sales/saleLabels';
 import {useReturnDraft} from '../useReturnDraft';
 import {ConfirmReturnButton} from './ConfirmReturnButton';

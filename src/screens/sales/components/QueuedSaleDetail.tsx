@@ -1,5 +1,6 @@
 import {ScrollView, View} from 'react-native';
 import {buildReceipt, type ReceiptSale} from '#domain/receipt';
+import {DetailHeading} from '../../../components/DetailHeading';
 import {ReceiptActions} from '../../../components/ReceiptActions';
 import {ReceiptCard} from '../../../components/ReceiptCard';
 import {SaleReceiptOptions} from '../../../components/receipts/SaleReceiptOptions';
@@ -7,7 +8,6 @@ import {DETAIL_CONTENT_CLASS} from '../../../components/shell/ListDetailScreen';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useShop} from '../../../hooks/useSession';
 import {getSaleName} from '../saleLabels';
-import {DetailHeading} from './DetailHeading';
 
 export function QueuedSaleDetail({sale}: {sale: ReceiptSale}) {
   const {formatDateTime} = useFormatters();

@@ -4,6 +4,7 @@ import {sumBy} from '#domain/money';
 import {buildReceipt} from '#domain/receipt';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {DetailHeading} from '../../../components/DetailHeading';
 import {QueryView} from '../../../components/QueryView';
 import {ReceiptActions} from '../../../components/ReceiptActions';
 import {ReceiptCard} from '../../../components/ReceiptCard';
@@ -18,7 +19,6 @@ import {useGetSaleDetailsQuery, type SaleDetails} from '../../../services/api';
 import {joinDetails} from '../../../utils/text';
 import {ReturnRow} from '../../returns/components/ReturnRow';
 import {getSaleBadge, getSaleName} from '../saleLabels';
-import {DetailHeading} from './DetailHeading';
 
 function SaleOverview({details: {sale, returns, customerEmail}}: {details: SaleDetails}) {
   const navigation = useNavigation();

@@ -1,10 +1,7 @@
 import type {Role} from '#domain/permissions';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {FormSelectField, FormTextField} from '../../../components/form/FormFields';
-import {Sheet} from '../../../components/Sheet';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {useAppForm} from '../../../hooks/useAppForm';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useStaff} from '../../../hooks/useSession';
 import {useToast} from '../../../hooks/useToast';
 import {useCreateStaffMutation} from '../../../services/api';
@@ -15,10 +12,9 @@ const formSchema = staffFormSchema.extend({email: emailSchema});
 
 export function AddStaffSheet({onClose}: {onClose: () => void}) {
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const roleOptions = getRoleOptions(useStaff().role);
   const [createStaff] = useCreateStaffMutation();
-  const {form, control, submitForm, isSubmitting, formError} = useAppForm({
+  const {form, control, ...formStatus} = useAppForm({
     schema: formSchema,
     defaultValues: {name: '', email: '', role: 'bookseller' as Role},
     async onSubmit(createStaffBody) {
@@ -28,12 +24,7 @@ export function AddStaffSheet({onClose}: {onClose: () => void}) {
     },
   });
   return (
-    <Sheet
-      title="Add a person"
-      onClose={onClose}
-      footer={
-        <Button label="Add to staff" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-      }>
+    <FormSheet title="Add a person" onClose={onClose} form={formStatus} submitLabel="Add to staff">
       <FormTextField control={control} name="name" kind="name" label="Name" autoFocus />
       <FormTextField control={control} name="email" kind="email" label="E-mail" hint="Their sign-in codes go here." />
       <FormSelectField
@@ -43,7 +34,6 @@ export function AddStaffSheet({onClose}: {onClose: () => void}) {
         options={roleOptions}
         hint={ROLE_DESCRIPTIONS[form.watch('role')]}
       />
-      <Banner message={formError} />
-    </Sheet>
+    </FormSheet>
   );
 }

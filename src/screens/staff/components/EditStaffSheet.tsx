@@ -5,10 +5,10 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {FormSelectField, FormTextField} from '../../../components/form/FormFields';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {Sheet} from '../../../components/Sheet';
 import {SetPinSheet} from '../../../components/shell/SetPinSheet';
 import {useAppForm} from '../../../hooks/useAppForm';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useStaff} from '../../../hooks/useSession';
 import {useToast} from '../../../hooks/useToast';
 import {useUpdateStaffMutation, type StaffListItem, type UpdateStaffBody} from '../../../services/api';
@@ -21,7 +21,6 @@ interface EditStaffSheetProps {
 
 function ManageStaffSheet({person, onClose}: EditStaffSheetProps) {
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const roleOptions = getRoleOptions(useStaff().role);
   const [updateStaff] = useUpdateStaffMutation();
   const [openSheet, setOpenSheet] = useState<'pin' | 'active'>();
@@ -34,7 +33,7 @@ function ManageStaffSheet({person, onClose}: EditStaffSheetProps) {
     onClose();
   }
 
-  const {form, control, submitForm, isSubmitting, formError} = useAppForm({
+  const {form, control, ...formStatus} = useAppForm({
     schema: staffFormSchema,
     defaultValues: {name: person.name, role: person.role},
     onSubmit: saveChanges,
@@ -43,11 +42,7 @@ function ManageStaffSheet({person, onClose}: EditStaffSheetProps) {
   const losesPin = person.hasPin && person.role === 'bookseller' && role !== 'bookseller';
 
   return (
-    <Sheet
-      title={person.name}
-      subtitle={person.email}
-      onClose={onClose}
-      footer={<Button label="Save" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />}>
+    <FormSheet title={person.name} subtitle={person.email} onClose={onClose} form={formStatus} submitLabel="Save">
       <FormTextField control={control} name="name" kind="name" label="Name" />
       <FormSelectField
         control={control}
@@ -74,7 +69,6 @@ function ManageStaffSheet({person, onClose}: EditStaffSheetProps) {
           onPress={() => setOpenSheet('active')}
         />
       </View>
-      <Banner message={formError} />
       {openSheet === 'pin' && <SetPinSheet staff={person} onClose={closeSheet} />}
       {openSheet === 'active' && (
         <ConfirmSheet
@@ -90,7 +84,7 @@ function ManageStaffSheet({person, onClose}: EditStaffSheetProps) {
           onClose={closeSheet}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

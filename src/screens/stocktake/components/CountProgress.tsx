@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {useGetStocktakeProgressQuery} from '../../../services/api';
-import {formatCount, formatNumber} from '../../../utils/text';
+import {formatCopies, formatCount, formatNumber} from '../../../utils/text';
 
 export function CountProgress({stocktakeId}: {stocktakeId: string}) {
   const {data: progress} = useGetStocktakeProgressQuery({id: stocktakeId});
@@ -16,7 +16,7 @@ export function CountProgress({stocktakeId}: {stocktakeId: string}) {
           {formatNumber(countedTitleCount)} of {formatCount(titleCount, 'title')} counted
         </Text>
         <Text color="textSecondary" isTabular>
-          {formatCount(countedCopyCount, 'copy', 'copies')}
+          {formatCopies(countedCopyCount)}
         </Text>
       </View>
       <ProgressBar label="Titles counted" fraction={countedTitleCount / Math.max(titleCount, 1)} />

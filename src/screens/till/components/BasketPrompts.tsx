@@ -9,14 +9,14 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useScanToBasket} from '../../../hooks/useScanToBasket';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import type {CatalogueTitle} from '../../../services/api';
-import {formatCount} from '../../../utils/text';
+import {formatCopies, formatCount} from '../../../utils/text';
 import {UnknownCodeSheet} from './UnknownCodeSheet';
 
 function getStockWarning(title: CatalogueTitle, availableQty: number): string {
   const stockText =
     availableQty === 0
       ? `${title.title} shows no copies to sell.`
-      : `${title.title} shows only ${formatCount(availableQty, 'copy', 'copies')} to sell.`;
+      : `${title.title} shows only ${formatCopies(availableQty)} to sell.`;
   return title.reserved > 0
     ? `${stockText} ${formatCount(title.reserved, 'copy is', 'copies are')} reserved for a customer. If they are collecting it, add it from Special orders or Online instead.`
     : `${stockText} If you sell it anyway, it is flagged for a stock check.`;

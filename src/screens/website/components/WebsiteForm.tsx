@@ -1,10 +1,7 @@
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {FormSwitchField, FormTextField} from '../../../components/form/FormFields';
-import {FormLayout, FormSection} from '../../../components/form/FormLayout';
-import {UnsavedChangesGuard} from '../../../components/form/UnsavedChangesGuard';
+import {FormSection} from '../../../components/form/FormLayout';
+import {FormPage} from '../../../components/form/FormPage';
 import {useAppForm} from '../../../hooks/useAppForm';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useShop} from '../../../hooks/useSession';
 import {useToast} from '../../../hooks/useToast';
 import {useUpdateWebsiteSettingsMutation, type WebsiteSettings} from '../../../services/api';
@@ -16,9 +13,8 @@ import {PublicAddress} from './PublicAddress';
 export function WebsiteForm({settings}: {settings: WebsiteSettings}) {
   const {currency} = useShop();
   const showToast = useToast();
-  const offlineReason = useOfflineReason();
   const [updateSettings] = useUpdateWebsiteSettingsMutation();
-  const {control, submitForm, isSubmitting, hasUnsavedChanges, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: createWebsiteFormSchema(currency),
     defaultValues: convertSettingsToInput(settings, currency),
     async onSubmit(updateWebsiteSettingsBody) {
@@ -28,13 +24,7 @@ export function WebsiteForm({settings}: {settings: WebsiteSettings}) {
   });
 
   return (
-    <FormLayout
-      footer={
-        <>
-          <Banner message={formError} />
-          <Button label="Save" isLoading={isSubmitting} disabledReason={offlineReason} onPress={submitForm} />
-        </>
-      }>
+    <FormPage form={formStatus} submitLabel="Save">
       <FormSection title="Your website">
         <FormSwitchField
           control={control}
@@ -55,7 +45,6 @@ export function WebsiteForm({settings}: {settings: WebsiteSettings}) {
         <FormTextField control={control} name="terms" kind="multiline" label="Terms" />
         <FormTextField control={control} name="privacy" kind="multiline" label="Privacy" />
       </FormSection>
-      <UnsavedChangesGuard isActive={hasUnsavedChanges} />
-    </FormLayout>
+    </FormPage>
   );
 }

@@ -1,17 +1,9 @@
 import {useState, type ReactNode} from 'react';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {DiscardChangesSheet} from '../../../components/form/DiscardChangesSheet';
-import {Sheet} from '../../../components/Sheet';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
-
-/** The part of `useAppForm`'s result that does not depend on the form's fields. */
-export interface FormStatus {
-  submitForm: () => unknown;
-  isSubmitting: boolean;
-  hasUnsavedChanges: boolean;
-  formError?: string;
-}
+import type {FormStatus} from '../../hooks/useAppForm';
+import {Banner} from '../Banner';
+import {Sheet} from '../Sheet';
+import {DiscardChangesSheet} from './DiscardChangesSheet';
+import {SubmitButton} from './SubmitButton';
 
 interface FormSheetProps {
   title: string;
@@ -24,19 +16,11 @@ interface FormSheetProps {
 
 /** A sheet whose form needs the server, and which asks before it discards typed text. */
 export function FormSheet({form, submitLabel, onClose, children, ...sheetProps}: FormSheetProps) {
-  const offlineReason = useOfflineReason();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Sheet
       {...sheetProps}
-      footer={
-        <Button
-          label={submitLabel}
-          isLoading={form.isSubmitting}
-          disabledReason={offlineReason}
-          onPress={form.submitForm}
-        />
-      }
+      footer={<SubmitButton form={form} label={submitLabel} />}
       onClose={form.hasUnsavedChanges ? () => setIsConfirming(true) : onClose}>
       {children}
       <Banner message={form.formError} />

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {LOCAL_DATE_FORMAT} from '../../utils/dates';
+import {LOCAL_DATE_FORMAT} from './dates';
 
 /** Local dates, both inclusive. */
 export interface DateRange {

@@ -1,12 +1,11 @@
 import {View} from 'react-native';
-import {Badge} from '../../../components/Badge';
-import {Text} from '../../../components/Text';
-import type {Tone} from '../../../theme/tones';
+import {Badge, type StatusBadge} from './Badge';
+import {Text} from './Text';
 
 interface DetailHeadingProps {
   title: string;
   subtitle: string;
-  badge?: {label: string; tone: Tone} | null;
+  badge?: StatusBadge | null;
 }
 
 export function DetailHeading({title, subtitle, badge}: DetailHeadingProps) {
