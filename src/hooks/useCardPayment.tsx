@@ -78,6 +78,11 @@ export function useCardPayment() {
   async function runFlow(payment: Payment, getResult: (payment: Payment) => Promise<CardResult>): Promise<Payment> {
     // Only the till that recorded a payment knows whether its reader has already been asked.
     if (payment.status !== 'pending' || payment.isOnline || payment.tillId !== tillId) return payment;
+    if (!isMountedRef.current) {
+      // The caller closed while the payment was being recorded, so nobody would see or answer the reader.
+      dispatch(pendingPaymentFound({shopId, payment}));
+      return payment;
+    }
     dispatch(cardFlowStarted(payment.id));
     dispatch(pendingPaymentFound({shopId, payment}));
     try {

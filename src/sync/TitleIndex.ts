@@ -6,7 +6,7 @@ import type {CatalogueTitle} from '../services/api';
 const MAX_RESULT_COUNT = 100;
 const BEST_INEXACT_RANK = 2;
 
-export interface SearchResult {
+interface SearchResult {
   /** The best matches, at most 100. */
   titles: CatalogueTitle[];
   matchCount: number;

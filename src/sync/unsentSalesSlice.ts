@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export interface UnsentSales {
+interface UnsentSales {
   shopId: string;
   shopName: string;
   saleCount: number;

@@ -3,7 +3,7 @@ import {createContext, useContext, type ReactNode} from 'react';
 import {View} from 'react-native';
 import palettes from './colors.json';
 
-export type ColorScheme = keyof typeof palettes;
+type ColorScheme = keyof typeof palettes;
 export type ColorToken = keyof typeof palettes.light;
 
 function createTheme(scheme: ColorScheme) {

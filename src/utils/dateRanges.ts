@@ -16,7 +16,7 @@ export const PRESET_LABELS = {
   lastMonth: 'Last month',
   thisYear: 'This year',
 };
-export type RangePreset = keyof typeof PRESET_LABELS;
+type RangePreset = keyof typeof PRESET_LABELS;
 
 function createRange(from: moment.Moment, to: moment.Moment): DateRange {
   return {from: from.format(LOCAL_DATE_FORMAT), to: to.format(LOCAL_DATE_FORMAT)};

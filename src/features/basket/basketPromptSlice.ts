@@ -10,7 +10,7 @@ export interface BasketChange {
 }
 
 /** A question that must be answered before the basket changes. */
-export type BasketPrompt =
+type BasketPrompt =
   | {kind: 'openPrice'; title: CatalogueTitle}
   | {kind: 'unknownCode'; code: string}
   | {kind: 'stockWarning'; change: BasketChange; availableQty: number};

@@ -3,7 +3,7 @@ import type {Payment} from '../../services/api';
 import type {RootState} from '../../store';
 
 /** A card payment that is pending on the server. Once `payment` is settled here, it is waiting to be reported. */
-export interface CardPaymentEntry {
+interface CardPaymentEntry {
   shopId: string;
   payment: Payment;
   /** The server has recorded a different outcome, which staff must be told. */

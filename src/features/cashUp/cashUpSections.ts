@@ -1,7 +1,7 @@
 import {TENDER_LABELS} from '#domain/sales';
 import type {CashUp} from '../../services/api';
 
-export interface CashUpSection {
+interface CashUpSection {
   title: string;
   rows: {label: string; amount: number; isStrong?: boolean}[];
 }

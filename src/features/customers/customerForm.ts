@@ -27,7 +27,7 @@ export function createCustomerFormSchema(currency: string) {
   });
 }
 
-export type CustomerFormInput = z.input<ReturnType<typeof createCustomerFormSchema>>;
+type CustomerFormInput = z.input<ReturnType<typeof createCustomerFormSchema>>;
 export type CustomerFormOutput = z.output<ReturnType<typeof createCustomerFormSchema>>;
 
 /** Returns the form's values for `customer`, or blank ones without it. */

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
 
-export interface Count {
+interface Count {
   stocktakeId: string;
   titleId: string;
   /** Added to the title's count, or replaces it in a recount. */

@@ -1,6 +1,6 @@
 import encodeBarcode from 'jsbarcode';
 
-export interface Barcode {
+interface Barcode {
   /** The width in modules, the unit of a bar's `x` and `width`. */
   moduleCount: number;
   bars: {x: number; width: number}[];

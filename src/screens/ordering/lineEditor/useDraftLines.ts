@@ -5,7 +5,7 @@ import {useLookUpTitleDemandMutation} from '../../../services/api';
 import {createDraftLine, incrementLine, type DraftLine} from './draftLines';
 
 /** The outcome of the last scan or search. */
-export type EntryResult =
+type EntryResult =
   {kind: 'added'; titleId: string} | {kind: 'unknown'; code: string} | {kind: 'failed'; message: string};
 
 export type Draft = ReturnType<typeof useDraftLines>;

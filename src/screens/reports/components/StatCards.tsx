@@ -5,7 +5,7 @@ import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
 import {useLayout} from '../../../hooks/useLayout';
 
-export interface Stat {
+interface Stat {
   icon: IconName;
   label: string;
   /** Undefined while it loads. */

@@ -11,7 +11,7 @@ const MESSAGE_TIMEOUT_MS = 180_000;
 const POSITIVE_RESPONSE: Apdu = {command: COMMANDS.positiveResponse, data: []};
 const ABORT_COMMAND: Apdu = {command: COMMANDS.abort, data: []};
 
-export interface DialogueOptions {
+interface DialogueOptions {
   onProgress?: (message: string) => void;
   /** Runs before status information is acknowledged. If it throws, the terminal gets no acknowledgement. */
   onStatus?: (status: Fields) => Promise<void>;

@@ -28,7 +28,7 @@ export function getPaymentResult({isCompleted, ending, status}: DialogueResult, 
   return createCardResult(ending.resultCode === RESULT_CODES.cancelled ? 'cancelled' : 'declined', message);
 }
 
-export type RecoveryVerdict = 'charged' | 'notCharged' | 'needsReversal' | 'unknown';
+type RecoveryVerdict = 'charged' | 'notCharged' | 'needsReversal' | 'unknown';
 
 /** Compares the terminal's latest transaction with what the device stored about `attempt`. */
 export function getRecoveryVerdict(attempt: Attempt, terminalId: string, latest: Fields | undefined): RecoveryVerdict {
