@@ -18,7 +18,7 @@ export class AccessGuard implements CanActivate {
       context.getHandler(),
       context.getClass(),
     ]);
-    if (!rule) return false;
+    if (!rule) throw new ForbiddenError('NOT_PERMITTED', 'The route declares no AccessRule');
     if (rule === 'public') return true;
 
     const request = getRequest(context);

@@ -1,5 +1,7 @@
 import type {NestNodeApplication, NodeRequest} from '@nestjs/platform-node';
 import type {Settings} from '../settings/settings.js';
+import {CrossSiteFormFilter} from './error-page.filter.js';
+import {PageRenderer} from './page-renderer.js';
 import {ASSETS_PATH, PUBLIC_DIRECTORY} from './website-files.js';
 import {SHOPS_PATH} from './website-paths.js';
 
@@ -31,5 +33,6 @@ export function configureWebsite(app: NestNodeApplication, settings: Settings): 
     // The API authenticates by bearer token, which a browser never attaches by itself.
     exclude: (request: NodeRequest) => !request.path.toLowerCase().startsWith(`${SHOPS_PATH}/`),
   });
+  app.useGlobalFilters(new CrossSiteFormFilter(app.get(PageRenderer)));
   app.useStaticAssets(PUBLIC_DIRECTORY, {prefix: ASSETS_PATH, index: false, maxAge: '1y', immutable: true});
 }

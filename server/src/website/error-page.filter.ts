@@ -1,4 +1,4 @@
-import {Catch, Logger, type ArgumentsHost, type ExceptionFilter} from '@nestjs/common';
+import {Catch, ForbiddenException, Logger, type ArgumentsHost, type ExceptionFilter} from '@nestjs/common';
 import {convertToApiError} from '../common/api-error.filter.js';
 import {PageRenderer} from './page-renderer.js';
 import type {WebsiteRequest} from './visit.js';
@@ -30,3 +30,7 @@ export class ErrorPageFilter implements ExceptionFilter {
     response.send(this.renderer.renderPage(visit?.shop.webPublished ? visit : {response}, page));
   }
 }
+
+/** The cross-site check runs before routing, where no controller's filter applies. Register it globally. */
+@Catch(ForbiddenException)
+export class CrossSiteFormFilter extends ErrorPageFilter {}

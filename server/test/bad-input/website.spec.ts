@@ -163,7 +163,7 @@ describe('bad input to the website', () => {
       await fc.assert(
         fc.asyncProperty(createRequestArbitrary(method, path, fieldNames), async input => {
           // A rate limit would refuse the request before it reached the code under test.
-          await server.dataSource.manager.clear(RateLimit);
+          await server.dataSource.manager.deleteAll(RateLimit);
 
           const response = await sendRequest(method, path, input);
 

@@ -66,8 +66,8 @@ describe('the checkout form', () => {
     await submitCheckout({option: 'reserve'}).expect(400);
   });
 
-  it('refuses a post from another site', async () => {
-    await submitCheckout().set('Sec-Fetch-Site', 'cross-site').expect(403);
+  it('refuses a post from another site with a page', async () => {
+    await submitCheckout().set('Sec-Fetch-Site', 'cross-site').expect(403).expect('Content-Type', /html/);
   });
 
   it('returns 429 for an eleventh order from one e-mail address', async () => {
