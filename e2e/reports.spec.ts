@@ -43,5 +43,5 @@ test('slow stock becomes a supplier return', async ({device, owner}) => {
   await device.pressButton('Return 1 title to a supplier');
   await device.pressButton('Save return');
 
-  await expect(device.getField('At cost £18.00')).toBeVisible();
+  await expect(device.getField('Credit expected £18.00')).toBeVisible();
 });
