@@ -51,7 +51,7 @@ describe('Reports', () => {
 
   it('exports a title that looks like a formula as text', async () => {
     const services = await openReports({
-      titles: [{id: '1', isbn: null, title: '=1+1', author: 'Brontë', qty: 2, revenue: 1800}],
+      titles: [{id: '1', isbn: null, title: '=1+1', author: 'Brontë', coverId: null, qty: 2, revenue: 1800}],
     });
     await pressButton('Top titles');
 

@@ -30,7 +30,13 @@ export const salesSummarySchema = z
   .meta({id: 'SalesSummary'});
 export type SalesSummary = z.infer<typeof salesSummarySchema>;
 
-const titleShape = {id: z.string(), isbn: z.string().nullable(), title: z.string(), author: z.string()};
+const titleShape = {
+  id: z.string(),
+  isbn: z.string().nullable(),
+  title: z.string(),
+  author: z.string(),
+  coverId: z.string().nullable(),
+};
 
 const titleSalesRowSchema = z.object({...titleShape, qty: z.int(), revenue: z.int()}).meta({id: 'TitleSalesRow'});
 export type TitleSalesRow = z.infer<typeof titleSalesRowSchema>;

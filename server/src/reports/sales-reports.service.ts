@@ -46,7 +46,8 @@ export class SalesReportsService {
              SELECT title_id, -return_line.qty, -return_line.amount FROM ${RETURNED_LINES} WHERE ${RETURN_IN_PERIOD}
            ) line GROUP BY title_id HAVING sum(qty) <> 0
          )
-         SELECT id, isbn, title, author, qty, revenue FROM total JOIN title ON title.id = title_id
+         SELECT id, isbn, title, author, cover_id AS "coverId", qty, revenue
+         FROM total JOIN title ON title.id = title_id
          WHERE $4 = 'all' OR isbn IS NOT NULL
          ORDER BY qty DESC, revenue DESC, id LIMIT $5 OFFSET $6`,
         [...getPeriodParameters(shop, query), query.scope, limit, offset],

@@ -26,7 +26,7 @@ export class StockReportsService {
       this.dataSource.query<SlowStockRow[]>(
         `SELECT slow.*, (SELECT max(at) FROM stock_movement WHERE title_id = slow.id AND reason = 'sale') AS "lastSoldAt"
          FROM (
-           SELECT id, isbn, title, author, location, on_hand - reserved AS "availableQty",
+           SELECT id, isbn, title, author, cover_id AS "coverId", location, on_hand - reserved AS "availableQty",
                   (on_hand - reserved)::bigint * cost_minor AS "costValue"
            FROM title
            WHERE shop_id = $1 AND on_hand > reserved AND NOT EXISTS (

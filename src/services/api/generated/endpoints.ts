@@ -3056,6 +3056,7 @@ export type TitleSalesRow = {
   isbn: string | null;
   title: string;
   author: string;
+  coverId: string | null;
   qty: number;
   revenue: number;
 };
@@ -3095,6 +3096,7 @@ export type SlowStockRow = {
   isbn: string | null;
   title: string;
   author: string;
+  coverId: string | null;
   location: string;
   availableQty: number;
   costValue: number;
