@@ -111,3 +111,16 @@ test('a receipt is shared as a PDF', async ({device, owner}) => {
   expect(download.suggestedFilename()).toBe('receipt-R-1.pdf');
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF/);
 });
+
+test('a camera scan is paid on a standalone card machine in three taps', async ({device, owner}) => {
+  await owner.post('/titles', MIDDLEMARCH);
+  await device.signIn(owner, {reader: 'standalone'});
+  await device.pressButton('Scan');
+  await device.scanWithCamera(ISBN);
+
+  await device.pressButton('Pay £10.00');
+  await device.pressButton('Card');
+  await device.pressButton('Approved');
+
+  await expect(device.getText('Receipt 1 ·')).toBeVisible();
+});

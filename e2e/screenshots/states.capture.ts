@@ -39,3 +39,11 @@ test('sign-in without a connection', async ({device}) => {
   await device.pressButton('Sign in');
   await captureScreen(device, 'sign-in-offline');
 });
+
+test('the camera after a scan', async ({device, owner}) => {
+  await owner.post('/titles', {title: 'Middlemarch', isbn: '9780306406157', priceMinor: 1000, onHand: 3});
+  await device.signIn(owner);
+  await device.pressButton('Scan');
+  await device.scanWithCamera('9780306406157');
+  await captureScreen(device, 'scan');
+});

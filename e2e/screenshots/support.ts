@@ -21,7 +21,10 @@ export async function captureScreen({page}, name) {
   await page.setViewportSize(VIEWPORTS.landscape);
 }
 
-/** Approximates a system font scale of 200%. A browser ignores `maxFontSizeMultiplier`, so this is the worst case. */
+/**
+ * Approximates a system font scale of 200%. A browser ignores `maxFontSizeMultiplier` and
+ * `adjustsFontSizeToFit`, so it truncates text that a device caps or shrinks.
+ */
 export function doubleTextSize({page}) {
   const rules = Object.entries(tailwindConfig.theme.fontSize).map(([name, value]) => {
     const [fontSize, lineHeight = '1.25em / 2'] = [value].flat();

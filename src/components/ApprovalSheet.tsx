@@ -8,6 +8,7 @@ import {PinPad} from './PinPad';
 import {QueryView} from './QueryView';
 import {Sheet} from './Sheet';
 import {StaffPicker} from './StaffPicker';
+import {Text} from './Text';
 
 interface ApprovalSheetProps {
   /** What the manager approves, as a sentence. */
@@ -50,7 +51,8 @@ export function ApprovalSheet({reason, permission, onApprove, onClose}: Approval
   }
 
   return (
-    <Sheet title="Manager approval" subtitle={reason} onClose={onClose}>
+    <Sheet title="Manager approval" onClose={onClose}>
+      <Text color="textSecondary">{reason}</Text>
       <QueryView query={query}>{({items}) => renderStep(items)}</QueryView>
     </Sheet>
   );

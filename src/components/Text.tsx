@@ -23,6 +23,9 @@ const TABULAR_STYLE: TextStyle = {fontVariant: ['tabular-nums']};
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
+/** Large variants scale less, so that an amount stays on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {amount: 1.5, display: 1.15};
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
@@ -34,7 +37,7 @@ export function Text({variant = 'body', color = 'text', isTabular, className = '
   const {colors} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{color: colors[color]}, isTabular && TABULAR_STYLE, style]}
       {...props}

@@ -65,6 +65,22 @@ describe('SaleQueue', () => {
     expect(restartedQueue.hasSale('a')).toBe(true);
   });
 
+  it('removes a refused sale from storage', async () => {
+    const queue = await openQueue(['a']);
+    server.errorsById.set('a', NOT_FOUND);
+    await queue.flushSales();
+
+    await queue.removeRefusedSale('a');
+
+    expect(listQueuedIds(await openQueue())).toEqual([]);
+  });
+
+  it('rejects the removal of a waiting sale', async () => {
+    const queue = await openQueue(['a']);
+
+    await expect(queue.removeRefusedSale('a')).rejects.toThrow('no refused sale');
+  });
+
   it('sends each sale once and in order when two flushes start together', async () => {
     const queue = await openQueue(['a', 'b', 'c']);
 

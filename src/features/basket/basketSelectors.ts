@@ -12,7 +12,11 @@ export const selectPricedLines = createSelector(
 
 export type PricedBasketLine = ReturnType<typeof selectPricedLines>[number];
 
-export const selectBasketTotals = createSelector([selectPricedLines], calculateTotals);
+/** The totals for display, which omit a zero-rated tax band. */
+export const selectBasketTotals = createSelector([selectPricedLines], lines => {
+  const totals = calculateTotals(lines);
+  return {...totals, taxBands: totals.taxBands.filter(band => band.taxRatePct > 0)};
+});
 
 /** Returns the fields of a sale request that link it to a customer and to the order that it collects. */
 export function selectSaleLinks({basket}: RootState) {

@@ -20,10 +20,18 @@ function isFinishedAtTill({amountDue, payments}: SaleReturn): boolean {
   return amountDue === 0 && payments.every(({status, isOnline}) => status !== 'pending' || isOnline);
 }
 
+/** Names the tender, so that staff do not take the amount for cash to hand back. */
+function describeCompletedRefund({payments}: SaleReturn): string {
+  const refunds = payments.filter(payment => payment.status === 'succeeded');
+  const hasOnlyTender = (tender: Tender) => refunds.length > 0 && refunds.every(refund => refund.tender === tender);
+  if (hasOnlyTender('card')) return 'Refunded to their card';
+  return hasOnlyTender('account') ? 'Credited to their account' : 'Refunded';
+}
+
 function getOutcomeLabel(saleReturn: SaleReturn): string {
   const cashRefundCount = saleReturn.payments.filter(payment => payment.tender === 'cash').length;
   if (cashRefundCount > 0) return cashRefundCount > 1 ? 'Cash to hand back, in total' : 'Cash to hand back';
-  if (saleReturn.refundStatus === 'refunded') return 'Refunded';
+  if (saleReturn.refundStatus === 'refunded') return describeCompletedRefund(saleReturn);
   return isFinishedAtTill(saleReturn) ? 'Refund sent' : 'Refund not finished';
 }
 

@@ -8,7 +8,8 @@ import {DarkStatusBar} from '../../components/shell/DarkStatusBar';
 import {Header} from '../../components/shell/Header';
 import {Pane} from '../../components/shell/Pane';
 import {useShopSync} from '../../context/ShopSyncContext';
-import {selectItemCount} from '../../features/basket/basketSelectors';
+import {selectBasketTotals, selectItemCount} from '../../features/basket/basketSelectors';
+import {useFormatters} from '../../hooks/useFormatters';
 import {useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/types';
 import {ThemeScope} from '../../theme/ThemeScope';
@@ -23,6 +24,8 @@ export function ScanScreen({navigation}: RouteProps<'Scan'>) {
   const {catalogue} = useShopSync();
   const addTitle = useAddTitle();
   const itemCount = useAppSelector(selectItemCount);
+  const {total} = useAppSelector(selectBasketTotals);
+  const {formatMoney} = useFormatters();
   const [lastCode, setLastCode] = useState<string>();
 
   function addCode(code: string) {
@@ -38,12 +41,15 @@ export function ScanScreen({navigation}: RouteProps<'Scan'>) {
         <View className="w-full max-w-[720px] flex-1 gap-3 self-center p-4">
           <Header title="Scan" onBack={() => navigation.goBack()}>
             {itemCount > 0 && (
-              <Button label={`Done · ${formatCount(itemCount, 'item')}`} onPress={() => navigation.goBack()} />
+              <Button variant="secondary" label={`Done · ${formatCount(itemCount, 'item')}`} onPress={() => navigation.goBack()} />
             )}
           </Header>
           <View className="flex-1">{isFocused && <CameraScanner onScan={addCode} />}</View>
           {lastCode !== undefined && <ScanResult code={lastCode} />}
           <IsbnForm onSubmit={addCode} />
+          {itemCount > 0 && (
+            <Button size="large" label={`Pay ${formatMoney(total)}`} trailingIcon="chevron-right" onPress={() => navigation.replace('Payment')} />
+          )}
         </View>
       </Pane>
       <BasketPrompts />

@@ -16,15 +16,16 @@ export function BasketBar() {
   return (
     <ThemeScope
       scheme="dark"
-      className="absolute bottom-4 left-4 right-4 flex-row items-center gap-2 rounded-card border border-border bg-navigationBackground p-3 pl-5">
-      <View className="flex-1">
+      className="absolute bottom-4 left-4 right-4 flex-row flex-wrap items-center justify-end gap-2 rounded-card border border-border bg-navigationBackground p-3 pl-5">
+      <View className="shrink grow">
         <Text variant="footnote" color="textSecondary">
           {formatCount(itemCount, 'item')}
         </Text>
         <Money amount={total} variant="heading" numberOfLines={1} adjustsFontSizeToFit />
       </View>
-      <Button variant="secondary" label="Basket" onPress={() => navigation.navigate('Basket')} />
+      <View className="flex-row gap-2"><Button variant="secondary" label="Basket" onPress={() => navigation.navigate('Basket')} />
       <Button label="Pay" trailingIcon="chevron-right" onPress={() => navigation.navigate('Payment')} />
+</View>
     </ThemeScope>
   );
 }

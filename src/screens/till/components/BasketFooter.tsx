@@ -17,9 +17,7 @@ export function BasketFooter() {
   return (
     <View className="gap-1 pt-1">
       <DetailRow label="Subtotal" value={formatMoney(subtotal)} />
-      {taxBands
-        .filter(band => band.taxRatePct > 0)
-        .map(band => (
+      {taxBands.map(band => (
           <DetailRow key={band.taxRatePct} label={getTaxLabel(band.taxRatePct)} value={formatMoney(band.tax)} />
         ))}
       <View

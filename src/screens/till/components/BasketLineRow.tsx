@@ -44,7 +44,7 @@ export function BasketLineRow({line}: {line: PricedBasketLine}) {
       <BookCover book={title ?? line} />
       <View className="flex-1 gap-2">
         <View className="flex-row gap-3">
-          <Text variant="bookTitle" numberOfLines={2} className="flex-1">
+          <Text variant="bookTitle" numberOfLines={2} className="min-w-0 flex-1">
             {line.title}
           </Text>
           <Money amount={line.lineTotal} />
