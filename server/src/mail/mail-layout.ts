@@ -64,7 +64,9 @@ const renderHtml = handlebars.compile<MailContent & {footer: string}>(`<!doctype
 </html>`);
 
 function renderText({heading, paragraphs, rows = [], button, notes = []}: MailContent, footer: string): string {
-  const table = rows.map(({label, detail, value}) => `${label}${detail ? ` (${detail})` : ''}${value ? `: ${value}` : ''}`).join('\n');
+  const table = rows
+    .map(({label, detail, value}) => `${label}${detail ? ` (${detail})` : ''}${value ? `: ${value}` : ''}`)
+    .join('\n');
   const link = button && `${button.label}: ${button.url}`;
   return [heading, ...paragraphs, table, link, ...notes, footer].filter(Boolean).join('\n\n');
 }

@@ -11,13 +11,13 @@ interface HeaderProps {
 
 export function Header({title, onBack, children}: HeaderProps) {
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center justify-end gap-2.5">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center justify-end gap-2.5">
       {onBack ? (
         <Button variant="ghost" className="-ml-3 -mr-2" isIconOnly icon="chevron-left" label="Back" onPress={onBack} />
       ) : (
         <View className="h-5 w-1 rounded-full bg-focus" />
       )}
-      <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} className="min-w-12 flex-1">
+      <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} className="min-w-10 flex-1">
         {title}
       </Text>
       {children}

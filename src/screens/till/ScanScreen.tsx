@@ -41,14 +41,23 @@ export function ScanScreen({navigation}: RouteProps<'Scan'>) {
         <View className="w-full max-w-[720px] flex-1 gap-3 self-center p-4">
           <Header title="Scan" onBack={() => navigation.goBack()}>
             {itemCount > 0 && (
-              <Button variant="secondary" label={`Done · ${formatCount(itemCount, 'item')}`} onPress={() => navigation.goBack()} />
+              <Button
+                variant="secondary"
+                label={`Done · ${formatCount(itemCount, 'item')}`}
+                onPress={() => navigation.goBack()}
+              />
             )}
           </Header>
           <View className="flex-1">{isFocused && <CameraScanner onScan={addCode} />}</View>
           {lastCode !== undefined && <ScanResult code={lastCode} />}
           <IsbnForm onSubmit={addCode} />
           {itemCount > 0 && (
-            <Button size="large" label={`Pay ${formatMoney(total)}`} trailingIcon="chevron-right" onPress={() => navigation.replace('Payment')} />
+            <Button
+              size="large"
+              label={`Pay ${formatMoney(total)}`}
+              trailingIcon="chevron-right"
+              onPress={() => navigation.replace('Payment')}
+            />
           )}
         </View>
       </Pane>

@@ -19,7 +19,12 @@ export function AmountTile({label, amount, tone}: {label: string; amount: number
       <Text variant="overline" color={toneStyle?.color ?? 'textSecondary'}>
         {label}
       </Text>
-      <Text variant={isCompact ? 'heading' : 'amount'} color={toneStyle?.color} isTabular numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isCompact ? 'heading' : 'amount'}
+        color={toneStyle?.color}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit>
         {amountText}
       </Text>
     </View>

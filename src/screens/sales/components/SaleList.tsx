@@ -12,14 +12,23 @@ interface SaleListProps {
   onSelect: (saleId: string) => void;
 }
 
-export function SaleList({search: {salesQuery, isFiltered, query, filter}, queuedSales = [], selectedId, onSelect}: SaleListProps) {
+export function SaleList({
+  search: {salesQuery, isFiltered, query, filter},
+  queuedSales = [],
+  selectedId,
+  onSelect,
+}: SaleListProps) {
   const items = queuedSales.length > 0 ? [...queuedSales, ...(salesQuery.items ?? [])] : salesQuery.items;
   const emptyState = isFiltered ? (
     <EmptyState
       icon="text-box-search-outline"
       tone="neutral"
       title="No sales found"
-      message={filter.date && !query ? 'Nothing was sold on this day. Pick another, or tap All.' : 'Try the receipt number, a title, an ISBN or the customer’s name.'}
+      message={
+        filter.date && !query
+          ? 'Nothing was sold on this day. Pick another, or tap All.'
+          : 'Try the receipt number, a title, an ISBN or the customer’s name.'
+      }
     />
   ) : (
     <EmptyState icon="receipt-text-outline" title="No sales yet" message="Every sale from every till appears here." />

@@ -61,8 +61,8 @@ export function RemoveSaleSheet({entry: {body, receiptSale}, onClose}: {entry: Q
         </>
       }>
       <Text color="textSecondary">
-        This cash isn’t in your takings, and only this device knows about it. Save a copy, remove the sale, then ring it
-        up again so that takings and stock are right.
+        This device may hold the only record of this cash. Save a copy and remove the sale. Then, unless Sales lists it
+        as paid, ring it up again so that takings and stock are right.
       </Text>
       <ReceiptCard receipt={receipt} />
     </Sheet>

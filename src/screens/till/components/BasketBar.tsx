@@ -23,9 +23,10 @@ export function BasketBar() {
         </Text>
         <Money amount={total} variant="heading" numberOfLines={1} adjustsFontSizeToFit />
       </View>
-      <View className="flex-row gap-2"><Button variant="secondary" label="Basket" onPress={() => navigation.navigate('Basket')} />
-      <Button label="Pay" trailingIcon="chevron-right" onPress={() => navigation.navigate('Payment')} />
-</View>
+      <View className="flex-row gap-2">
+        <Button variant="secondary" label="Basket" onPress={() => navigation.navigate('Basket')} />
+        <Button label="Pay" trailingIcon="chevron-right" onPress={() => navigation.navigate('Payment')} />
+      </View>
     </ThemeScope>
   );
 }

@@ -18,8 +18,8 @@ export function BasketFooter() {
     <View className="gap-1 pt-1">
       <DetailRow label="Subtotal" value={formatMoney(subtotal)} />
       {taxBands.map(band => (
-          <DetailRow key={band.taxRatePct} label={getTaxLabel(band.taxRatePct)} value={formatMoney(band.tax)} />
-        ))}
+        <DetailRow key={band.taxRatePct} label={getTaxLabel(band.taxRatePct)} value={formatMoney(band.tax)} />
+      ))}
       <View
         accessible
         aria-label={`Total ${formatMoney(total)}`}

@@ -30,7 +30,7 @@ export function BasketPanel({onBack}: {onBack?: () => void}) {
 
   return (
     <View role="region" aria-label="Basket" className={`flex-1 gap-2 pb-5 pt-4 ${isWide ? 'px-6' : 'px-4'}`}>
-      <View className="min-h-12 flex-row flex-wrap items-center gap-x-3">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-3">
         {onBack && (
           <Button variant="ghost" className="-mx-3" isIconOnly icon="chevron-left" label="Back" onPress={onBack} />
         )}
