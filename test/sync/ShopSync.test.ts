@@ -1,4 +1,3 @@
-import {AppState} from 'react-native';
 import {serverUrlChanged, signedIn} from '../../src/features/session/sessionSlice';
 import {api} from '../../src/services/api';
 import {createStore} from '../../src/store';
@@ -61,9 +60,8 @@ describe('ShopSync', () => {
 
   it('sends waiting sales on return from the background', async () => {
     await shopSync.saleQueue.enqueueSale(QUEUED_SALE);
-    const [, notifyAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
 
-    notifyAppState('active');
+    shopSync.handleForeground();
     await jest.advanceTimersByTimeAsync(100);
 
     expect(server.getBodies('POST /sales')).toHaveLength(1);
