@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 import {z} from 'zod';
 
 /** A day in the shop's time zone, as `YYYY-MM-DD`. */
-export const localDateSchema = z.iso.date().refine(date => date >= '1970-01-01', 'must not precede 1970-01-01');
+export const localDateSchema = z.iso.date();
 
 /** Local dates, both inclusive. */
 export const dateRangeSchema = z
