@@ -35,17 +35,18 @@ export function doubleTextSize({page}) {
 
 /** Holds GET requests to `url`. The returned function fails them, and all later ones, with status 500. */
 export async function holdRequests(page, url) {
-  const {promise, resolve} = Promise.withResolvers();
+  let releaseRequests;
+  const release = new Promise(resolve => (releaseRequests = resolve));
   const json = {statusCode: 500, code: 'INTERNAL_ERROR', message: ''};
   await page.route(
     requestUrl => requestUrl.href.startsWith(url),
     async route => {
       if (route.request().method() !== 'GET') return route.fallback();
-      await promise;
+      await release;
       await route.fulfill({status: 500, json, headers: {'Access-Control-Allow-Origin': '*'}});
     },
   );
-  return resolve;
+  return releaseRequests;
 }
 
 export {test};
