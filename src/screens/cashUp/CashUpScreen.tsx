@@ -44,7 +44,7 @@ export function CashUpScreen({navigation}: RouteProps<'CashUp'>) {
         <EmptyState
           icon="cash-register"
           tone="neutral"
-          title="No float on this till"
+          title={ownPage ? 'No float on this till' : 'Choose a cash-up'}
           message="You can sell without one. Open a float to check the drawer at closing time."
         />
       }
