@@ -25,7 +25,7 @@ export interface QueuedSale {
 interface StoredQueue {
   version: number;
   entries: QueuedSale[];
-  lastSentClientId?: string;
+  sentClientIds?: string[];
 }
 
 interface SaleQueueSnapshot {
@@ -40,7 +40,7 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
   private readonly faultCounts = new Map<string, number>();
   private readonly writeMutex = new Mutex();
   /** Stored with the queue, because the app can stop after a sale is sent but before its basket is stored as empty. */
-  private lastSentClientId: string | undefined;
+  private sentClientIds: string[] = [];
   private isClosed = false;
 
   constructor(
@@ -57,9 +57,9 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
   async load(): Promise<void> {
     const text = await this.storage.getItem(this.storageKey);
     if (text === null) return;
-    const {version, entries, lastSentClientId} = JSON.parse(text) as StoredQueue;
+    const {version, entries, sentClientIds = []} = JSON.parse(text) as StoredQueue;
     if (version !== STORAGE_VERSION) throw new Error(`${this.storageKey} has unsupported version ${version}`);
-    this.lastSentClientId = lastSentClientId;
+    this.sentClientIds = sentClientIds;
     this.updateSnapshot({entries});
   }
 
@@ -68,10 +68,11 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
     this.isClosed = true;
   }
 
-  /** Returns whether the sale is in the queue or was the last to be sent. */
+  /** Returns whether the sale is in the queue or was sent recently. */
   hasSale(clientId: string): boolean {
     return (
-      clientId === this.lastSentClientId || this.getSnapshot().entries.some(entry => entry.body.clientId === clientId)
+      this.sentClientIds.includes(clientId) ||
+      this.getSnapshot().entries.some(entry => entry.body.clientId === clientId)
     );
   }
 
@@ -117,7 +118,7 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
     const {clientId} = entry.body;
     try {
       const lastSyncedSale = await this.sendSale(entry);
-      this.lastSentClientId = clientId;
+      this.sentClientIds = [...this.sentClientIds, clientId].slice(-MAX_QUEUED_SALE_COUNT);
       this.updateSnapshot({lastSyncedSale});
       await this.writeEntries(entries => entries.filter(({body}) => body.clientId !== clientId));
     } catch (error) {
@@ -146,7 +147,7 @@ export class SaleQueue extends Observable<SaleQueueSnapshot> {
     return this.writeMutex.runExclusive(async () => {
       if (this.isClosed) throw new Error(`${this.storageKey} is closed`);
       const entries = updateEntries(this.getSnapshot().entries);
-      const storedQueue: StoredQueue = {version: STORAGE_VERSION, entries, lastSentClientId: this.lastSentClientId};
+      const storedQueue: StoredQueue = {version: STORAGE_VERSION, entries, sentClientIds: this.sentClientIds};
       await this.storage.setItem(this.storageKey, JSON.stringify(storedQueue));
       this.updateSnapshot({entries});
     });

@@ -7,7 +7,7 @@ export class FaultyNetwork {
   isFaulty = false;
   /** While true, a 5xx is expected. */
   isDatabaseRestarting = false;
-  readonly counts = {requests: 0, lostRequests: 0, repeatedRequests: 0, lostResponses: 0};
+  readonly counts = {requests: 0, lostRequests: 0, repeatedRequests: 0, lostResponses: 0, divergedRepeats: 0};
   readonly serverErrors = [];
 
   constructor(private readonly servers) {}
@@ -30,9 +30,12 @@ export class FaultyNetwork {
     if (isHit(LOST_REQUEST_RATE)) this.throwFault('lostRequests');
     const isRepeated = method !== 'GET' && isHit(REPEATED_REQUEST_RATE);
     if (isRepeated) this.counts.repeatedRequests++;
-    const [response] = await Promise.all([sendOnce(), isRepeated && sendOnce()]);
+    const [firstResponse, repeatResponse] = await Promise.all([sendOnce(), isRepeated ? sendOnce() : undefined]);
     if (isHit(LOST_RESPONSE_RATE)) this.throwFault('lostResponses');
-    return response;
+    if (firstResponse.ok || !repeatResponse?.ok) return firstResponse;
+    // A rule refused one copy, and then other tills' work let the second succeed.
+    this.counts.divergedRepeats++;
+    return repeatResponse;
   }
 
   private throwFault(kind) {

@@ -57,13 +57,15 @@ const SQL_CHECKS = {
     WHERE web_order.status = 'cancelled' GROUP BY web_order.id HAVING sum(amount) <> 0`,
 };
 
-/** Returns the keys whose values differ between two lists of [key, value], or that either list repeats. */
+/** Returns the entries that differ between two lists of [key, value], or that either list repeats. */
 function findDifferences(leftEntries, rightEntries) {
   const [left, right] = [new Map(leftEntries), new Map(rightEntries)];
   const repeats = left.size < leftEntries.length || right.size < rightEntries.length ? ['a repeated key'] : [];
   return [
     ...repeats,
-    ...[...new Set([...left.keys(), ...right.keys()])].filter(key => !isDeepStrictEqual(left.get(key), right.get(key))),
+    ...[...new Set([...left.keys(), ...right.keys()])]
+      .map(key => ({key, expected: left.get(key), actual: right.get(key)}))
+      .filter(({expected, actual}) => !isDeepStrictEqual(expected, actual)),
   ];
 }
 

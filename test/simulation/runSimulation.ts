@@ -12,7 +12,6 @@ const SHOPPER_COUNT = 2;
 const SHOPPER_PAUSE_MS = 150;
 const OFFLINE_RATE = 0.01;
 const RECONNECT_RATE = 0.1;
-const RESTART_RATE = 0.005;
 const MAX_OPERATIONS_BETWEEN_KILLS = 2500;
 const DATABASE_RECOVERY_MS = 5000;
 
@@ -20,11 +19,12 @@ const {values: options} = parseArgs({
   options: {
     operations: {type: 'string', default: '600'},
     seed: {type: 'string', default: '1'},
+    'restart-rate': {type: 'string', default: '0.005'},
     'break-locks': {type: 'boolean', default: false},
     'restart-database-with': {type: 'string'},
   },
 });
-const operationCount = Number(options.operations);
+let operationCount = Number(options.operations);
 
 function expandWeights(weightedOperations) {
   return weightedOperations.flatMap(([operation, weight]) => Array(weight).fill(operation));
@@ -54,6 +54,8 @@ const SHOPPER_OPERATIONS = expandWeights([
 
 const tallies = {};
 let startedCount = 0;
+// SIGTERM ends a long run early, and still runs the checks.
+process.on('SIGTERM', () => (operationCount = startedCount));
 
 async function runOperation(operation, actor, shop) {
   startedCount++;
@@ -67,7 +69,7 @@ async function runTill(till, shop) {
     if (random.nextFraction() < (till.isOffline ? RECONNECT_RATE : OFFLINE_RATE)) till.isOffline = !till.isOffline;
     await runOperation(till.isOffline ? sales.sellForCash : random.pickItem(TILL_OPERATIONS), till, shop);
     await sleep(random.nextInteger(1, 10));
-    if (random.nextFraction() < RESTART_RATE) await shop.restartTill(till);
+    if (random.nextFraction() < Number(options['restart-rate'])) await shop.restartTill(till);
   }
 }
 

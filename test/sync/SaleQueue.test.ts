@@ -81,6 +81,14 @@ describe('SaleQueue', () => {
     await expect(queue.removeRefusedSale('a')).rejects.toThrow('no refused sale');
   });
 
+  it('recognises earlier sent sales after a restart, because the stored basket can be several sales old', async () => {
+    await (await openQueue(['a', 'b', 'c'])).flushSales();
+
+    const restartedQueue = await openQueue();
+
+    expect(restartedQueue.hasSale('a')).toBe(true);
+  });
+
   it('sends each sale once and in order when two flushes start together', async () => {
     const queue = await openQueue(['a', 'b', 'c']);
 

@@ -16,6 +16,7 @@ import {Sale} from './sale.entity.js';
 
 /** Keeps the title text, price, cost and tax rate of the moment of sale. */
 @Entity()
+@Index(['saleId'], {where: 'unit_price <> list_price'})
 @Unique(['saleId', 'lineIndex'])
 @Check('qty > 0 AND returned_qty BETWEEN 0 AND qty')
 @Check('discount_pct BETWEEN 0 AND 100')
