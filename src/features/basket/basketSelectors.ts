@@ -10,8 +10,6 @@ export const selectPricedLines = createSelector(
     lines.map(line => ({...line, taxRatePct: line.taxRatePct ?? shopTaxRatePct, lineTotal: calculateLineTotal(line)})),
 );
 
-export type PricedBasketLine = ReturnType<typeof selectPricedLines>[number];
-
 /** The totals for display, which omit a zero-rated tax band. */
 export const selectBasketTotals = createSelector([selectPricedLines], lines => {
   const totals = calculateTotals(lines);

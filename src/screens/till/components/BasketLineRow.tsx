@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Pressable, View} from 'react-native';
 import {LIMITS} from '#domain/limits';
+import {calculateLineTotal} from '#domain/pricing';
 import {BookCover} from '../../../components/BookCover';
 import {Icon} from '../../../components/Icon';
 import {KeypadSheet} from '../../../components/KeypadSheet';
@@ -8,8 +9,7 @@ import {Money} from '../../../components/Money';
 import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
 import {useShopSync} from '../../../context/ShopSyncContext';
-import type {PricedBasketLine} from '../../../features/basket/basketSelectors';
-import {lineChanged} from '../../../features/basket/basketSlice';
+import {lineChanged, type BasketLine} from '../../../features/basket/basketSlice';
 import {requestBasketChange} from '../../../features/basket/basketThunks';
 import {useCatalogue} from '../../../hooks/useCatalogue';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -17,13 +17,14 @@ import {useAppDispatch} from '../../../hooks/useStore';
 
 const DISCOUNT_PRESETS = [0, 10, 20, 50];
 
-export function BasketLineRow({line}: {line: PricedBasketLine}) {
+export const BasketLineRow = memo(function BasketLineRow({line}: {line: BasketLine}) {
   const dispatch = useAppDispatch();
   const {formatMoney} = useFormatters();
   const {saleQueue} = useShopSync();
   const title = useCatalogue().index.findById(line.titleId);
   const [openSheet, setOpenSheet] = useState<'qty' | 'discount' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const lineTotal = calculateLineTotal(line);
   const hasDiscount = line.discountPct > 0;
   const discountColor = hasDiscount ? 'success' : 'textSecondary';
 
@@ -47,7 +48,7 @@ export function BasketLineRow({line}: {line: PricedBasketLine}) {
           <Text variant="bookTitle" numberOfLines={2} className="min-w-0 flex-1">
             {line.title}
           </Text>
-          <Money amount={line.lineTotal} />
+          <Money amount={lineTotal} />
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Stepper
@@ -67,7 +68,7 @@ export function BasketLineRow({line}: {line: PricedBasketLine}) {
               {hasDiscount ? `${line.discountPct}% off` : 'Discount'}
             </Text>
           </Pressable>
-          {line.lineTotal !== line.unitPrice && (
+          {lineTotal !== line.unitPrice && (
             <Text variant="footnote" color="textSecondary" className="ml-auto">
               {formatMoney(line.unitPrice)} each
             </Text>
@@ -100,4 +101,4 @@ export function BasketLineRow({line}: {line: PricedBasketLine}) {
       )}
     </View>
   );
-}
+});

@@ -5,8 +5,8 @@ import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {EmptyState} from '../../../components/EmptyState';
 import {Text} from '../../../components/Text';
-import {selectItemCount, selectPricedLines, type PricedBasketLine} from '../../../features/basket/basketSelectors';
-import {basketCleared} from '../../../features/basket/basketSlice';
+import {selectItemCount} from '../../../features/basket/basketSelectors';
+import {basketCleared, type BasketLine} from '../../../features/basket/basketSlice';
 import {useLayout} from '../../../hooks/useLayout';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {formatCount} from '../../../utils/text';
@@ -17,9 +17,9 @@ import {BasketLineRow} from './BasketLineRow';
 export function BasketPanel({onBack}: {onBack?: () => void}) {
   const dispatch = useAppDispatch();
   const {isWide} = useLayout();
-  const lines = useAppSelector(selectPricedLines);
+  const lines = useAppSelector(state => state.basket.lines);
   const itemCount = useAppSelector(selectItemCount);
-  const listRef = useRef<FlatList<PricedBasketLine>>(null);
+  const listRef = useRef<FlatList<BasketLine>>(null);
   const shownLineCountRef = useRef(lines.length);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
