@@ -3,6 +3,7 @@ import {spawnSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 
 const PREVIEW_PORT = 8082;
+const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}/app`;
 
 function runServerCommand(command: string, commandArguments: string[]): void {
   const {status} = spawnSync(command, commandArguments, {cwd: 'server', stdio: 'inherit'});
@@ -16,10 +17,9 @@ if (!existsSync('server/node_modules')) {
 runServerCommand('npm', ['run', '--silent', 'build:dev']);
 runServerCommand('node', ['dist-dev/dev/scripts/prepare-database.js']);
 
-console.log(`Browser preview  http://localhost:${PREVIEW_PORT}/app\nMetro (devices)  http://localhost:8081\n`);
 const {result} = concurrently(
   [
-    {name: 'server', command: 'npm run --silent start:dev', cwd: 'server'},
+    {name: 'server', command: 'npm run --silent start:dev', cwd: 'server', env: {PREVIEW_URL}},
     {name: 'metro', command: 'npm run --silent start -- --no-interactive'},
     {name: 'preview', command: `npm run --silent preview -- --port ${PREVIEW_PORT}`},
   ],

@@ -13,10 +13,13 @@ if (isDemo && !(await server.dataSource.manager.exists(Shop))) {
   console.log('Seeding the demo shop…');
   await seedDemoShop(server);
 }
-server.mailCatcher.on('mail', mail => console.log(`Mail to ${mail.to}: ${mail.subject}`));
+server.mailCatcher.on('mail', ({to, subject}) => {
+  if (subject.endsWith('Deckle code')) console.log(`Mail to ${to}: ${subject}`);
+});
 
 const logins = DEMO_STAFF.map(({email, pin}) => `${email} (PIN ${pin})`).join('\n          ');
 console.log(`
+App       ${process.env.PREVIEW_URL ?? 'npm run dev, from the repository root'}
 API       ${server.url}
 Website   ${server.url}/
 Inbox     ${server.url}/dev/inbox

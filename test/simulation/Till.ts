@@ -78,7 +78,9 @@ export class Till {
       const {data, error} = await this.store.dispatch(api.endpoints[endpointName].initiate(args, options));
       if (error?.code === 'VALIDATION_FAILED' || error?.code === 'INVALID_RESPONSE')
         throw new Error(`${endpointName}: ${error.message}`);
-      if (isRefusal(error)) return null;
+      // The network has recorded an unexpected 500, and the checks report it.
+      const isUnexpectedFault = error?.statusCode === 500 && !this.network.isDatabaseRestarting;
+      if (isRefusal(error) || isUnexpectedFault) return null;
       if (data && !error) return data;
       await sleep(RETRY_DELAY_MS);
     }
