@@ -6,7 +6,9 @@ import {isActionAllowed} from '../domain/web-orders.js';
 import {ReservationsService, type ReservationHandler} from '../sales/reservations.service.js';
 import {getSoldQty} from '../sales/sale-rules.js';
 import type {Sale} from '../sales/sale.entity.js';
+import {StockService} from '../stock/stock.service.js';
 import {calculateCollectBy, findWebOrder, lockWebOrder} from './web-order-queries.js';
+import {findShortLine} from './web-order-stock.js';
 import {WebOrderTransitionsService} from './web-order-transitions.service.js';
 import {WebOrder} from './web-order.entity.js';
 
@@ -23,6 +25,7 @@ export class WebOrderHandlers implements OnModuleInit, ReservationHandler {
   constructor(
     private readonly reservations: ReservationsService,
     private readonly customers: CustomersService,
+    private readonly stock: StockService,
     private readonly transitions: WebOrderTransitionsService,
   ) {}
 
@@ -45,6 +48,13 @@ export class WebOrderHandlers implements OnModuleInit, ReservationHandler {
   async reopenReservation(manager: EntityManager, id: string, sale: Sale): Promise<void> {
     const order = await findWebOrder(manager, {id, saleId: sale.id});
     if (!order || order.lines.some(({titleId, qty}) => getSoldQty(sale, titleId) < qty)) return;
+    // The till may have oversold a title meanwhile, so the restored copies are not always available.
+    const titles = await this.stock.lockTitles(
+      manager,
+      order.shopId,
+      order.lines.map(line => line.titleId),
+    );
+    if (findShortLine(order.lines, titles)) return;
     const changes = {saleId: null, collectBy: await calculateCollectBy(manager, order), staffId: sale.voidedBy};
     await this.transitions.applyAction(manager, order, 'voidSale', changes);
   }

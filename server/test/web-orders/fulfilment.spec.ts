@@ -150,6 +150,16 @@ describe('a reservation', () => {
     expect(await getTitle(owner, title.id)).toMatchObject({reserved: 1});
   });
 
+  it('is not reserved again by a void when the till has oversold its title', async () => {
+    const order = await createReservation(server, owner.shop, {titles: [title]});
+    const sale = await createCashSale(owner, [buildLine(title)], {reservation: {kind: 'webOrder', id: order.id}});
+    await createCashSale(owner, [buildLine(title, {qty: 50})]);
+
+    await owner.post(`/sales/${sale.id}/void`, {}).expect(200);
+
+    expect(await getTitle(owner, title.id)).toMatchObject({reserved: 0});
+  });
+
   it('is ready again when the sale that collected it is voided', async () => {
     const order = await createReservation(server, owner.shop, {titles: [title]});
     const sale = await createCashSale(owner, [buildLine(title)], {reservation: {kind: 'webOrder', id: order.id}});
