@@ -4,6 +4,7 @@ import {LoggerModule} from 'nestjs-pino';
 import {AuthModule} from './auth/auth.module.js';
 import {CardTerminalsModule} from './card-terminals/card-terminals.module.js';
 import {CashUpsModule} from './cash-ups/cash-ups.module.js';
+import {ClientRequestsModule} from './client-requests/client-requests.module.js';
 import {CommonModule} from './common/common.module.js';
 import {createLoggerOptions} from './common/logger-options.js';
 import {CoversModule} from './covers/covers.module.js';
@@ -39,6 +40,7 @@ import {WebsiteModule} from './website/website.module.js';
     AuthModule,
     CardTerminalsModule,
     CashUpsModule,
+    ClientRequestsModule,
     CommonModule,
     CoversModule,
     CustomersModule,

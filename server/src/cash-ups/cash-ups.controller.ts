@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import {
   cashUpPageSchema,
@@ -42,6 +43,7 @@ export class CashUpsController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({
     summary: "Open a till's cash-up with its float",
     access: 'cashUps:write',
@@ -54,6 +56,7 @@ export class CashUpsController {
   }
 
   @Post(':id/movements')
+  @RejectChangedRepeat()
   @Endpoint({
     summary: 'Pay cash in or out',
     access: 'cashUps:write',

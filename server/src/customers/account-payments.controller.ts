@@ -1,5 +1,6 @@
 import {Body, Controller, Post} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import {paymentSchema} from '../payments/payments.schemas.js';
 import {
@@ -15,6 +16,7 @@ export class AccountPaymentsController {
   constructor(private readonly accountPayments: AccountPaymentsService) {}
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({
     summary: "Record a payment towards a customer's balance, once per clientId. A card payment starts as pending",
     access: 'customers:write',

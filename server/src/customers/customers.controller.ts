@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Patch, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import {
   createCustomerSchema,
@@ -47,6 +48,7 @@ export class CustomersController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({
     summary: 'Create a customer with their opening balance',
     access: 'customers:write',

@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Patch, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import type {ResourceTag} from '../domain/live-updates.js';
 import {
@@ -37,6 +38,7 @@ export class PurchaseOrdersController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({...ORDER_ENDPOINT, summary: 'Create a draft purchase order', status: 201})
   createPurchaseOrder(
     @CurrentActor() actor: Actor,

@@ -1,5 +1,6 @@
 import {Body, Controller, Post} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import type {ResourceTag} from '../domain/live-updates.js';
 import {
@@ -19,6 +20,7 @@ export class ReceivingController {
   constructor(private readonly receiving: ReceivingService) {}
 
   @Post('purchase-orders/:id/deliveries')
+  @RejectChangedRepeat()
   @Endpoint({...DELIVERY_ENDPOINT, summary: 'Receive a delivery against a purchase order'})
   receivePurchaseOrder(
     @CurrentActor() actor: Actor,
@@ -29,6 +31,7 @@ export class ReceivingController {
   }
 
   @Post('deliveries')
+  @RejectChangedRepeat()
   @Endpoint({...DELIVERY_ENDPOINT, summary: 'Receive a delivery that has no order'})
   receiveWithoutOrder(
     @CurrentActor() actor: Actor,

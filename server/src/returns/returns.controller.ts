@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import {ReturnRefundsService} from './return-refunds.service.js';
 import {
@@ -34,6 +35,7 @@ export class ReturnsController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({
     summary: 'Take items back and record their refund, once per clientId',
     access: 'returns:write',

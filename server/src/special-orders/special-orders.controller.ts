@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import type {ResourceTag} from '../domain/live-updates.js';
 import {SpecialOrderStockService} from './special-order-stock.service.js';
@@ -50,6 +51,7 @@ export class SpecialOrdersController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({...ORDER_ENDPOINT, summary: 'Order a title for a customer', status: 201})
   createSpecialOrder(
     @CurrentActor() actor: Actor,

@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import {pageQuerySchema, type PageQuery} from '../common/pagination.js';
 import {MovementsService} from './movements.service.js';
@@ -25,6 +26,7 @@ export class StockController {
   }
 
   @Post('adjustments')
+  @RejectChangedRepeat()
   @Endpoint({
     summary: "Adjust a title's stock",
     access: 'stock:adjust',

@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import {pageQuerySchema, type PageQuery} from '../common/pagination.js';
 import {CountingService} from './counting.service.js';
@@ -45,6 +46,7 @@ export class StocktakesController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({
     summary: 'Start a stocktake of a location or the whole shop',
     access: 'stock:adjust',

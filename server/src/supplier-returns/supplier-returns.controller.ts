@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Post, Put, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import type {ResourceTag} from '../domain/live-updates.js';
 import {
@@ -41,6 +42,7 @@ export class SupplierReturnsController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({...RETURN_ENDPOINT, summary: 'Create a draft supplier return', status: 201})
   createSupplierReturn(
     @CurrentActor() actor: Actor,

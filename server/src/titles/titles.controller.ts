@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Patch, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import {TitleSearchService} from './title-search.service.js';
 import {
@@ -46,6 +47,7 @@ export class TitlesController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({
     summary: 'Create a title with its opening stock',
     access: 'titles:write',

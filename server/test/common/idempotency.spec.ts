@@ -1,5 +1,5 @@
 import {createSentOrder, createSupplier, postDelivery} from '../ordering/support.js';
-import {createTitle} from '../support/factories.js';
+import {createTitle, getTitle} from '../support/factories.js';
 import {createOwnerClient, setUpServer} from '../support/test-server.js';
 
 const server = setUpServer();
@@ -28,5 +28,34 @@ describe('a clientId of a different request', () => {
     const response = await postDelivery(owner, await createOrder(), [{titleId, qty: 1}], {clientId});
 
     expect(response.body).toMatchObject({statusCode: 400, code: 'CLIENT_ID_IN_USE'});
+  });
+});
+
+describe('a repeated clientId with a changed body', () => {
+  async function adjustTwice(firstFields, secondFields) {
+    const owner = await createOwnerClient(server);
+    const {id} = await createTitle(owner, {onHand: 10});
+    const body = {clientId: crypto.randomUUID(), reason: 'Found in the window'};
+    await owner.post(`/titles/${id}/adjustments`, {...body, ...firstFields});
+    const response = await owner.post(`/titles/${id}/adjustments`, {...body, ...secondFields});
+    return {response, title: await getTitle(owner, id)};
+  }
+
+  it('is refused', async () => {
+    const {response} = await adjustTwice({qty: 1}, {qty: 2});
+
+    expect(response.body).toMatchObject({statusCode: 409, code: 'CLIENT_ID_REUSED'});
+  });
+
+  it('leaves the first result standing', async () => {
+    const {title} = await adjustTwice({qty: 1}, {qty: 2});
+
+    expect(title.onHand).toBe(11);
+  });
+
+  it('is accepted when the first request was refused', async () => {
+    const {title} = await adjustTwice({qty: 0}, {qty: 2});
+
+    expect(title.onHand).toBe(12);
   });
 });

@@ -1,7 +1,5 @@
 import type {ErrorMessages} from './types';
 
-const REPEATED_PAYMENT_MESSAGE = 'That payment has already been recorded. Go back and check before you try again.';
-
 export const coreMessages: ErrorMessages = {
   SERVER_UNREACHABLE: 'The server isn’t answering. Check the connection and try again.',
   DATABASE_UNAVAILABLE: 'The server isn’t ready. Try again in a moment.',
@@ -25,8 +23,8 @@ export const coreMessages: ErrorMessages = {
   TITLE_HAS_STOCK: 'Adjust the stock to zero before you stop counting it.',
   TITLE_UNTRACKED: 'Stock isn’t counted for this item.',
   PRICE_CHANGED: ({details, formatAmount}) => `${String(details.title)} now costs ${formatAmount(details.priceMinor)}.`,
-  CLIENT_ID_IN_USE: REPEATED_PAYMENT_MESSAGE,
-  CLIENT_ID_REUSED: REPEATED_PAYMENT_MESSAGE,
+  CLIENT_ID_IN_USE: 'That has already been recorded. Go back and check before you try again.',
+  CLIENT_ID_REUSED: 'Your first try was saved after all, without these changes. Go back and check it.',
   OVERPAYMENT: 'That is more than is left to pay.',
   TOTAL_TOO_LARGE: 'This sale is too large. Split it into smaller ones.',
 };
