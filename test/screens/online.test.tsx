@@ -13,6 +13,7 @@ const FAILED_REFUND = {id: 'refund-1', amount: 1000, status: 'failed', errorMess
 function buildOrder(fields = {}) {
   return {
     id: 'order-1',
+    shopId: 'shop-1',
     number: 7,
     shopperName: 'Ada Reader',
     shopperEmail: 'ada@example.com',
@@ -36,7 +37,9 @@ function buildOrder(fields = {}) {
     createdAt: TIME,
     updatedAt: TIME,
     titles: ['Middlemarch'],
-    lines: [{...RESERVED_TITLE, titleId: RESERVED_TITLE.id, qty: 1, unitPrice: 1000, taxRatePct: 20}],
+    lines: [
+      {...RESERVED_TITLE, webOrderId: 'order-1', titleId: RESERVED_TITLE.id, qty: 1, unitPrice: 1000, taxRatePct: 20},
+    ],
     refunds: [],
     ...fields,
   };

@@ -1,5 +1,6 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
-import {In, type EntityManager} from 'typeorm';
+import {Any, type EntityManager} from 'typeorm';
+import {ConflictError} from '../common/errors.js';
 import {ERASED_NAME, type Customer} from '../customers/customer.entity.js';
 import {CustomersService} from '../customers/customers.service.js';
 import {isActionAllowed} from '../domain/web-orders.js';
@@ -12,11 +13,30 @@ import {findShortLine} from './web-order-stock.js';
 import {WebOrderTransitionsService} from './web-order-transitions.service.js';
 import {WebOrder} from './web-order.entity.js';
 
-/** Open orders keep their details, which the shop needs to fulfil them. */
+const ERASED_DETAILS = {
+  shopperName: ERASED_NAME,
+  shopperEmail: '',
+  shopperPhone: '',
+  address: '',
+  note: '',
+  tracking: null,
+  cancelNote: '',
+};
+
+/** Throws while one of the customer's orders is open, because the shop needs the details to fulfil it. */
 async function eraseShopperDetails(manager: EntityManager, {shopId, email}: Customer): Promise<void> {
-  const where = {shopId, shopperEmail: email, status: In(['shipped', 'collected', 'cancelled'])};
-  const details = {shopperName: ERASED_NAME, shopperEmail: '', shopperPhone: '', address: '', note: ''};
-  await manager.update(WebOrder, where, details);
+  if (email === '') return;
+  const orders = await manager.find(WebOrder, {
+    where: {shopId, shopperEmail: email},
+    order: {number: 'ASC'},
+    lock: {mode: 'for_no_key_update'},
+  });
+  const openOrder = orders.find(order => isActionAllowed(order, 'cancel'));
+  if (openOrder) {
+    const {id, number, status} = openOrder;
+    throw new ConflictError('WEB_ORDER_OPEN', `WebOrder ${id} of the customer has status ${status}`, {number});
+  }
+  await manager.update(WebOrder, {id: Any(orders.map(order => order.id))}, ERASED_DETAILS);
 }
 
 /** Applies other modules' events to web orders: a reservation paid at the till, and a customer's erasure. */

@@ -42,6 +42,7 @@ export type CancelWebOrderBody = z.infer<typeof cancelWebOrderSchema>;
 
 const webOrderFieldsSchema = z.object({
   id: z.string(),
+  shopId: z.string(),
   number: z.int(),
   shopperName: z.string(),
   shopperEmail: z.string(),
@@ -63,11 +64,14 @@ export const webOrderPageSchema = createPageSchema(
 
 const webOrderLineSchema = z
   .object({
+    webOrderId: z.string(),
     titleId: z.string(),
     title: z.string(),
     author: z.string(),
     isbn: z.string().nullable(),
+    coverId: z.string().nullable(),
     location: z.string(),
+    trackStock: z.boolean(),
     onHand: z.int(),
     qty: z.int(),
     unitPrice: z.int(),

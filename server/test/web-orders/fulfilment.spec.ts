@@ -21,14 +21,21 @@ async function createPickedOrder(fields = {}, shop = owner.shop) {
 }
 
 describe('the queue', () => {
-  it('counts and lists orders by status', async () => {
-    const paid = await createPaidOrder(server, owner.shop, {titles: [title, title]});
+  it('counts orders by status', async () => {
+    await createPaidOrder(server, owner.shop, {titles: [title]});
     await createReservation(server, owner.shop, {titles: [title]});
 
     const counts = await owner.get('/web-orders/counts');
-    const page = await owner.get('/web-orders?filter=paid');
 
     expect(counts.body).toMatchObject({open: 2, paid: 1, picking: 1, ready: 0, attention: 0});
+  });
+
+  it('lists the orders of one status', async () => {
+    const paid = await createPaidOrder(server, owner.shop, {titles: [title, title]});
+    await createReservation(server, owner.shop, {titles: [title]});
+
+    const page = await owner.get('/web-orders?filter=paid');
+
     expect(page.body.items).toMatchObject([{id: paid.id, itemCount: 2, titles: ['Middlemarch']}]);
   });
 
@@ -41,13 +48,19 @@ describe('the queue', () => {
     expect(page.body.items).toMatchObject([{number: 2}]);
   });
 
-  it('shows shelf locations and no tokens', async () => {
+  it("returns an order with each line's shelf location and cover", async () => {
     const order = await createPaidOrder(server, owner.shop, {titles: [title]});
 
-    const detail = await getOrder(owner, order);
+    expect(await getOrder(owner, order)).toMatchObject({
+      shopId: owner.shop.id,
+      lines: [{webOrderId: order.id, title: 'Middlemarch', location: 'Classics E1', coverId: null, qty: 1}],
+    });
+  });
 
-    expect(detail.lines).toMatchObject([{title: 'Middlemarch', location: 'Classics E1', qty: 1}]);
-    expect(JSON.stringify(detail)).not.toContain(order.token);
+  it("omits the token of the shopper's order page", async () => {
+    const order = await createPaidOrder(server, owner.shop, {titles: [title]});
+
+    expect(JSON.stringify(await getOrder(owner, order))).not.toContain(order.token);
   });
 
   it('hides an order from another shop', async () => {

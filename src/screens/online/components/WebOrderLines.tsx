@@ -5,16 +5,14 @@ import {BookCover} from '../../../components/BookCover';
 import {DetailRow} from '../../../components/DetailRow';
 import {Money} from '../../../components/Money';
 import {Text} from '../../../components/Text';
-import {useCatalogue} from '../../../hooks/useCatalogue';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {WebOrder, WebOrderLine} from '../../../services/api';
 
 function LineRow({line, isReserved}: {line: WebOrderLine; isReserved: boolean}) {
-  const title = useCatalogue().index.findById(line.titleId);
-  const isShort = isReserved && Boolean(title?.trackStock) && line.onHand < line.qty;
+  const isShort = isReserved && line.trackStock && line.onHand < line.qty;
   return (
     <View role="listitem" className="flex-row gap-3 border-b border-border py-3">
-      <BookCover book={title ?? line} />
+      <BookCover book={line} />
       <View className="flex-1 gap-0.5">
         <Text variant="bookTitle" numberOfLines={2}>
           {line.title}

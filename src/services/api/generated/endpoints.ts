@@ -3374,6 +3374,7 @@ export type PopularTitles = {
 };
 export type WebOrderSummary = {
   id: string;
+  shopId: string;
   number: number;
   shopperName: string;
   shopperEmail: string;
@@ -3414,11 +3415,14 @@ export type WebOrderCounts = {
   attention: number;
 };
 export type WebOrderLine = {
+  webOrderId: string;
   titleId: string;
   title: string;
   author: string;
   isbn: string | null;
+  coverId: string | null;
   location: string;
+  trackStock: boolean;
   onHand: number;
   qty: number;
   unitPrice: number;
@@ -3433,6 +3437,7 @@ export type OnlineRefund = {
 };
 export type WebOrder = {
   id: string;
+  shopId: string;
   number: number;
   shopperName: string;
   shopperEmail: string;
