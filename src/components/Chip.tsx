@@ -51,9 +51,9 @@ export function ChipGroup<Value>({options, value, onChange}: ChipGroupProps<Valu
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2">
-        {options.map(option => (
+        {options.map((option, optionIndex) => (
           <Chip
-            key={String(option.value)}
+            key={optionIndex}
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}

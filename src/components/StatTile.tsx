@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import type {ColorToken} from '../theme/ThemeScope';
+import {Figure} from './Figure';
 import {Text} from './Text';
 
 interface StatTileProps {
@@ -15,9 +16,7 @@ export function StatTile({label, value, color}: StatTileProps) {
       <Text variant="footnote" color="textSecondary" numberOfLines={1}>
         {label}
       </Text>
-      <Text variant="heading" color={color} isTabular numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </Text>
+      <Figure value={value} color={color} />
     </View>
   );
 }

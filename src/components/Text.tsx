@@ -23,8 +23,13 @@ const TABULAR_STYLE: TextStyle = {fontVariant: ['tabular-nums']};
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
-/** Large variants scale less, so that an amount stays on one line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {amount: 1.5, display: 1.15};
+/** Large variants scale less, so that an amount or a long word stays on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  bookHeading: 1.4,
+  amount: 1.4,
+  display: 1.15,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

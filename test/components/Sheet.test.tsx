@@ -1,15 +1,8 @@
 import {render, screen} from '@testing-library/react-native';
-import type {ReactNode} from 'react';
 import {Modal} from 'react-native';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
 import {Sheet} from '../../src/components/Sheet';
-
-const METRICS = {frame: {x: 0, y: 0, width: 750, height: 1334}, insets: {top: 0, right: 0, bottom: 0, left: 0}};
-
-function Wrapper({children}: {children: ReactNode}) {
-  return <SafeAreaProvider initialMetrics={METRICS}>{children}</SafeAreaProvider>;
-}
+import {SafeAreaWrapper} from '../support/renderApp';
 
 function countContainers() {
   return {
@@ -28,7 +21,7 @@ describe('Sheet on iOS', () => {
       <Sheet title="Outer">
         <Sheet title="Inner" />
       </Sheet>,
-      {wrapper: Wrapper},
+      {wrapper: SafeAreaWrapper},
     );
 
     expect(countContainers()).toEqual({modalCount: 1, overlayCount: 1});
@@ -40,14 +33,14 @@ describe('Sheet on iOS', () => {
         <Sheet title="First" />
         <Sheet title="Second" />
       </>,
-      {wrapper: Wrapper},
+      {wrapper: SafeAreaWrapper},
     );
 
     expect(countContainers()).toEqual({modalCount: 1, overlayCount: 1});
   });
 
   it('presents no Modal while the replaced sheet is being dismissed', () => {
-    render(<Sheet key="first" title="First" />, {wrapper: Wrapper});
+    render(<Sheet key="first" title="First" />, {wrapper: SafeAreaWrapper});
 
     screen.rerender(<Sheet key="second" title="Second" />);
 

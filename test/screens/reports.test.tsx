@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Button} from '../../src/components/Button';
 import {buildPage, buildShop} from '../support/factories';
 import {openSection, pressButton, renderSignedInApp} from '../support/renderApp';
 
@@ -58,5 +59,37 @@ describe('Reports', () => {
     const [, row] = await exportCsvLines(services);
 
     expect(row).toBe(`"'=1+1",Brontë,,2,18.00`);
+  });
+});
+
+describe('Report dates', () => {
+  /** Picks `date` in the field `label`, and returns the range of the takings request that follows. */
+  async function pickDate(label, date) {
+    const DatePicker = ({onChange}) => <Button label="Pick" onPress={() => onChange(date)} />;
+    const {server} = await renderSignedInApp({DatePicker});
+    const ranges = [];
+    await openSection('Reports');
+    await pressButton(/ – /);
+    await pressButton(new RegExp(`^${label}\\b`));
+    await pressButton('Pick');
+    server.setResponse('GET /reports/takings', ({query}) => {
+      ranges.push(Object.fromEntries(query));
+      return {items: [], accountPayments: []};
+    });
+    await pressButton('Show these dates');
+    await waitFor(() => expect(ranges).not.toEqual([]));
+    return ranges[0];
+  }
+
+  it('requests the takings from the picked date', async () => {
+    expect(await pickDate('From', '2020-03-14')).toMatchObject({from: '2020-03-14'});
+  });
+
+  it('moves From back to a To date that precedes it', async () => {
+    expect(await pickDate('To', '2020-03-14')).toEqual({from: '2020-03-14', to: '2020-03-14'});
+  });
+
+  it('moves To forward to a From date that follows it', async () => {
+    expect(await pickDate('From', '2099-03-14')).toEqual({from: '2099-03-14', to: '2099-03-14'});
   });
 });

@@ -45,6 +45,17 @@ describe('Switching staff', () => {
     expect(await services.secureStorage.getItem(TOKEN_KEY)).toBe('token-2');
   });
 
+  it('keeps the typed digits when the device rotates', async () => {
+    await renderWithStaff();
+    await pressButton('Signed in as Ada Owner');
+    await pressButton('Tom Manager');
+    await pressKeypad('123');
+
+    await setWindowSize({width: 1200, height: 800});
+
+    expect(screen.getByLabelText('3 of 6 digits entered')).toBeOnTheScreen();
+  });
+
   it('shows a wrong PIN and clears the digits', async () => {
     const {server} = await renderWithStaff();
     server.setResponse('POST /auth/switch', {statusCode: 403, code: 'INVALID_PIN', message: ''});

@@ -1,4 +1,5 @@
 import {act, configure, fireEvent, render, screen} from '@testing-library/react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {App} from '../../src/App';
 import {TOKEN_KEY} from '../../src/features/session/sessionThunks';
 import {createTestServices, TEST_SERVER_URL} from './createTestServices';
@@ -8,6 +9,11 @@ import {FakeServer} from './FakeServer';
 configure({asyncUtilTimeout: 15_000});
 
 const METRICS = {frame: {x: 0, y: 0, width: 750, height: 1334}, insets: {top: 0, right: 0, bottom: 0, left: 0}};
+
+/** For a component that is rendered without the app. */
+export function SafeAreaWrapper({children}) {
+  return <SafeAreaProvider initialMetrics={METRICS}>{children}</SafeAreaProvider>;
+}
 
 export function renderApp(services) {
   render(<App services={services} initialMetrics={METRICS} />);

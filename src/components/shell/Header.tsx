@@ -9,18 +9,28 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+/** `children` move to a second row when they and the whole title do not fit in one. */
 export function Header({title, onBack, children}: HeaderProps) {
   return (
     <View className="min-h-12 flex-row flex-wrap content-center items-center justify-end gap-2.5">
-      {onBack ? (
-        <Button variant="ghost" className="-ml-3 -mr-2" isIconOnly icon="chevron-left" label="Back" onPress={onBack} />
-      ) : (
-        <View className="h-5 w-1 rounded-full bg-focus" />
-      )}
-      <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4} className="min-w-10 flex-1">
-        {title}
-      </Text>
-      {children}
+      <View className="shrink grow flex-row items-center gap-2.5">
+        {onBack ? (
+          <Button
+            variant="ghost"
+            className="-ml-3 -mr-2"
+            isIconOnly
+            icon="chevron-left"
+            label="Back"
+            onPress={onBack}
+          />
+        ) : (
+          <View className="h-5 w-1 rounded-full bg-focus" />
+        )}
+        <Text role="heading" variant="title" numberOfLines={2} className="shrink">
+          {title}
+        </Text>
+      </View>
+      <View className="shrink flex-row flex-wrap items-center justify-end gap-2">{children}</View>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import {CurrentStaffButton} from './CurrentStaffButton';
 import {SectionButton} from './SectionButton';
 import {useSections} from './sections';
 
-export function Rail() {
+export function Rail({onSwitchStaff}: {onSwitchStaff: () => void}) {
   const {sections, activeRoute, openSection} = useSections();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
@@ -35,7 +35,7 @@ export function Rail() {
             />
           ))}
         </ScrollView>
-        <CurrentStaffButton />
+        <CurrentStaffButton onPress={onSwitchStaff} />
       </ThemeScope>
     </View>
   );

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useLayout} from '../../hooks/useLayout';
 import {CurrentStaffButton} from './CurrentStaffButton';
@@ -6,6 +6,7 @@ import {Header} from './Header';
 import {MenuButton} from './MenuButton';
 import {Pane} from './Pane';
 import {Rail} from './Rail';
+import {SwitchStaffSheet} from './SwitchStaffSheet';
 import {SyncBanner} from './SyncBanner';
 
 export interface ScreenProps {
@@ -25,15 +26,18 @@ export interface ScreenProps {
 export function Screen({title, actions, onBack, leadingPane, trailingPane, children}: ScreenProps) {
   const {isWide, paddingClass} = useLayout();
   const hasMenu = !isWide && !onBack;
+  // Held here because rotation replaces the rail's button with the header's.
+  const [isSwitchingStaff, setIsSwitchingStaff] = useState(false);
+  const openStaffSwitch = () => setIsSwitchingStaff(true);
   return (
     <View className="flex-1 flex-row bg-background">
-      {isWide && <Rail />}
+      {isWide && <Rail onSwitchStaff={openStaffSwitch} />}
       {leadingPane}
       <Pane className="flex-1">
         <View className={`flex-1 gap-3 pt-4 ${paddingClass}`}>
           <Header title={title} onBack={onBack}>
             {actions}
-            {hasMenu && <CurrentStaffButton />}
+            {hasMenu && <CurrentStaffButton onPress={openStaffSwitch} />}
             {hasMenu && <MenuButton />}
           </Header>
           <SyncBanner />
@@ -41,6 +45,7 @@ export function Screen({title, actions, onBack, leadingPane, trailingPane, child
         </View>
       </Pane>
       {trailingPane}
+      {isSwitchingStaff && <SwitchStaffSheet onClose={() => setIsSwitchingStaff(false)} />}
     </View>
   );
 }

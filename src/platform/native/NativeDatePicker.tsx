@@ -46,4 +46,6 @@ function IosDatePicker({title, value, onChange, onCancel}: DatePickerProps) {
   );
 }
 
-export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+export function NativeDatePicker(props: DatePickerProps) {
+  return Platform.OS === 'android' ? <AndroidDatePicker {...props} /> : <IosDatePicker {...props} />;
+}

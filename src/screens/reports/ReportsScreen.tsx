@@ -2,7 +2,7 @@ import moment from 'moment';
 import {useState, type ComponentType} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
+import {Chip, ChipGroup} from '../../components/Chip';
 import {Screen} from '../../components/shell/Screen';
 import {useServices} from '../../context/ServicesContext';
 import * as exporters from '../../features/reports/reportExports';
@@ -44,6 +44,7 @@ const REPORTS: ReportDefinition[] = [
   {label: 'Slow stock', period: 'since', Report: SlowStockReport, exportCsv: exporters.exportSlowStock},
   {label: 'Chart sales', period: 'range', Report: ChartSalesReport, exportCsv: exporters.exportChartSales},
 ];
+const REPORT_OPTIONS = REPORTS.map(report => ({value: report, label: report.label}));
 
 export function ReportsScreen() {
   const dispatch = useAppDispatch();
@@ -52,7 +53,8 @@ export function ReportsScreen() {
   const {isPhone, isWide} = useLayout();
   const offlineReason = useOfflineReason();
   const today = getToday(shop.timeZone);
-  const [{label, period, Report, exportCsv}, setReport] = useState(TAKINGS_REPORT);
+  const [report, setReport] = useState(TAKINGS_REPORT);
+  const {period, Report, exportCsv} = report;
   const [range, setRange] = useState(() => getPresetRange('last7Days', today));
   const [slowSince, setSlowSince] = useState(() => moment.utc(today).subtract(3, 'months').format(LOCAL_DATE_FORMAT));
   const [isPickingDates, setIsPickingDates] = useState(false);
@@ -96,16 +98,7 @@ export function ReportsScreen() {
           />
         </>
       }>
-      <View className="flex-row flex-wrap gap-2">
-        {REPORTS.map(report => (
-          <Chip
-            key={report.label}
-            label={report.label}
-            isSelected={report.label === label}
-            onPress={() => setReport(report)}
-          />
-        ))}
-      </View>
+      <ChipGroup options={REPORT_OPTIONS} value={report} onChange={setReport} />
       {!isWide && periodPicker}
       <Report range={range} slowSince={slowSince} />
       {isPickingDates && period === 'range' && (

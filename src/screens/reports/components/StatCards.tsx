@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
+import {Figure} from '../../../components/Figure';
 import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {Text} from '../../../components/Text';
@@ -31,14 +32,7 @@ export function StatCards({stats}: {stats: Stat[]}) {
               {label}
             </Text>
           </View>
-          <Text
-            variant={isPhone ? 'heading' : 'title'}
-            isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="mt-1">
-            {value}
-          </Text>
+          <Figure value={value} variant={isPhone ? 'heading' : 'title'} className="mt-1" />
           {note ? (
             <Text variant="footnote" color="textSecondary">
               {note}

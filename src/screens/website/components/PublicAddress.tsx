@@ -37,7 +37,7 @@ export function PublicAddress({settings: {publicUrl, webPublished}}: {settings: 
         <Banner
           tone="primary"
           icon="bookshelf"
-          message="No titles are on the website yet. Choose them in Inventory with the globe button."
+          message="No titles are on the website yet. Choose them in Inventory, under Tools."
         />
       )}
     </>
