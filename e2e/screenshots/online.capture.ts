@@ -1,5 +1,5 @@
 import {importServerModule} from '../support/fixtures';
-import {captureScreen, test} from './support';
+import {captureScreen, doubleTextSize, holdRequests, LONG_TITLE, test} from './support';
 
 test('web orders', async ({device, demoOwner}) => {
   await device.signIn(demoOwner);
@@ -51,6 +51,9 @@ test('no orders, then a failed refund', async ({device, owner, server}) => {
   await device.signIn(owner);
   await device.openSection('Online');
   await captureScreen(device, 'web-orders-empty');
+  await device.pressButton('Set up your website');
+  await captureScreen(device, 'website-settings-empty');
+  await device.openSection('Online');
 
   const {createPaidOrder} = await importServerModule('dev/test-web-orders.js');
   const title = await owner.post('/titles', {title: 'Middlemarch', priceMinor: 1000, onHand: 1, onWeb: true});
@@ -76,4 +79,24 @@ test('no orders, then a failed refund', async ({device, owner, server}) => {
   server.gateway.refundStatus = 'succeeded';
   await device.pressButton('Retry refund');
   await device.getField('Refunded £10.00').waitFor();
+});
+
+test('an order while loading, failed, and with long text', async ({device, owner, server}) => {
+  const {createPaidOrder} = await importServerModule('dev/test-web-orders.js');
+  const title = await owner.post('/titles', {title: LONG_TITLE, priceMinor: 4_999_999, onHand: 2, onWeb: true});
+  const shopperName = 'Wilhelmina Featherstonehaugh-Cholmondeley';
+  const order = await createPaidOrder(server, owner.shop, {titles: [title, title], shopperName});
+  await device.signIn(owner);
+  await device.openSection('Online');
+  const failRequests = await holdRequests(device.page, `${server.url}/web-orders/${order.id}`);
+  await device.pressButton(/^Wilhelmina/);
+  await captureScreen(device, 'web-order-loading');
+  failRequests();
+  await device.getButton('Try again').waitFor();
+  await captureScreen(device, 'web-order-failed');
+  await device.page.unrouteAll({behavior: 'ignoreErrors'});
+  await device.pressButton('Try again');
+  await captureScreen(device, 'web-order-extremes');
+  await doubleTextSize(device);
+  await captureScreen(device, 'web-order-large-text');
 });

@@ -3,20 +3,35 @@ import {captureScreen, test} from './support';
 test('staff and PINs', async ({device, demoOwner}) => {
   await demoOwner.post('/staff', {name: 'Wilhelmina Featherstonehaugh', email: 'w@example.com', role: 'bookseller'});
   await device.signIn(demoOwner);
-  // The rail's button is replaced by the header's as the window narrows, which closes its sheet.
-  await device.page.setViewportSize({width: 390, height: 844});
-  await device.pressButton(/^Signed in as/);
-  await device.page.screenshot({path: 'screenshots/switch-staff.phone.light.png', animations: 'disabled'});
-  await device.pressButton('Close');
-  await device.page.setViewportSize({width: 1280, height: 800});
   await device.openSection('Settings');
   await device.pressButton(/^Staff/);
   await captureScreen(device, 'staff');
+  await device.pressButton('Add person');
+  await device.pressButton('Add to staff');
+  await captureScreen(device, 'staff-add');
+  await device.pressButton('Close');
   await device.pressButton(/^Priya/);
   await captureScreen(device, 'staff-edit');
+  await device.pressButton('Deactivate');
+  await captureScreen(device, 'staff-deactivate');
+  await device.pressButton('Cancel');
   await device.pressButton('Change PIN');
   await device.pressKeypad('123');
   await captureScreen(device, 'staff-pin');
+});
+
+test('switching staff', async ({device, demoOwner}) => {
+  await device.signIn(demoOwner);
+  await device.pressButton(/^Signed in as/);
+  await captureScreen(device, 'switch-staff');
+  await device.pressButton(/^Priya/);
+  await device.pressKeypad('000000');
+  await device.getText('That PIN isn’t right').waitFor();
+  await captureScreen(device, 'switch-staff-wrong-pin');
+  await device.page.context().setOffline(true);
+  await captureScreen(device, 'switch-staff-offline');
+  await device.pressButton('Sign out');
+  await captureScreen(device, 'sign-out');
 });
 
 test('parking and the sale queue', async ({device, demoOwner, server}) => {

@@ -10,6 +10,7 @@ const LISTS = [
   {section: 'Inventory', buttonNames: ['Import a file'], path: '/imports'},
   {section: 'Ordering', path: '/purchase-orders'},
   {section: 'Online', path: '/web-orders'},
+  {section: 'Settings', buttonNames: [/^Staff/], path: '/staff'},
   {section: 'Settings', buttonNames: [/^Website/], path: '/website'},
   {section: 'Reports', path: '/reports'},
 ];

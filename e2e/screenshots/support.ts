@@ -8,6 +8,9 @@ const VIEWPORTS = {
 };
 const SETTLE_MS = 350;
 
+export const LONG_TITLE =
+  'The Life and Strange Surprizing Adventures of Robinson Crusoe, of York, Mariner: Who Lived Eight and Twenty Years, All Alone in an Uninhabited Island on the Coast of America (1719)';
+
 /** Saves the current screen as `screenshots/<name>.<viewport>.<scheme>.png`, at every size and in both themes. */
 export async function captureScreen({page}, name) {
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
@@ -21,16 +24,21 @@ export async function captureScreen({page}, name) {
   await page.setViewportSize(VIEWPORTS.landscape);
 }
 
+/** The `maxFontSizeMultiplier` that `Text` gives its large sizes, which a browser ignores. */
+const MAX_FONT_SCALES = {24: 1.4, 32: 1.4, 64: 1.15};
+
 /**
- * Approximates a system font scale of 200%. A browser ignores `maxFontSizeMultiplier` and
- * `adjustsFontSizeToFit`, so it truncates text that a device caps or shrinks.
+ * Approximates a system font scale of 200%. A browser ignores `adjustsFontSizeToFit`, so it truncates text that a
+ * device shrinks.
  */
 export function doubleTextSize({page}) {
   const rules = Object.entries(tailwindConfig.theme.fontSize).map(([name, value]) => {
-    const [fontSize, lineHeight = '1.25em / 2'] = [value].flat();
-    return `.text-${name} {font-size: calc(2 * ${fontSize}) !important; line-height: calc(2 * ${lineHeight}) !important}`;
+    const [fontSize, lineHeight = '0.625em'] = [value].flat();
+    const scale = MAX_FONT_SCALES[name] ?? 2;
+    return `.text-${name} {font-size: calc(${scale} * ${fontSize}) !important; line-height: calc(${scale} * ${lineHeight}) !important}`;
   });
-  return page.addStyleTag({content: rules.join('\n')});
+  const navigationRule = '[role=navigation] .text-12 {font-size: 13.8px !important; line-height: 18px !important}';
+  return page.addStyleTag({content: [...rules, navigationRule].join('\n')});
 }
 
 /** Holds GET requests to `url`. The returned function fails them, and all later ones, with status 500. */
