@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeTransport, UNREACHABLE_HOST} from '../../dev/standIns/createFakeTransport';
+import {createFakeReaderServices} from '../support/createFakeReaderServices';
 import {buildStaff} from '../support/factories';
 import {fillField, openSection, pressButton, renderSignedInApp} from '../support/renderApp';
 
@@ -64,5 +65,19 @@ describe('Devices', () => {
 
     expect(await screen.findByText(/Another till uses this card reader/)).toBeOnTheScreen();
     expect(screen.queryByRole('switch', {name: 'Move it to this till'})).toBeNull();
+  });
+});
+
+describe("The reader's status on a narrow Till", () => {
+  it.each([
+    [true, 'Reader ready'],
+    [false, 'Reader not ready'],
+  ])('is shown when isAvailable is %s', async (isAvailable, name) => {
+    const {reader, readerServices} = await createFakeReaderServices();
+    reader.isAvailable = isAvailable;
+
+    await renderSignedInApp(readerServices);
+
+    expect(await screen.findByRole('button', {name})).toBeOnTheScreen();
   });
 });

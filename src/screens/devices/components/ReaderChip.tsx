@@ -1,5 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect} from 'react';
+import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {useSections} from '../../../components/shell/sections';
 import {terminalChanged} from '../../../features/devices/devicesSlice';
@@ -10,6 +11,19 @@ import {useToast} from '../../../hooks/useToast';
 import {useGetTerminalAssignmentQuery} from '../../../services/api';
 import type {CardTerminal} from '../../../services/cardReader/CardReader';
 import {useReaderAvailability} from '../useReaderAvailability';
+
+const READY_STYLE = {
+  label: 'Reader ready',
+  icon: 'contactless-payment',
+  iconColor: 'success',
+  variant: 'secondary',
+} as const;
+const NOT_READY_STYLE = {
+  label: 'Reader not ready',
+  icon: 'credit-card-off-outline',
+  iconColor: 'warning',
+  variant: 'danger',
+} as const;
 
 /** Gives up the terminal when a manager has moved it to another till. */
 function useTerminalAssignment(): void {
@@ -30,21 +44,16 @@ function useTerminalAssignment(): void {
 function AvailabilityChip({terminal}: {terminal: CardTerminal}) {
   const {openSection} = useSections();
   const {availability} = useReaderAvailability(terminal);
+  const {isWide} = useLayout();
   if (!availability) return null;
-  return (
-    <Chip
-      icon={availability.isAvailable ? 'contactless-payment' : 'alert-circle-outline'}
-      iconColor={availability.isAvailable ? 'success' : 'warning'}
-      label={availability.isAvailable ? 'Reader ready' : 'Reader not ready'}
-      onPress={() => openSection('Devices')}
-    />
-  );
+  const {icon, iconColor, label, variant} = availability.isAvailable ? READY_STYLE : NOT_READY_STYLE;
+  const props = {icon, label, onPress: () => openSection('Devices')};
+  return isWide ? <Chip {...props} iconColor={iconColor} /> : <Button {...props} variant={variant} isIconOnly />;
 }
 
-/** For the Till's header, which stays mounted under every other screen. Only a wide header has room for the chip. */
+/** For the Till's header, which stays mounted under every other screen. Only a wide header has room for the label. */
 export function ReaderChip() {
   const terminal = useCardTerminal();
-  const {isWide} = useLayout();
   useTerminalAssignment();
-  return terminal && isWide && <AvailabilityChip terminal={terminal} />;
+  return terminal && <AvailabilityChip terminal={terminal} />;
 }
