@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {buildPage, buildTitle} from '../support/factories';
 import {openSection, pressButton, pressKeypad, renderSignedInApp} from '../support/renderApp';
 import {buildCashUp} from '../support/returnFactories';
@@ -51,6 +51,23 @@ describe('Cash-up', () => {
     await pressButton('Close');
 
     expect(screen.queryByRole('button', {name: 'Close cash-up'})).toBeNull();
+  });
+
+  it('repeats the same request when saving a float is retried', async () => {
+    const {server} = await renderSignedInApp();
+    server.setResponse('GET /cash-ups', buildPage([{...buildCashUp(), closedAt: '2026-06-01T17:00:00.000Z'}]));
+    server.setResponse('POST /cash-ups', {statusCode: 500, code: 'INTERNAL_ERROR', message: ''});
+    await openSection('Sales');
+    await pressButton('Cash-up');
+    await pressButton('Open a float');
+    await pressButton('Save float');
+    await screen.findByText(/went wrong/);
+
+    await pressButton('Save float');
+
+    await waitFor(() => expect(server.getBodies('POST /cash-ups')).toHaveLength(2));
+    const [first, repeat] = server.getBodies('POST /cash-ups');
+    expect(repeat).toEqual(first);
   });
 
   it('requires a reason for paying out', async () => {

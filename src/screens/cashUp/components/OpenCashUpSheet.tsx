@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
 import {FormTextField} from '../../../components/form/FormFields';
@@ -28,11 +29,14 @@ export function OpenCashUpSheet({previous, defaultTillName, onOpened, onClose}: 
   const showToast = useToast();
   const tillId = useAppSelector(state => state.preferences.tillId);
   const [openCashUp] = useOpenCashUpMutation();
+  /** Kept for a retry, which the server refuses if its body differs. */
+  const openedAtRef = useRef<string>(undefined);
   const {control, ...formStatus} = useAppForm({
     schema: formSchema,
     defaultValues: {tillName: previous?.tillName ?? defaultTillName, openingFloat: previous?.openingFloat},
     async onSubmit(values) {
-      const openCashUpBody = {...values, clientId, tillId, openedAt: new Date().toISOString()};
+      openedAtRef.current ??= new Date().toISOString();
+      const openCashUpBody = {...values, clientId, tillId, openedAt: openedAtRef.current};
       onOpened((await openCashUp({openCashUpBody}).unwrap()).id);
       showToast('Float recorded');
       onClose();
