@@ -41,3 +41,8 @@ export const MOVEMENT_REASON_LABELS: Record<MovementReason, string> = {
 export function getAvailableStock({onHand, reserved}: {onHand: number; reserved: number}): number {
   return onHand - reserved;
 }
+
+/** Returns whether a copy that an order holds has been sold to someone else or written off. */
+export function isReservedStockMissing(title: {onHand: number; reserved: number}): boolean {
+  return title.reserved > 0 && getAvailableStock(title) < 0;
+}

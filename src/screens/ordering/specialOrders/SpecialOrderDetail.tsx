@@ -5,6 +5,7 @@ import {hasStatus, SPECIAL_ORDER_ACTIONS} from '#domain/ordering';
 import {getAvailableStock} from '#domain/stock';
 import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
+import {Banner} from '../../../components/Banner';
 import {BookCover} from '../../../components/BookCover';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
@@ -28,6 +29,7 @@ import {
 import {formatCopies, joinDetails} from '../../../utils/text';
 import {SPECIAL_ORDER_BADGES} from '../orderingText';
 import {OpenOrderList} from '../orders/OpenOrders';
+import {isCopyMissing} from './isCopyMissing';
 import {useCollectOrder} from './useCollectOrder';
 
 function SpecialOrderActions({order}: {order: SpecialOrder}) {
@@ -110,6 +112,9 @@ function SpecialOrderView({order}: {order: SpecialOrder}) {
           <Badge {...badge} />
         </View>
       </View>
+      {isCopyMissing(order) && (
+        <Banner message="A copy that was put aside has been sold or written off. Check the shelf, and order another if it isn’t there." />
+      )}
       {status === 'waiting' && (
         <OpenOrderList titleId={title.id} emptyMessage="Not on order yet. Auto-suggest adds it to your next order." />
       )}

@@ -13,6 +13,7 @@ import {createPagedQuery} from '../../../services/api/createPagedQuery';
 import {formatCopies, joinDetails} from '../../../utils/text';
 import {ListFilters, NoMatchesState, useListFilters, type SelectionProps} from '../components/ListFilters';
 import {listStatusOptions, SPECIAL_ORDER_BADGES} from '../orderingText';
+import {isCopyMissing} from './isCopyMissing';
 
 const STATUS_OPTIONS = listStatusOptions(SPECIAL_ORDER_BADGES);
 
@@ -39,7 +40,13 @@ export function SpecialOrderRow({
         order.source === 'website' && 'Website',
       )}
       leading={<BookCover book={order.title} />}
-      trailing={<Badge {...SPECIAL_ORDER_BADGES[order.status]} />}
+      trailing={
+        isCopyMissing(order) ? (
+          <Badge tone="danger" label="Copy missing" />
+        ) : (
+          <Badge {...SPECIAL_ORDER_BADGES[order.status]} />
+        )
+      }
     />
   );
 }

@@ -18,7 +18,7 @@ function getStockWarning(title: CatalogueTitle, availableQty: number): string {
       ? `${title.title} shows no copies to sell.`
       : `${title.title} shows only ${formatCopies(availableQty)} to sell.`;
   return title.reserved > 0
-    ? `${stockText} ${formatCount(title.reserved, 'copy is', 'copies are')} reserved for a customer. If they are collecting it, add it from Special orders or Online instead.`
+    ? `${stockText} ${formatCount(title.reserved, 'copy is', 'copies are')} reserved for a customer. If they are collecting it, add it from Special orders or Online instead. If you sell it anyway, their order shows a missing copy.`
     : `${stockText} If you sell it anyway, it is flagged for a stock check.`;
 }
 
