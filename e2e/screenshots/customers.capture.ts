@@ -1,3 +1,4 @@
+import {captureRequestStates} from './requestStates';
 import {captureScreen, test} from './support';
 
 test('customers', async ({device, demoOwner}) => {
@@ -27,6 +28,26 @@ test('customers', async ({device, demoOwner}) => {
   await device.getButton('Reverse payment').waitFor({state: 'detached'});
   await device.pressButton('Erase personal details');
   await captureScreen(device, 'customer-erase');
+});
+
+test('a customer in credit', async ({device, owner, server}) => {
+  const {id} = await owner.post('/customers', {name: 'Ruth Okafor', openingBalanceMinor: -2450});
+  await device.signIn(owner);
+  await device.openSection('Customers');
+  await captureRequestStates(device, 'customer', `${server.url}/customers/${id}`, () => device.pressButton(/^Ruth/));
+  await device.pressButton('Try again');
+  await device.pressButton('Pay out credit');
+  await device.getField('Amount (GBP)').fill('30');
+  await device.pressButton('Pay out cash');
+  await device.getText(/They have only/).waitFor();
+  await captureScreen(device, 'customer-payout');
+  await device.getField('Amount (GBP)').fill('20');
+  await device.pressButton('Pay out cash');
+  await device.getText('Credit paid out').waitFor();
+  await captureScreen(device, 'customer-in-credit');
+  await device.page.context().setOffline(true);
+  await device.pressButton('Statement');
+  await captureScreen(device, 'customer-statement-offline');
 });
 
 test('no customers', async ({device, owner}) => {

@@ -1,4 +1,5 @@
 import {queueCardOutcome, setReaderAvailable} from '../support/fakeCardReader';
+import {rejectRequests} from './requestStates';
 import {captureScreen, test} from './support';
 
 async function startPayment(device, owner, standInOptions = {}) {
@@ -71,6 +72,33 @@ test('cancelling a part-paid sale, and paying offline', async ({device, demoOwne
   await device.page.context().setOffline(true);
   await device.pressButton(/^Pay /);
   await captureScreen(device, 'payment-offline');
+});
+
+test('an unconfirmed payment that is set aside', async ({device, demoOwner, server}) => {
+  await startPayment(device, demoOwner);
+  await rejectRequests(device.page, `${server.url}/sales/*/payments`, 429, 'RATE_LIMITED');
+  await device.pressButton('Split');
+  await device.pressButton('Half');
+  await device.pressButton(/^Pay .*: Cash$/);
+  await device.pressButton('Take the cash');
+  await device.getButton('Check again').waitFor();
+  await captureScreen(device, 'payment-unconfirmed');
+  await device.pressButton('Set the sale aside');
+  await captureScreen(device, 'payment-set-aside');
+  await device.page.context().setOffline(true);
+  await device.pressButton('Set aside');
+  await device.getHeading('Till').waitFor();
+  await device.pressButton(/Offline: cash only/);
+  await captureScreen(device, 'sync-set-aside');
+  await device.page.unrouteAll();
+  await device.page.context().setOffline(false);
+  await device.getText('Every sale has been sent').waitFor();
+  await device.openSection('Sales');
+  await device.page
+    .getByRole('button', {name: /Part paid/})
+    .first()
+    .click();
+  await captureScreen(device, 'sale-part-paid');
 });
 
 test('a standalone card machine, and a void', async ({device, demoOwner}) => {

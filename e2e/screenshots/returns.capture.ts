@@ -1,4 +1,5 @@
 import {queueCardOutcome} from '../support/fakeCardReader';
+import {captureRequestStates} from './requestStates';
 import {captureScreen, test} from './support';
 
 async function saveSharedFile(device, buttonName, path) {
@@ -21,6 +22,28 @@ test('sales history', async ({device, demoOwner}) => {
   await device.pressButton('Close');
   await device.pressButton('E-mail');
   await captureScreen(device, 'email-receipt');
+});
+
+test('a sale that does not load', async ({device, demoOwner, server}) => {
+  await device.signIn(demoOwner);
+  await device.openSection('Sales');
+  await captureRequestStates(device, 'sale-detail', `${server.url}/sales/`, () => device.pressButton(/Receipt \d+/));
+});
+
+test("a bookseller's return that needs approval", async ({device, owner, createStaff}) => {
+  const {id} = await owner.post('/titles', {title: 'The Complete Pelican Shakespeare', priceMinor: 7500, onHand: 1});
+  await owner.post('/sales', {
+    clientId: crypto.randomUUID(),
+    lines: [{titleId: id, qty: 1, unitPrice: 7500}],
+    payments: [{tender: 'cash', amount: 7500}],
+  });
+  await device.signIn(await createStaff('bookseller'));
+  await device.openSection('Sales');
+  await device.pressButton(/Receipt 1/);
+  await device.pressButton('Return items');
+  await captureScreen(device, 'new-return-above-limit');
+  await device.pressButton('Refund £75.00');
+  await captureScreen(device, 'return-approval');
 });
 
 test('a return', async ({device, demoOwner}) => {
@@ -83,6 +106,12 @@ test('cash-up', async ({device, demoOwner}) => {
 
 test('returns in an empty shop', async ({device, owner}) => {
   await device.signIn(owner);
+  await device.openSection('Sales');
+  await device.getText('No sales yet').waitFor();
+  await captureScreen(device, 'sales-empty');
+  await device.pressButton('Cash-up');
+  await device.getText('No cash-ups yet').waitFor();
+  await captureScreen(device, 'cash-ups-empty');
   await device.openSection('Returns');
   await device.getText('No returns yet').waitFor();
   await device.page.context().setOffline(true);

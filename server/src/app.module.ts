@@ -20,6 +20,7 @@ import {PurchaseOrdersModule} from './purchase-orders/purchase-orders.module.js'
 import {OnixModule} from './onix/onix.module.js';
 import {ParkedBasketsModule} from './parked-baskets/parked-baskets.module.js';
 import {PriceDifferencesModule} from './price-differences/price-differences.module.js';
+import {RemovedSalesModule} from './removed-sales/removed-sales.module.js';
 import {ReportsModule} from './reports/reports.module.js';
 import {SalesModule} from './sales/sales.module.js';
 import type {Settings} from './settings/settings.js';
@@ -55,6 +56,7 @@ import {WebsiteModule} from './website/website.module.js';
     OnixModule,
     ParkedBasketsModule,
     PriceDifferencesModule,
+    RemovedSalesModule,
     ReportsModule,
     SalesModule,
     ScheduleModule.forRoot(),

@@ -1,3 +1,4 @@
+import {sumBy} from '#domain/money';
 import type {ReceiptSale} from '#domain/receipt';
 import type {KeyValueStorage} from '../platform/KeyValueStorage';
 import type {CreateSaleBody, Sale} from '../services/api';
@@ -14,12 +15,19 @@ const STORAGE_VERSION = 1;
 
 export interface QueuedSale {
   body: CreateSaleBody;
-  /** Set when the server already has the sale. The cash in `body` is then sent as a payment for it. */
+  /** Set when the server already has the sale. The payment in `body` is then sent for it. */
   saleId?: string;
+  /** Set when `body` holds only the unconfirmed payment of an unfinished sale, which may be of any tender. */
+  isSetAside?: boolean;
   /** The sale as its receipt showed it. */
   receiptSale: ReceiptSale;
   /** Set when the server has refused the sale or keeps failing on it. It is then kept, and skipped until it is retried. */
   refusal?: ApiError;
+}
+
+/** Returns the money that sending `sale` records. */
+export function getQueuedAmount(sale: QueuedSale): number {
+  return sumBy(sale.body.payments, payment => payment.amount);
 }
 
 interface StoredQueue {

@@ -8,6 +8,7 @@ const ENTRY_KIND_LABELS: Record<AccountEntryKind, string> = {
   void: 'Sale cancelled',
   return: 'Return',
   payment: 'Payment',
+  payout: 'Credit paid out',
   opening: 'Balance brought over',
 };
 

@@ -11,7 +11,7 @@ function buildQueuedSale(fields = {}) {
   const clientId = crypto.randomUUID();
   const lines = [{title: 'Emma', qty: 1, taxRatePct: 0, lineTotal: 799}];
   return {
-    body: {clientId, lines: [], payments: []},
+    body: {clientId, lines: [], payments: [{tender: 'cash', amount: 799}]},
     receiptSale: {clientId, receiptNo: null, createdAt: '2026-01-01T10:00:00.000Z', lines, payments: []},
     ...fields,
   };
@@ -23,6 +23,13 @@ async function renderWithQueue(entries, overrides = {}) {
   const server = new FakeServer();
   server.setResponse('POST /sales', {statusCode: 429, code: 'RATE_LIMITED', message: ''});
   return renderSignedInApp({storage, server, ...overrides});
+}
+
+async function removeRefusedSale(reason) {
+  await pressButton(/1 sale couldn’t be sent/);
+  await pressButton('Remove');
+  await fillField('Reason', reason);
+  await pressButton('Remove sale');
 }
 
 function scanCode(text) {
@@ -45,17 +52,28 @@ describe('The sale queue on screen', () => {
     await waitFor(() => expect(server.getBodies('POST /sales')).not.toEqual([]));
   });
 
-  it('removes a refused sale only after its receipt is exported', async () => {
-    const {services} = await renderWithQueue([buildQueuedSale({refusal: REFUSAL})]);
-    await pressButton(/1 sale couldn’t be sent/);
-    await pressButton('Remove');
-    expect(screen.getByRole('button', {name: 'Remove for good'})).toBeDisabled();
+  it('records a refused sale on the server when it is removed', async () => {
+    const entry = buildQueuedSale({refusal: REFUSAL});
+    const {server} = await renderWithQueue([entry]);
+    server.setResponse('POST /removed-sales', {});
 
-    await pressButton('Save a copy');
-    await waitFor(() => expect(services.files.shareFile).toHaveBeenCalled());
-    await pressButton('Remove for good');
+    await removeRefusedSale('Rung up again');
 
     expect(await screen.findByText('Every sale has been sent')).toBeOnTheScreen();
+    expect(server.getBodies('POST /removed-sales')).toMatchObject([
+      {clientId: entry.body.clientId, queueEntryJson: JSON.stringify(entry), amount: 799, reason: 'Rung up again'},
+    ]);
+  });
+
+  it('keeps a refused sale whose removal the server has not stored', async () => {
+    const entry = buildQueuedSale({refusal: REFUSAL});
+    const {server, services} = await renderWithQueue([entry]);
+    server.setResponse('POST /removed-sales', {statusCode: 500, code: 'INTERNAL_ERROR', message: ''});
+
+    await removeRefusedSale('Rung up again');
+
+    await screen.findByText(/went wrong/);
+    expect(await services.storage.getItem('saleQueue/shop-1')).toContain(entry.body.clientId);
   });
 
   it('does not offer a bookseller the removal of a refused sale', async () => {

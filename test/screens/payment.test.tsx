@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createFakeReaderServices} from '../support/createFakeReaderServices';
-import {buildTitle} from '../support/factories';
+import {buildCustomer, buildPage, buildTitle} from '../support/factories';
 import {addSaleRoutes} from '../support/fakeSaleRoutes';
 import {fillField, pressButton, pressKeypad, renderApp, renderSignedInApp} from '../support/renderApp';
 
@@ -101,6 +101,24 @@ describe('Payment', () => {
     expect(screen.queryByRole('button', {name: 'Cash'})).toBeNull();
   });
 
+  it('sends an unconfirmed part payment again after its sale is set aside', async () => {
+    const {server, sale} = await openPaymentOf1800();
+    server.setResponse('POST /sales/sale-1/payments', {statusCode: 500, code: 'INTERNAL_ERROR', message: ''});
+    await pressButton('Split');
+    await pressKeypad('500');
+    await pressButton('Pay £5.00: Cash');
+    await pressButton('Take the cash');
+    await pressButton('Set the sale aside');
+    server.setResponse('POST /sales/sale-1/payments', sale);
+
+    await pressButton('Set aside');
+
+    await screen.findByText('The basket is empty');
+    await waitFor(() => expect(server.getBodies('POST /sales/sale-1/payments')).toHaveLength(2));
+    const [first, repeat] = server.getBodies('POST /sales/sale-1/payments');
+    expect(repeat).toEqual(first);
+  });
+
   it('reopens a part-paid sale after a restart', async () => {
     const {services} = await openPaymentOf1800();
     await pressButton('Split');
@@ -113,5 +131,23 @@ describe('Payment', () => {
     renderApp(services);
 
     expect(await screen.findByText(/^£5.00 of £18.00 paid/)).toBeOnTheScreen();
+  });
+});
+
+describe('Receipt', () => {
+  it("proposes the attached customer's e-mail address", async () => {
+    const customer = buildCustomer({email: 'office@abbey.example'});
+    const {server} = await renderSignedInApp({titles: [buildTitle({priceMinor: 1800})]});
+    server.setResponse('GET /customers', buildPage([customer]));
+    server.setResponse(`GET /customers/${customer.id}`, customer);
+    await pressButton(/^Middlemarch/);
+    await pressButton('Attach customer');
+    await pressButton(/^Abbey School/);
+    await pressButton('Pay £18.00');
+    await pressButton('Complete sale');
+
+    await pressButton('E-mail');
+
+    expect(await screen.findByLabelText('E-mail address')).toHaveDisplayValue('office@abbey.example');
   });
 });

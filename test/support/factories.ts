@@ -67,6 +67,24 @@ export function buildTitle(fields = {}) {
   return {...title, sortTitle: normalizeText(title.title), searchText: buildSearchText(title)};
 }
 
+export function buildCustomer(fields = {}) {
+  return {
+    id: 'customer-1',
+    shopId: 'shop-1',
+    name: 'Abbey School',
+    email: '',
+    phone: '',
+    address: '',
+    notes: '',
+    creditLimitMinor: 5000,
+    balanceMinor: 4500,
+    discountPct: 0,
+    erasedAt: null,
+    createdAt: '2026-01-01T00:00:00.000Z',
+    ...fields,
+  };
+}
+
 export function buildPage(items) {
   return {items, nextCursor: null};
 }

@@ -16,7 +16,8 @@ export async function loadActivity(manager: EntityManager, cashUpIds: string[]):
        SELECT tender, sum(amount) AS total,
               coalesce(sum(amount) FILTER (WHERE amount > 0 AND customer_id IS NULL), 0) AS sales,
               coalesce(sum(amount) FILTER (WHERE amount < 0 AND customer_id IS NULL), 0) AS refunds,
-              coalesce(sum(amount) FILTER (WHERE customer_id IS NOT NULL), 0) AS "accountPayments"
+              coalesce(sum(amount) FILTER (WHERE amount > 0 AND customer_id IS NOT NULL), 0) AS "accountPayments",
+              coalesce(sum(amount) FILTER (WHERE amount < 0 AND customer_id IS NOT NULL), 0) AS "accountRefunds"
        FROM payment
        WHERE shop_id = cash_up.shop_id AND till_id = cash_up.till_id AND status = 'succeeded'
          AND at >= opened_at AND at < coalesce(closed_at, 'infinity')

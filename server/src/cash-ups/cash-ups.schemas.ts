@@ -43,6 +43,8 @@ const tenderTotalSchema = z
     /** Zero or negative. */
     refunds: z.int(),
     accountPayments: z.int(),
+    /** Reversed account payments and credit paid out. Zero or negative. */
+    accountRefunds: z.int(),
     total: z.int(),
   })
   .meta({id: 'TenderTotal'});

@@ -16,7 +16,7 @@ import {Customer} from './customer.entity.js';
 @CheckOneOf('kind', ACCOUNT_ENTRY_KINDS)
 @CheckOneOf('method', ACCOUNT_PAYMENT_METHODS)
 export class AccountEntry {
-  /** A `payment` entry has the id of its Payment. */
+  /** A `payment` or `payout` entry has the id of its Payment. */
   @PrimaryGeneratedColumn('uuid')
   id: string;
 
@@ -39,7 +39,7 @@ export class AccountEntry {
   @JoinColumn({name: 'sale_id'})
   sale?: Relation<Sale> | null;
 
-  /** Set when `kind` is `payment`. */
+  /** Set when `kind` is `payment` or `payout`. */
   @Column('text', {nullable: true})
   method: AccountPaymentMethod | null;
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {amountSchema, createTextSchema, idSchema} from '../common/schemas.js';
-import {ACCOUNT_PAYMENT_METHODS} from '../domain/accounts.js';
+import {ACCOUNT_PAYMENT_METHODS, PAYOUT_METHODS} from '../domain/accounts.js';
 import {LIMITS} from '../domain/limits.js';
 
 const tillRequestSchema = z.object({clientId: idSchema, tillId: idSchema.optional()});
@@ -13,6 +13,11 @@ export const recordAccountPaymentSchema = tillRequestSchema
   })
   .meta({id: 'RecordAccountPaymentBody'});
 export type RecordAccountPaymentBody = z.infer<typeof recordAccountPaymentSchema>;
+
+export const payOutCreditSchema = recordAccountPaymentSchema
+  .extend({tender: z.enum(PAYOUT_METHODS)})
+  .meta({id: 'PayOutCreditBody'});
+export type PayOutCreditBody = z.infer<typeof payOutCreditSchema>;
 
 export const reverseAccountPaymentSchema = tillRequestSchema.meta({id: 'ReverseAccountPaymentBody'});
 export type ReverseAccountPaymentBody = z.infer<typeof reverseAccountPaymentSchema>;

@@ -8,9 +8,14 @@ import {buildRefundDraft, type PaymentDraft} from '../payments/build-payment.js'
 import {Payment} from '../payments/payment.entity.js';
 import {PaymentsService} from '../payments/payments.service.js';
 import {AccountLedgerService} from './account-ledger.service.js';
-import type {RecordAccountPaymentBody, ReverseAccountPaymentBody} from './account-payments.schemas.js';
+import type {
+  PayOutCreditBody,
+  RecordAccountPaymentBody,
+  ReverseAccountPaymentBody,
+} from './account-payments.schemas.js';
+import type {Customer} from './customer.entity.js';
 
-/** Payments towards a balance. A card payment starts as pending, and changes the balance when it succeeds. */
+/** Payments into and out of an account. A card payment starts as pending, and changes the balance when it succeeds. */
 @Injectable()
 export class AccountPaymentsService implements OnModuleInit {
   constructor(
@@ -26,6 +31,19 @@ export class AccountPaymentsService implements OnModuleInit {
   recordPayment(actor: Actor, customerId: string, body: RecordAccountPaymentBody, at?: Date): Promise<Payment> {
     const {tender, amount, reference} = body;
     return this.createPayment(actor, customerId, {...body, at}, () => ({tender, amount, reference}));
+  }
+
+  /** Pays the customer part or all of their credit balance. */
+  payOutCredit(actor: Actor, customerId: string, body: PayOutCreditBody): Promise<Payment> {
+    const {tender, amount, reference} = body;
+    return this.createPayment(actor, customerId, body, (_manager, {balanceMinor}) => {
+      const creditMinor = Math.max(-balanceMinor, 0);
+      if (amount > creditMinor) {
+        const message = `amount ${amount} exceeds creditMinor ${creditMinor}`;
+        throw new ConflictError('PAYOUT_EXCEEDS_CREDIT', message, {field: 'amount', creditMinor});
+      }
+      return {tender, amount: -amount, reference};
+    });
   }
 
   /** Gives a whole payment back in its own tender. */
@@ -51,11 +69,11 @@ export class AccountPaymentsService implements OnModuleInit {
     {shop, staff}: Actor,
     customerId: string,
     {clientId, tillId, at}: {clientId: string; tillId?: string; at?: Date},
-    buildDraft: (manager: EntityManager) => PaymentDraft | Promise<PaymentDraft>,
+    buildDraft: (manager: EntityManager, customer: Customer) => PaymentDraft | Promise<PaymentDraft>,
   ): Promise<Payment> {
     const insertPayment = async (manager: EntityManager) => {
       const customer = await this.ledger.lockCustomer(manager, shop.id, customerId);
-      const draft = {...(await buildDraft(manager)), clientId};
+      const draft = {...(await buildDraft(manager, customer)), clientId};
       // Checked now, because a card is charged before its entry is posted.
       this.ledger.assertBalanceInRange(customer, -draft.amount);
       const source = {shopId: shop.id, staffId: staff.id, customerId, tillId, at};
@@ -75,9 +93,10 @@ export class AccountPaymentsService implements OnModuleInit {
     if (status !== 'succeeded' || customerId === null) return;
     const customer = await this.ledger.lockCustomer(manager, shopId, customerId);
     const method = ACCOUNT_PAYMENT_METHODS.find(candidate => candidate === tender);
+    const isPayout = amount < 0 && payment.refundedPaymentId === null;
     await this.ledger.postEntry(manager, customer, {
       id,
-      kind: 'payment',
+      kind: isPayout ? 'payout' : 'payment',
       amount: -amount,
       method,
       reference,

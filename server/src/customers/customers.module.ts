@@ -6,6 +6,7 @@ import {AccountLedgerService} from './account-ledger.service.js';
 import {AccountPaymentsController} from './account-payments.controller.js';
 import {AccountPaymentsService} from './account-payments.service.js';
 import {Customer} from './customer.entity.js';
+import {CreditPayoutsController} from './credit-payouts.controller.js';
 import {CustomersController} from './customers.controller.js';
 import {CustomersService} from './customers.service.js';
 import {StatementsController} from './statements.controller.js';
@@ -13,7 +14,7 @@ import {StatementsService} from './statements.service.js';
 
 @Module({
   imports: [TypeOrmModule.forFeature([Customer, AccountEntry]), PaymentsModule],
-  controllers: [AccountPaymentsController, CustomersController, StatementsController],
+  controllers: [AccountPaymentsController, CreditPayoutsController, CustomersController, StatementsController],
   providers: [AccountLedgerService, AccountPaymentsService, CustomersService, StatementsService],
   exports: [AccountLedgerService, CustomersService],
 })

@@ -75,7 +75,7 @@ export class StatementsService {
     return page.items;
   }
 
-  /** A void or return reduces its own sale, not the oldest debt. A reversed payment revives old debt and is no new charge. */
+  /** A void or return reduces its own sale, not the oldest debt. A reversed payment or a payout is no new charge. */
   private loadCharges(
     manager: EntityManager,
     customerId: string,
@@ -85,7 +85,7 @@ export class StatementsService {
     return manager.query(
       `SELECT ($2::timestamptz AT TIME ZONE $3)::date - 1 - (min(at) AT TIME ZONE $3)::date AS "ageDays",
               sum(amount) AS amount
-       FROM account_entry WHERE customer_id = $1 AND at < $2 AND kind <> 'payment'
+       FROM account_entry WHERE customer_id = $1 AND at < $2 AND kind NOT IN ('payment', 'payout')
        GROUP BY coalesce(sale_id, id) HAVING sum(amount) > 0`,
       [customerId, endTime, timeZone],
     );

@@ -26,6 +26,7 @@ export interface ReceiptSale {
   receiptNo: number | null;
   createdAt: string;
   status?: SaleStatus;
+  customerId?: string | null;
   customerName?: string | null;
   orderReference?: string;
   lines: {title: string; qty: number; discountPct: number; taxRatePct: number; lineTotal: number}[];

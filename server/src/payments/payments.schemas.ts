@@ -24,6 +24,7 @@ export const paymentSchema = z
     clientId: z.string(),
     saleId: z.string().nullable(),
     returnId: z.string().nullable(),
+    webOrderId: z.string().nullable(),
     customerId: z.string().nullable(),
     refundedPaymentId: z.string().nullable(),
     tender: z.enum(TENDERS),

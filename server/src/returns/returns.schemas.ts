@@ -41,6 +41,7 @@ export type ListReturnsQuery = z.infer<typeof listReturnsQuerySchema>;
 
 const returnLineSchema = z
   .object({
+    returnId: z.string(),
     saleLineId: z.string(),
     title: z.string(),
     taxRatePct: z.number(),

@@ -75,6 +75,7 @@ export type RefundSaleBody = z.infer<typeof refundSaleSchema>;
 const saleLineSchema = z
   .object({
     id: z.string(),
+    saleId: z.string(),
     titleId: z.string().nullable(),
     title: z.string(),
     qty: z.int(),

@@ -17,6 +17,7 @@ export function buildCashUpSections(cashUp: CashUp): CashUpSection[] {
   const optionalRows = [
     {label: 'Cash refunds', amount: cash?.refunds ?? 0},
     {label: 'Account payments', amount: cash?.accountPayments ?? 0},
+    {label: 'Paid back from accounts', amount: cash?.accountRefunds ?? 0},
     {label: 'Paid in', amount: cashUp.paidIn},
     {label: 'Paid out', amount: cashUp.paidOut},
   ];

@@ -11,11 +11,17 @@ export function completeCashSale(tendered: number, shopSync: ShopSync): AppThunk
   return async (dispatch, getState) => {
     const state = getState();
     const {sale} = selectCheckout(state);
-    const {clientId} = state.basket;
+    const {clientId, customer} = state.basket;
     const createdAt = new Date().toISOString();
     const payment = {tender: 'cash', amount: selectAmountDue(state), tendered} as const;
     const receiptSale: ReceiptSale = {
-      ...(sale ?? {clientId, receiptNo: null, lines: selectPricedLines(state)}),
+      ...(sale ?? {
+        clientId,
+        receiptNo: null,
+        customerId: customer?.id,
+        customerName: customer?.name,
+        lines: selectPricedLines(state),
+      }),
       createdAt,
       payments: [...(sale?.payments ?? []), {...payment, status: 'succeeded'}],
     };

@@ -7,20 +7,18 @@ import type {Payment} from '../../services/api';
 
 type SendRequest = (request: {clientId: string; tillId: string}) => Promise<Payment>;
 
-/** Completes a payment or a reversal on this till. Render `cardSheet`, and show `failureMessage` when a card fails. */
+/** Completes a payment, a reversal or a payout on this till. Render `cardSheet`, and show `failureMessage` when a card fails. */
 export function useAccountPayment(onSucceeded: (payment: Payment) => void) {
   const tillId = useAppSelector(state => state.preferences.tillId);
-  const {runCardPayment, recoverCardPayment, cardSheet} = useCardPayment();
+  const {runCardPayment, cardSheet} = useCardPayment();
   const {openCashDrawer} = useReceiptPrinter();
   const clientIdRef = useRef(createUuid());
   const [failureMessage, setFailureMessage] = useState<string>();
 
-  async function runPayment(sendRequest: SendRequest, expected?: Pick<Payment, 'tender' | 'amount'>): Promise<void> {
+  async function runPayment(sendRequest: SendRequest): Promise<void> {
     setFailureMessage(undefined);
     const recorded = await sendRequest({clientId: clientIdRef.current, tillId});
-    // After a lost response the server returns the earlier payment, which must not be charged if the form has changed.
-    const isSuperseded = expected && (recorded.tender !== expected.tender || recorded.amount !== expected.amount);
-    const payment = await (isSuperseded ? recoverCardPayment(recorded) : runCardPayment(recorded));
+    const payment = await runCardPayment(recorded);
     if (payment.status === 'succeeded') {
       if (payment.tender === 'cash') void openCashDrawer();
       onSucceeded(payment);

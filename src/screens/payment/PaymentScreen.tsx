@@ -9,9 +9,10 @@ import {HardwareScanner} from '../../components/scanner/HardwareScanner';
 import {Pane} from '../../components/shell/Pane';
 import {SyncBanner} from '../../components/shell/SyncBanner';
 import {VoidSaleSheet} from '../../components/voids/VoidSaleSheet';
-import {basketCleared} from '../../features/basket/basketSlice';
+import {useShopSync} from '../../context/ShopSyncContext';
 import {saleReceived} from '../../features/checkout/checkoutSlice';
 import {discardUnpaidSale, finishPaidSale} from '../../features/checkout/checkoutThunks';
+import {setSaleAside} from '../../features/checkout/setSaleAside';
 import {useLayout} from '../../hooks/useLayout';
 import {useOfflineReason} from '../../hooks/useOfflineReason';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
@@ -24,6 +25,7 @@ import {useCheckout} from './useCheckout';
 
 export function PaymentScreen({navigation}: RouteProps<'Payment'>) {
   const dispatch = useAppDispatch();
+  const shopSync = useShopSync();
   const {isWide} = useLayout();
   const isOffline = Boolean(useOfflineReason());
   const isReaderBusy = useAppSelector(state => state.cardPayments.activeIds.length > 0);
@@ -65,8 +67,8 @@ export function PaymentScreen({navigation}: RouteProps<'Payment'>) {
     if (latestSale.status === 'voided') resetNavigation();
   }
 
-  function setSaleAside() {
-    dispatch(basketCleared());
+  async function leaveSale() {
+    await dispatch(setSaleAside(shopSync));
     resetNavigation();
   }
 
@@ -92,10 +94,10 @@ export function PaymentScreen({navigation}: RouteProps<'Payment'>) {
       {openSheet === 'setAside' && (
         <ConfirmSheet
           title="Set this sale aside?"
-          message="It can’t be cancelled until the connection is back. It will wait in Sales, where you can cancel it and give back what was paid."
+          message="Everything paid so far is kept and recorded once the connection is back. The sale will wait in Sales, where you can cancel it and give the money back."
           confirmLabel="Set aside"
           cancelLabel="Keep paying"
-          onConfirm={setSaleAside}
+          onConfirm={leaveSale}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import {ScrollView, View} from 'react-native';
 import {buildReceipt, calculateChange} from '#domain/receipt';
 import {Button} from '../../components/Button';
@@ -16,6 +17,7 @@ import {useSaleQueue} from '../../hooks/useSaleQueue';
 import {useScanToBasket} from '../../hooks/useScanToBasket';
 import {useShop} from '../../hooks/useSession';
 import type {RouteProps} from '../../navigation/types';
+import {useGetCustomerQuery} from '../../services/api';
 import {useAutomaticPrint} from './useAutomaticPrint';
 
 export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
@@ -26,6 +28,7 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   const {lastSyncedSale} = useSaleQueue();
   const isSynced = lastSyncedSale?.clientId === route.params.sale.clientId && lastSyncedSale.status === 'paid';
   const sale = isSynced ? lastSyncedSale : route.params.sale;
+  const {data: customer} = useGetCustomerQuery(sale.customerId ? {id: sale.customerId} : skipToken);
   const receipt = buildReceipt(sale, shop, formatDateTime(sale.createdAt));
   // Change from an earlier part of a split has already been handed over.
   const change = calculateChange(route.params.sale.payments.slice(-1));
@@ -52,7 +55,7 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   const actions = (
     <View className="gap-3">
       <ReceiptActions receipt={receipt} />
-      <SaleReceiptOptions receipt={receipt} saleClientId={sale.clientId} />
+      <SaleReceiptOptions receipt={receipt} saleClientId={sale.clientId} customerEmail={customer?.email} />
       <Button size="large" label="New sale" onPress={() => navigation.popToTop()} />
     </View>
   );

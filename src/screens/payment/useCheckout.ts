@@ -26,6 +26,7 @@ export function useCheckout(onCashQueued: (sale: ReceiptSale) => void) {
   const {sale, unconfirmedPayment} = useAppSelector(selectCheckout);
   const amountDue = useAppSelector(selectAmountDue);
   const tillId = useAppSelector(state => state.preferences.tillId);
+  const staffId = useAppSelector(state => state.session.staff?.id);
   const [notice, setNotice] = useState<string>();
   const {runAction, isRunning, errorMessage} = useAsyncAction(
     (action: () => Promise<void>) => {
@@ -57,7 +58,9 @@ export function useCheckout(onCashQueued: (sale: ReceiptSale) => void) {
     const preparedSale = await prepareSale();
     if (!preparedSale) return setNotice(SALE_CHANGED_MESSAGE);
     const clientId = createUuid();
-    const body = {...request, clientId, tillId, isPending: request.tender === 'card'};
+    // Cash keeps this time and seller if it reaches the server late.
+    const origin = {tillId, staffId, createdAt: new Date().toISOString()};
+    const body = {...request, ...origin, clientId, isPending: request.tender === 'card'};
     const {payments} = await dispatch(sendPayment(preparedSale.id, body));
     const payment = payments.find(candidate => candidate.clientId === clientId);
     const outcome = payment && (await runCardPayment(payment));
@@ -78,6 +81,7 @@ export function useCheckout(onCashQueued: (sale: ReceiptSale) => void) {
     if (!sale) return;
     await recoverCardPayments(sale);
     if (unconfirmedPayment) await dispatch(sendPayment(sale.id, unconfirmedPayment));
+    if (unconfirmedPayment?.tender === 'cash') void openCashDrawer();
   }
 
   return {

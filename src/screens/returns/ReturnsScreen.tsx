@@ -16,7 +16,7 @@ import {createPagedQuery} from '../../services/api/createPagedQuery';
 import {SaleList} from '../sales/components/SaleList';
 import {SaleSearchField} from '../sales/components/SaleSearchField';
 import {useSaleSearch} from '../sales/useSaleSearch';
-import {ReturnDetail} from './components/ReturnDetail';
+import {SaleReturnDetail} from './components/SaleReturnDetail';
 import {ReturnRow} from './components/ReturnRow';
 
 const useReturnPages = createPagedQuery(api.endpoints.listReturns, ['Returns']);
@@ -59,7 +59,7 @@ export function ReturnsScreen({navigation, route}: RouteProps<'Returns'>) {
       actions={
         <Button icon="plus" label="New return" isIconOnly={isPhone} disabledReason={offlineReason} onPress={findSale} />
       }
-      detail={selectedId && <ReturnDetail key={selectedId} returnId={selectedId} />}
+      detail={selectedId && <SaleReturnDetail key={selectedId} returnId={selectedId} />}
       placeholder={
         <EmptyState icon="keyboard-return" tone="neutral" title="Choose a return" message="Its refund appears here." />
       }

@@ -32,7 +32,8 @@ export function summarizeQueuedSale({clientId, createdAt, customerName, lines, p
 /** Returns this device's unsynced sales whose reference or titles match `query`, newest first. */
 export function useQueuedSales(query: string): ReceiptSale[] {
   return useSaleQueue()
-    .entries.map(entry => entry.receiptSale)
+    .entries.filter(entry => !entry.isSetAside)
+    .map(entry => entry.receiptSale)
     .filter(sale => matchesQuery(sale, query))
     .reverse();
 }

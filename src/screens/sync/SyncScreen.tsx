@@ -8,17 +8,22 @@ import {useLayout} from '../../hooks/useLayout';
 import {usePermission} from '../../hooks/useSession';
 import {PriceDifferenceList} from './components/PriceDifferenceList';
 import {QueuedSaleList} from './components/QueuedSaleList';
+import {RemovedSaleList} from './components/RemovedSaleList';
 
 const VIEW_OPTIONS = [
   {value: 'queue', label: 'This device'},
   {value: 'prices', label: 'Price differences'},
+  {value: 'removed', label: 'Removed'},
 ] as const;
+
+const LISTS_BY_VIEW = {queue: QueuedSaleList, prices: PriceDifferenceList, removed: RemovedSaleList};
 
 export function SyncScreen() {
   const {isPhone} = useLayout();
   const canReview = usePermission('sales:review');
   const {runAction, isRunning} = useAsyncAction(useShopSync().syncAll);
-  const [view, setView] = useState<'queue' | 'prices'>('queue');
+  const [view, setView] = useState<keyof typeof LISTS_BY_VIEW>('queue');
+  const List = LISTS_BY_VIEW[canReview ? view : 'queue'];
   return (
     <SettingsPage
       route="Sync"
@@ -33,7 +38,7 @@ export function SyncScreen() {
         />
       }>
       {canReview && <ChipGroup options={VIEW_OPTIONS} value={view} onChange={setView} />}
-      {canReview && view === 'prices' ? <PriceDifferenceList /> : <QueuedSaleList />}
+      <List />
     </SettingsPage>
   );
 }

@@ -13,5 +13,9 @@ export default {
     buildBody: ({clientId}) => ({clientId, tender: 'cash', amount: 100}),
   },
   'POST /customers/{id}/payments/{paymentId}/reversal': {access: 'managers', buildBody: ({clientId}) => ({clientId})},
+  'POST /customers/{id}/payouts': {
+    access: 'managers',
+    buildBody: ({clientId}) => ({clientId, tender: 'cash', amount: 100}),
+  },
   'GET /customers/{id}/statement': {access: 'staff'},
 } satisfies RouteTable;

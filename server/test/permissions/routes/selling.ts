@@ -11,6 +11,8 @@ export default {
   'POST /payments/{id}/settlement': {access: 'staff', buildBody: () => ({status: 'succeeded'})},
   'GET /price-differences': {access: 'managers'},
   'POST /receipt-emails': {access: 'staff'},
+  'GET /removed-sales': {access: 'managers'},
+  'POST /removed-sales': {access: 'managers'},
   'GET /sales': {access: 'staff'},
   'POST /sales': {access: 'staff'},
   'GET /sales/{id}': {access: 'staff'},

@@ -17,6 +17,7 @@ const ICONS_BY_KIND: Record<AccountEntryKind, IconName> = {
   void: 'cancel',
   return: 'keyboard-return',
   payment: 'cash-check',
+  payout: 'cash-minus',
   opening: 'tray-arrow-down',
 };
 

@@ -8,6 +8,7 @@ import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {usePermission} from '../../../hooks/useSession';
 import {useToast} from '../../../hooks/useToast';
 import {useEraseCustomerMutation, type Customer} from '../../../services/api';
+import {PayOutCreditSheet} from './PayOutCreditSheet';
 import {RecordPaymentSheet} from './RecordPaymentSheet';
 import {StatementSheet} from './StatementSheet';
 
@@ -41,7 +42,8 @@ export function CustomerActions({customer}: {customer: Customer}) {
   const navigation = useNavigation();
   const offlineReason = useOfflineReason();
   const canErase = usePermission('customers:erase');
-  const [openSheet, setOpenSheet] = useState<'payment' | 'statement' | 'erase' | null>(null);
+  const canPayOut = usePermission('customers:credit') && customer.balanceMinor < 0;
+  const [openSheet, setOpenSheet] = useState<'payment' | 'payout' | 'statement' | 'erase' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   return (
     <View className="gap-2">
@@ -52,6 +54,15 @@ export function CustomerActions({customer}: {customer: Customer}) {
         disabledReason={offlineReason}
         onPress={() => setOpenSheet('payment')}
       />
+      {canPayOut && (
+        <Button
+          variant="secondary"
+          icon="cash-minus"
+          label="Pay out credit"
+          isDisabled={Boolean(offlineReason)}
+          onPress={() => setOpenSheet('payout')}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
@@ -80,6 +91,7 @@ export function CustomerActions({customer}: {customer: Customer}) {
         )}
       </View>
       {openSheet === 'payment' && <RecordPaymentSheet customer={customer} onClose={closeSheet} />}
+      {openSheet === 'payout' && <PayOutCreditSheet customer={customer} onClose={closeSheet} />}
       {openSheet === 'statement' && <StatementSheet customer={customer} onClose={closeSheet} />}
       {openSheet === 'erase' && <EraseCustomerSheet customer={customer} onClose={closeSheet} />}
     </View>

@@ -45,10 +45,8 @@ export function RecordPaymentSheet({customer, onClose}: {customer: Customer; onC
       reference: '',
     },
     onSubmit: values =>
-      runPayment(
-        request =>
-          recordAccountPayment({id: customer.id, recordAccountPaymentBody: {...request, ...values, tender}}).unwrap(),
-        {tender, amount: values.amount},
+      runPayment(request =>
+        recordAccountPayment({id: customer.id, recordAccountPaymentBody: {...request, ...values, tender}}).unwrap(),
       ),
   });
   const newBalance = customer.balanceMinor - (parseMoney(useWatch({control, name: 'amount'}), currency) ?? 0);

@@ -24,6 +24,7 @@ function Overview({takings: {items, accountPayments}, range}: {takings: TakingsR
     ...tenders.map(tender => formatMoney(sumTakings(rows, tender))),
     formatMoney(sumTakings(rows)),
   ]);
+  const accountTotal = sumTakings(accountPayments);
   return (
     <ReportTable
       columns={['Date', ...tenders.map(tender => TENDER_LABELS[tender]), 'Takings']}
@@ -40,8 +41,10 @@ function Overview({takings: {items, accountPayments}, range}: {takings: TakingsR
           )}
           {accountPayments.length > 0 && (
             <Text variant="footnote" color="textSecondary">
-              Customers also paid {formatMoney(sumTakings(accountPayments))} into their accounts. Those sales were
-              counted when they were made.
+              {accountTotal < 0
+                ? `You also paid ${formatMoney(-accountTotal)} back to account customers, after what they paid in.`
+                : `Customers also paid ${formatMoney(accountTotal)} into their accounts, after anything paid back.`}{' '}
+              Their sales and returns were counted when they were made.
             </Text>
           )}
         </>

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {sumBy} from '#domain/money';
 import {getReceiptCode} from '#domain/sales';
 import {Badge} from '../../../components/Badge';
 import {Banner} from '../../../components/Banner';
@@ -13,8 +12,9 @@ import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePermission} from '../../../hooks/useSession';
 import {isServerFault, type ApiError} from '../../../services/api/apiError';
-import type {QueuedSale} from '../../../sync/SaleQueue';
+import {getQueuedAmount, type QueuedSale} from '../../../sync/SaleQueue';
 import {joinDetails} from '../../../utils/text';
+import {describeLines} from '../describeLines';
 import {RemoveSaleSheet} from './RemoveSaleSheet';
 
 /** Returns the wording of refusals whose general message would say too little here. */
@@ -36,10 +36,10 @@ export function QueuedSaleRow({entry}: {entry: QueuedSale}) {
     <>
       <ListRow
         title={joinDetails(getReceiptCode(receiptSale), formatRelativeTime(receiptSale.createdAt))}
-        subtitle={receiptSale.lines.map(line => `${line.qty} × ${line.title}`).join(', ')}
+        subtitle={joinDetails(entry.isSetAside && 'Payment for a sale set aside', describeLines(receiptSale.lines))}
         trailing={
           <View className="items-end gap-1">
-            <Money amount={sumBy(receiptSale.lines, line => line.lineTotal)} />
+            <Money amount={getQueuedAmount(entry)} />
             {refusal ? <Badge tone="danger" label="Refused" /> : <Badge tone="warning" label="Waiting" />}
           </View>
         }

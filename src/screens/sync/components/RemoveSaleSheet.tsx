@@ -1,70 +1,57 @@
-import {useState} from 'react';
+import {z} from 'zod';
+import {LIMITS} from '#domain/limits';
 import {buildReceipt} from '#domain/receipt';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
+import {FormTextField} from '../../../components/form/FormFields';
+import {FormSheet} from '../../../components/form/FormSheet';
 import {ReceiptCard} from '../../../components/ReceiptCard';
-import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import {useServices} from '../../../context/ServicesContext';
 import {useShopSync} from '../../../context/ShopSyncContext';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useAppForm} from '../../../hooks/useAppForm';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useShop} from '../../../hooks/useSession';
 import {useToast} from '../../../hooks/useToast';
-import {createReceiptPdf} from '../../../services/documents/receiptPdf';
-import type {QueuedSale} from '../../../sync/SaleQueue';
+import {useRecordRemovedSaleMutation, type RecordRemovedSaleBody} from '../../../services/api';
+import {getQueuedAmount, type QueuedSale} from '../../../sync/SaleQueue';
+import {createTextSchema} from '../../../utils/fieldSchemas';
 
-/** The queue holds the only record of a refused sale, so removal is disabled until its receipt has been exported. */
-export function RemoveSaleSheet({entry: {body, receiptSale}, onClose}: {entry: QueuedSale; onClose: () => void}) {
-  const {files} = useServices();
+const formSchema = z.object({reason: createTextSchema(LIMITS.noteLength, 'Say why the sale is removed.')});
+
+function buildRemovalRecord(entry: QueuedSale, reason: string): RecordRemovedSaleBody {
+  return {
+    clientId: entry.body.clientId,
+    queueEntryJson: JSON.stringify(entry),
+    lines: entry.receiptSale.lines.map(({title, qty}) => ({title, qty})),
+    amount: getQueuedAmount(entry),
+    soldAt: entry.receiptSale.createdAt,
+    reason,
+  };
+}
+
+/** The queue holds the only record of a refused sale, so the sale leaves it only once the server has stored a copy. */
+export function RemoveSaleSheet({entry, onClose}: {entry: QueuedSale; onClose: () => void}) {
   const {saleQueue} = useShopSync();
   const {formatDateTime} = useFormatters();
   const showToast = useToast();
-  const receipt = buildReceipt(receiptSale, useShop(), formatDateTime(receiptSale.createdAt));
-  const [isExported, setIsExported] = useState(false);
-  const exportAction = useAsyncAction(
-    async () => {
-      await files.shareFile(await createReceiptPdf(receipt, files));
-      setIsExported(true);
+  const [recordRemovedSale] = useRecordRemovedSaleMutation();
+  const receipt = buildReceipt(entry.receiptSale, useShop(), formatDateTime(entry.receiptSale.createdAt));
+  const {control, ...formStatus} = useAppForm({
+    schema: formSchema,
+    defaultValues: {reason: ''},
+    async onSubmit({reason}) {
+      await recordRemovedSale({recordRemovedSaleBody: buildRemovalRecord(entry, reason)}).unwrap();
+      await saleQueue.removeRefusedSale(entry.body.clientId);
+      showToast(`${receipt.code} moved to Removed`);
     },
-    {errorDisplay: 'inline'},
-  );
-  const removeAction = useAsyncAction(
-    async () => {
-      await saleQueue.removeRefusedSale(body.clientId);
-      showToast(`${receipt.code} removed`);
-    },
-    {errorDisplay: 'inline'},
-  );
+  });
 
   return (
-    <Sheet
-      title="Remove this sale?"
-      onClose={onClose}
-      footer={
-        <>
-          <Banner message={removeAction.errorMessage ?? exportAction.errorMessage} />
-          <Button
-            variant={isExported ? 'secondary' : 'primary'}
-            icon="export-variant"
-            label="Save a copy"
-            isLoading={exportAction.isRunning}
-            onPress={exportAction.runAction}
-          />
-          <Button
-            variant="danger"
-            label="Remove for good"
-            isLoading={removeAction.isRunning}
-            disabledReason={isExported ? undefined : 'Save a copy first'}
-            onPress={removeAction.runAction}
-          />
-        </>
-      }>
+    <FormSheet title="Remove this sale?" form={formStatus} submitLabel="Remove sale" onClose={onClose}>
       <Text color="textSecondary">
-        This device may hold the only record of this cash. Save a copy and remove the sale. Then, unless Sales lists it
-        as paid, ring it up again so that takings and stock are right.
+        It stays on record under Removed, with your name and reason, but isn’t counted. Unless Sales lists it as paid,
+        ring it up again so that takings and stock are right.
       </Text>
+      <FormTextField control={control} name="reason" label="Reason" />
       <ReceiptCard receipt={receipt} />
-    </Sheet>
+    </FormSheet>
   );
 }

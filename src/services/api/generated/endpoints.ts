@@ -186,6 +186,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Customers", "CashUps", "Reports"],
       }),
+      payOutCredit: build.mutation<PayOutCreditApiResponse, PayOutCreditApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/customers/${queryArg.id}/payouts`,
+            method: "POST",
+            body: queryArg.payOutCreditBody,
+          }),
+          invalidatesTags: ["Customers", "CashUps", "Reports"],
+        },
+      ),
       listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
         {
           query: (queryArg) => ({
@@ -856,6 +866,30 @@ const injectedRtkApi = api
         }),
         providesTags: ["Sales"],
       }),
+      listRemovedSales: build.query<
+        ListRemovedSalesApiResponse,
+        ListRemovedSalesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/removed-sales`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Sales"],
+      }),
+      recordRemovedSale: build.mutation<
+        RecordRemovedSaleApiResponse,
+        RecordRemovedSaleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/removed-sales`,
+          method: "POST",
+          body: queryArg.recordRemovedSaleBody,
+        }),
+        invalidatesTags: ["Sales"],
+      }),
       getTakingsReport: build.query<
         GetTakingsReportApiResponse,
         GetTakingsReportApiArg
@@ -1469,6 +1503,12 @@ export type ReverseAccountPaymentApiArg = {
   paymentId: string;
   reverseAccountPaymentBody: ReverseAccountPaymentBody;
 };
+export type PayOutCreditApiResponse =
+  /** status 201 Pay out part or all of a customer's credit balance, once per clientId */ Payment;
+export type PayOutCreditApiArg = {
+  id: string;
+  payOutCreditBody: PayOutCreditBody;
+};
 export type ListCustomersApiResponse =
   /** status 200 List or search customers */ CustomerPage;
 export type ListCustomersApiArg = {
@@ -1823,6 +1863,17 @@ export type ListPriceDifferencesApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type ListRemovedSalesApiResponse =
+  /** status 200 List the refused sales that managers have removed from devices */ RemovedSalePage;
+export type ListRemovedSalesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type RecordRemovedSaleApiResponse =
+  /** status 201 Record a refused sale before its device removes it, once per clientId */ Empty;
+export type RecordRemovedSaleApiArg = {
+  recordRemovedSaleBody: RecordRemovedSaleBody;
+};
 export type GetTakingsReportApiResponse =
   /** status 200 Get daily takings by tender, net of refunds */ TakingsReport;
 export type GetTakingsReportApiArg = {
@@ -2170,6 +2221,7 @@ export type TenderTotal = {
   sales: number;
   refunds: number;
   accountPayments: number;
+  accountRefunds: number;
   total: number;
 };
 export type CashMovement = {
@@ -2292,6 +2344,7 @@ export type Payment = {
   clientId: string;
   saleId: string | null;
   returnId: string | null;
+  webOrderId: string | null;
   customerId: string | null;
   refundedPaymentId: string | null;
   tender: "card" | "cash" | "account" | "voucher" | "transfer";
@@ -2317,6 +2370,13 @@ export type RecordAccountPaymentBody = {
 export type ReverseAccountPaymentBody = {
   clientId: string;
   tillId?: string;
+};
+export type PayOutCreditBody = {
+  clientId: string;
+  tillId?: string;
+  tender: "cash" | "transfer";
+  amount: number;
+  reference?: string;
 };
 export type Customer = {
   id: string;
@@ -2365,7 +2425,7 @@ export type UpdateCustomerBody = {
 };
 export type AccountEntry = {
   id: string;
-  kind: "sale" | "void" | "return" | "payment" | "opening";
+  kind: "sale" | "void" | "return" | "payment" | "payout" | "opening";
   amount: number;
   method: ("cash" | "card" | "transfer" | null) | null;
   reference: string;
@@ -2531,6 +2591,7 @@ export type ImportRowPage = {
   nextCursor: string | null;
 };
 export type ReturnLine = {
+  returnId: string;
   saleLineId: string;
   title: string;
   taxRatePct: number;
@@ -2640,6 +2701,7 @@ export type SaleSummaryPage = {
 };
 export type SaleLine = {
   id: string;
+  saleId: string;
   titleId: string | null;
   title: string;
   qty: number;
@@ -3035,6 +3097,36 @@ export type PriceDifference = {
 export type PriceDifferencePage = {
   items: PriceDifference[];
   nextCursor: string | null;
+};
+export type RemovedSale = {
+  id: string;
+  clientId: string;
+  lines: {
+    title: string;
+    qty: number;
+  }[];
+  amount: number;
+  soldAt: string;
+  reason: string;
+  removedBy: {
+    name: string;
+  };
+  removedAt: string;
+};
+export type RemovedSalePage = {
+  items: RemovedSale[];
+  nextCursor: string | null;
+};
+export type RecordRemovedSaleBody = {
+  clientId: string;
+  queueEntryJson: string;
+  lines: {
+    title: string;
+    qty: number;
+  }[];
+  amount: number;
+  soldAt: string;
+  reason: string;
 };
 export type TakingsRow = {
   date: string;
@@ -3550,6 +3642,7 @@ export const {
   useAdjustStockMutation,
   useRecordAccountPaymentMutation,
   useReverseAccountPaymentMutation,
+  usePayOutCreditMutation,
   useListCustomersQuery,
   useLazyListCustomersQuery,
   useCreateCustomerMutation,
@@ -3646,6 +3739,9 @@ export const {
   useResumeBasketMutation,
   useListPriceDifferencesQuery,
   useLazyListPriceDifferencesQuery,
+  useListRemovedSalesQuery,
+  useLazyListRemovedSalesQuery,
+  useRecordRemovedSaleMutation,
   useGetTakingsReportQuery,
   useLazyGetTakingsReportQuery,
   useGetSalesSummaryQuery,

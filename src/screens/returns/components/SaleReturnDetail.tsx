@@ -46,7 +46,7 @@ function ReturnOverview({saleReturn, isFetching}: {saleReturn: SaleReturn; isFet
   );
 }
 
-export function ReturnDetail({returnId}: {returnId: string}) {
+export function SaleReturnDetail({returnId}: {returnId: string}) {
   const returnQuery = useGetReturnQuery({id: returnId});
   return (
     <QueryView query={returnQuery}>

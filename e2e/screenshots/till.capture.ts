@@ -1,0 +1,33 @@
+import {captureScreen, test} from './support';
+
+test("the Till's sheets", async ({device, owner}) => {
+  await owner.post('/titles', {title: 'Middlemarch', author: 'George Eliot', priceMinor: 999, onHand: 1});
+  await owner.post('/titles', {title: 'Second-hand', priceMinor: 0, openPrice: true, trackStock: false});
+  await device.signIn(owner);
+  await device.addToBasket('Middlemarch');
+  await device.pressButton('One more Middlemarch');
+  await captureScreen(device, 'till-stock-warning');
+  await device.pressButton('Sell anyway');
+  await device.pressButton('Discount');
+  await captureScreen(device, 'till-discount');
+  await device.pressButton('10%');
+  await device.addToBasket('Second-hand');
+  await device.pressKeypad('350');
+  await captureScreen(device, 'till-open-price');
+  await device.pressButton('Add to basket');
+  await device.pressButton('Park');
+  await captureScreen(device, 'till-park');
+  await device.pressButton('Close');
+  await device.scanWithHardware('9780306406157');
+  await captureScreen(device, 'till-unknown-code');
+  await device.pressButton('Skip');
+  await device.getField('Title, author or ISBN').fill('zzzz');
+  await captureScreen(device, 'till-no-matches');
+  await device.pressButton('Scan');
+  await device.scanWithCamera('9780306406157');
+  await captureScreen(device, 'scan-unknown');
+  await device.pressButton('Back');
+  await device.page.setViewportSize({width: 390, height: 844});
+  await device.pressButton('Basket');
+  await captureScreen(device, 'basket');
+});
