@@ -1,4 +1,4 @@
-import {readFile} from 'node:fs/promises';
+import {readFileSync} from 'node:fs';
 import {createFakeCamera} from '../../dev/standIns/createFakeCamera';
 import {createFakeTransport} from '../../dev/standIns/createFakeTransport';
 import {createMemoryStorage} from '../../dev/standIns/createMemoryStorage';
@@ -23,7 +23,7 @@ export function createTestServices(overrides = {}) {
       shareFile: jest.fn(),
       shareLink: jest.fn(),
       pickFile: jest.fn(),
-      readFont: async name => new Uint8Array(await readFile(`src/assets/fonts/${name}.ttf`)),
+      readFont: async name => new Uint8Array(readFileSync(`src/assets/fonts/${name}.ttf`)),
     },
     DatePicker: () => null,
     openSystemSettings: jest.fn(),

@@ -6,6 +6,8 @@ import {createTestServices, TEST_SERVER_URL} from './createTestServices';
 import {buildShop, buildStaff} from './factories';
 import {FakeServer} from './FakeServer';
 
+// The app's timers fire only while a test waits, so a result does not depend on the machine's load.
+jest.useFakeTimers();
 configure({asyncUtilTimeout: 15_000});
 
 const METRICS = {frame: {x: 0, y: 0, width: 750, height: 1334}, insets: {top: 0, right: 0, bottom: 0, left: 0}};
@@ -45,9 +47,22 @@ export async function renderSignedInApp({
   return {server, services};
 }
 
-/** Presses `element` and lets the promises that it starts settle. */
+/** Calls `dispatchEvent`, then runs the promises and zero-delay timers that the event starts. */
+function flushEvent(dispatchEvent) {
+  return act(async () => {
+    dispatchEvent();
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
 export function pressElement(element) {
-  return act(async () => fireEvent.press(element));
+  return flushEvent(() => fireEvent.press(element));
+}
+
+/** Submits `text` as a hardware scanner does. */
+export async function scanCode(text) {
+  const scanner = await screen.findByTestId('hardware-scanner');
+  await flushEvent(() => fireEvent(scanner, 'submitEditing', {nativeEvent: {text}}));
 }
 
 /** Presses the last button with `name`, which is the one in the topmost sheet. */
