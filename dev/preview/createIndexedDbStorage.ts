@@ -11,8 +11,11 @@ export function createIndexedDbStorage(): KeyValueStorage {
     request.onerror = () => reject(request.error);
   });
 
-  async function runRequest<Result>(createRequest: (store: IDBObjectStore) => IDBRequest<Result>): Promise<Result> {
-    const transaction = (await databasePromise).transaction(STORE_NAME, 'readwrite');
+  async function runRequest<Result>(
+    mode: IDBTransactionMode,
+    createRequest: (store: IDBObjectStore) => IDBRequest<Result>,
+  ): Promise<Result> {
+    const transaction = (await databasePromise).transaction(STORE_NAME, mode);
     const request = createRequest(transaction.objectStore(STORE_NAME));
     return new Promise((resolve, reject) => {
       transaction.oncomplete = () => resolve(request.result);
@@ -21,8 +24,8 @@ export function createIndexedDbStorage(): KeyValueStorage {
   }
 
   return {
-    getItem: async key => (await runRequest<string | undefined>(store => store.get(key))) ?? null,
-    setItem: async (key, value) => void (await runRequest(store => store.put(value, key))),
-    removeItem: key => runRequest(store => store.delete(key)),
+    getItem: async key => (await runRequest<string | undefined>('readonly', store => store.get(key))) ?? null,
+    setItem: async (key, value) => void (await runRequest('readwrite', store => store.put(value, key))),
+    removeItem: key => runRequest('readwrite', store => store.delete(key)),
   };
 }

@@ -1,3 +1,4 @@
+import {shallowEqual} from 'react-redux';
 import type {KeyValueStorage} from '../platform/KeyValueStorage';
 import type {CatalogueChanges, CatalogueTitle} from '../services/api';
 import {parseApiError} from '../services/api/apiError';
@@ -14,7 +15,6 @@ interface Manifest {
   cursor: string | undefined;
   chunkCount: number;
   isComplete: boolean;
-  popularTitleIds: string[];
 }
 
 export interface CatalogueSnapshot {
@@ -54,8 +54,9 @@ export class Catalogue extends Observable<CatalogueSnapshot> {
       if (!chunk) return;
       for (const title of chunk) index.upsertTitle(title);
     }
+    const popularTitleIds = (await this.readJson<string[]>('popular')) ?? [];
     this.cursor = manifest.cursor;
-    this.updateSnapshot({index, isComplete: manifest.isComplete, popularTitleIds: manifest.popularTitleIds});
+    this.updateSnapshot({index, isComplete: manifest.isComplete, popularTitleIds});
   }
 
   /** Fetches and stores every change since the last pull. */
@@ -73,9 +74,10 @@ export class Catalogue extends Observable<CatalogueSnapshot> {
     return this.pullChanges();
   }
 
-  /** The list reaches storage with the next change. */
-  setPopularTitleIds(popularTitleIds: string[]): void {
+  async storePopularTitleIds(popularTitleIds: string[]): Promise<void> {
+    if (shallowEqual(popularTitleIds, this.getSnapshot().popularTitleIds)) return;
     this.updateSnapshot({popularTitleIds});
+    await this.writeJson('popular', popularTitleIds);
   }
 
   private async fetchNextChanges(): Promise<CatalogueChanges> {
@@ -110,13 +112,13 @@ export class Catalogue extends Observable<CatalogueSnapshot> {
 
   /** Writes the cursor after the chunks, so that an interrupted save repeats changes instead of skipping them. */
   private async save(): Promise<void> {
-    const {index, isComplete, popularTitleIds} = this.getSnapshot();
+    const {index, isComplete} = this.getSnapshot();
     for (const chunkIndex of this.dirtyChunkIndexes) {
       await this.writeJson(chunkIndex, index.titles.slice(chunkIndex * CHUNK_SIZE, (chunkIndex + 1) * CHUNK_SIZE));
       this.dirtyChunkIndexes.delete(chunkIndex);
     }
     const chunkCount = Math.ceil(index.titles.length / CHUNK_SIZE);
-    const manifest: Manifest = {version: STORAGE_VERSION, cursor: this.cursor, chunkCount, isComplete, popularTitleIds};
+    const manifest: Manifest = {version: STORAGE_VERSION, cursor: this.cursor, chunkCount, isComplete};
     await this.writeJson('manifest', manifest);
   }
 

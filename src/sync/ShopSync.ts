@@ -155,7 +155,7 @@ export class ShopSync {
     const {titleIds} = await this.store
       .dispatch(api.endpoints.listPopularTitles.initiate(undefined, UNCACHED))
       .unwrap();
-    this.catalogue.setPopularTitleIds(titleIds);
+    await this.catalogue.storePopularTitleIds(titleIds);
   }
 
   private async refreshSessionAndStaff(): Promise<void> {

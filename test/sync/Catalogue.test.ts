@@ -37,6 +37,15 @@ describe('Catalogue', () => {
     expect(listNames(catalogue)).toEqual(['Emma', 'Persuasion']);
   });
 
+  it('has the popular titles after a restart', async () => {
+    const catalogue = await openCatalogue(jest.fn().mockResolvedValue(buildChanges(['Emma'], 'end')));
+    await catalogue.pullChanges();
+
+    await catalogue.storePopularTitleIds(['Emma']);
+
+    expect((await openCatalogue()).getSnapshot().popularTitleIds).toEqual(['Emma']);
+  });
+
   it('downloads from the start when a stored chunk is damaged', async () => {
     const fetchChanges = jest.fn().mockResolvedValue(buildChanges(['Emma'], 'end'));
     await (await openCatalogue(fetchChanges)).pullChanges();

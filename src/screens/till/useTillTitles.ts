@@ -6,17 +6,21 @@ import {formatCount} from '../../utils/text';
 const SUGGESTION_COUNT = 30;
 
 function listSuggestions({index, popularTitleIds}: CatalogueSnapshot) {
-  const activeTitles = index.titles.filter(title => !title.archived);
   const popularTitles = popularTitleIds
     .flatMap(id => index.findById(id) ?? [])
     .filter(title => !title.archived && !title.quickKey);
   const hasSales = popularTitles.length > 0;
   return {
-    quickKeys: activeTitles
-      .filter(title => title.quickKey)
+    quickKeys: index.titles
+      .filter(title => title.quickKey && !title.archived)
       .sort((left, right) => left.title.localeCompare(right.title)),
     heading: hasSales ? 'Selling this week' : 'In your inventory',
-    titles: hasSales ? popularTitles : activeTitles.slice(-SUGGESTION_COUNT).reverse(),
+    titles: hasSales
+      ? popularTitles
+      : index.titles
+          .filter(title => !title.archived)
+          .slice(-SUGGESTION_COUNT)
+          .reverse(),
   };
 }
 

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {FlatList, View} from 'react-native';
+import {FlatList, View, type ListRenderItem} from 'react-native';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
@@ -13,6 +13,8 @@ import {formatCount} from '../../../utils/text';
 import {BasketCustomer} from './BasketCustomer';
 import {BasketFooter} from './BasketFooter';
 import {BasketLineRow} from './BasketLineRow';
+
+const renderLine: ListRenderItem<BasketLine> = ({item}) => <BasketLineRow line={item} />;
 
 export function BasketPanel({onBack}: {onBack?: () => void}) {
   const dispatch = useAppDispatch();
@@ -46,11 +48,10 @@ export function BasketPanel({onBack}: {onBack?: () => void}) {
       <FlatList
         ref={listRef}
         data={lines}
-        keyExtractor={line => line.id}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
         onContentSizeChange={scrollToAddedLine}
-        renderItem={({item}) => <BasketLineRow line={item} />}
+        renderItem={renderLine}
         ListEmptyComponent={
           <EmptyState
             icon="basket-outline"
