@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {TOKEN_KEY} from '../../src/features/session/sessionThunks';
 import {createTestServices} from '../support/createTestServices';
 import {FakeServer} from '../support/FakeServer';
@@ -34,9 +34,23 @@ describe('Sign-in', () => {
     const {secureStorage, storage} = await submitCode({token: 'secret-token', staff: null, shop: null});
 
     await screen.findByText('Set up your shop');
+    // redux-persist writes on a timer.
+    await act(() => jest.advanceTimersByTimeAsync(100));
 
     expect(await secureStorage.getItem(TOKEN_KEY)).toBe('secret-token');
     expect(await storage.getItem('persist:session')).not.toContain('secret-token');
+  });
+
+  it('discards a token that an earlier installation left in the keystore', async () => {
+    const server = new FakeServer();
+    const services = createTestServices({fetch: server.fetch});
+    await services.secureStorage.setItem(TOKEN_KEY, 'old-token');
+
+    renderApp(services);
+    await screen.findByText('Sign in to Deckle');
+
+    expect(await services.secureStorage.getItem(TOKEN_KEY)).toBeNull();
+    expect(server.requests).toEqual([]);
   });
 
   it('refuses a response that does not match its schema', async () => {

@@ -2,13 +2,15 @@ import {persistStore} from 'redux-persist';
 import type {AppServices} from '../../platform/AppServices';
 import {api} from '../../services/api';
 import type {AppStore} from '../../store';
-import {serverUrlChanged, tokenRestored} from './sessionSlice';
-import {TOKEN_KEY} from './sessionThunks';
+import {tokenRestored} from './sessionSlice';
+import {changeServerUrl, TOKEN_KEY} from './sessionThunks';
 
 /** Loads the persisted slices and the token. Needs no network. */
 export async function restoreStore(store: AppStore, {secureStorage, defaultServerUrl}: AppServices): Promise<void> {
   await new Promise<void>(resolve => persistStore(store, null, resolve));
-  if (!store.getState().session.serverUrl) store.dispatch(serverUrlChanged(defaultServerUrl));
+  // This also removes the token of an earlier installation, which iOS keeps. If that fails, sign-in asks for the address.
+  if (!store.getState().session.serverUrl)
+    await store.dispatch(changeServerUrl(defaultServerUrl)).catch(() => undefined);
 
   // A keystore that cannot decrypt, as after a device restore, means signing in again.
   const token = await secureStorage.getItem(TOKEN_KEY).catch(() => null);
