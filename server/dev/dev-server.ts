@@ -18,18 +18,26 @@ export interface DevServer {
   stopServer: () => Promise<void>;
 }
 
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
+/** Listens on a free port, so that no other socket takes it before `releasePort` is called. */
+async function reservePort(): Promise<{port: number; releasePort: () => Promise<unknown>}> {
+  const server = createServer(socket => socket.destroy())
+    .listen(0, '127.0.0.1')
+    .unref();
   await once(server, 'listening');
-  const {port} = server.address() as AddressInfo;
-  await once(server.close(), 'close');
+  return {port: (server.address() as AddressInfo).port, releasePort: () => once(server.close(), 'close')};
+}
+
+export async function findFreePort(): Promise<number> {
+  const {port, releasePort} = await reservePort();
+  await releasePort();
   return port;
 }
 
 /** Starts the real application with stand-ins for outside services. `environment` overrides any setting. */
 export async function startDevServer(environment: Record<string, string | undefined>): Promise<DevServer> {
   const mailCatcher = new MailCatcher();
-  const port = environment.PORT ?? String(await findFreePort());
+  const reservation = await reservePort();
+  const port = environment.PORT ?? String(reservation.port);
   const url = `http://localhost:${port}`;
   const gateway = new FakeGateway(`http://127.0.0.1:${port}/payment-gateway/webhook`);
   const settings = parseSettings({
@@ -47,6 +55,8 @@ export async function startDevServer(environment: Record<string, string | undefi
   app.enableCors({origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/});
   const dataSource = app.get(DataSource);
   await restoreGatewayPayments(gateway, dataSource);
+  await app.init();
+  await reservation.releasePort();
   await app.listen(settings.PORT, settings.HOST);
 
   async function stopServer(): Promise<void> {

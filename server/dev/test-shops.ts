@@ -1,3 +1,4 @@
+import {QueryFailedError} from 'typeorm';
 import {SessionsService} from '../src/auth/sessions.service.js';
 import {ROLE_LABELS, type Role} from '../src/domain/permissions.js';
 import type {CreateShopBody} from '../src/shops/shops.schemas.js';
@@ -51,9 +52,15 @@ export async function setTestPin({app}: DevServer, staff: Staff): Promise<{staff
   return {staffId: staff.id, pin: TEST_PIN};
 }
 
-/** Deletes every row except the record of migrations. */
-export async function deleteAllData({dataSource}: DevServer): Promise<void> {
-  await dataSource.query(
-    `TRUNCATE ${dataSource.entityMetadatas.map(entity => `"${entity.tableName}"`).join(', ')} CASCADE`,
-  );
+const DEADLOCK_SQLSTATE = '40P01';
+
+/** Deletes every row except the record of migrations. Retries after a deadlock with a job or a request in flight. */
+export async function deleteAllData(server: DevServer): Promise<void> {
+  const tableNames = server.dataSource.entityMetadatas.map(entity => `"${entity.tableName}"`);
+  try {
+    await server.dataSource.query(`TRUNCATE ${tableNames.join(', ')} CASCADE`);
+  } catch (error) {
+    if (!(error instanceof QueryFailedError) || error.driverError.code !== DEADLOCK_SQLSTATE) throw error;
+    await deleteAllData(server);
+  }
 }
