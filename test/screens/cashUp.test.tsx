@@ -1,7 +1,28 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {buildPage, buildTitle} from '../support/factories';
 import {openSection, pressButton, pressKeypad, renderSignedInApp} from '../support/renderApp';
-import {buildCashUp} from '../support/returnFactories';
+
+function buildCashUp() {
+  return {
+    id: 'cash-up-1',
+    tillId: 'till-1',
+    tillName: 'Front counter',
+    openingFloat: 5000,
+    openedAt: '2026-06-01T10:00:00.000Z',
+    openedBy: {name: 'Ada Owner'},
+    closedAt: null,
+    closedBy: null,
+    note: '',
+    tenderTotals: [],
+    movements: [],
+    paidIn: 0,
+    paidOut: 0,
+    expectedCash: 5000,
+    countedCash: null,
+    variance: null,
+    lateCash: 0,
+  };
+}
 
 /** Opens the detail of an open cash-up of this till, which expects 5000. */
 async function openCashUp(server) {

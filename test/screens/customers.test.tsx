@@ -1,32 +1,13 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createFakeReaderServices} from '../support/createFakeReaderServices';
 import {deferResponse} from '../support/deferResponse';
-import {buildCustomer, buildPage, buildStaff, buildTitle} from '../support/factories';
+import {buildCustomer, buildPage, buildPayment, buildStaff, buildTitle} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
 import {fillField, openSection, pressButton, renderSignedInApp} from '../support/renderApp';
 
 function buildAccountPayment({clientId, tender, amount, tillId}) {
-  return {
-    id: clientId,
-    clientId,
-    saleId: null,
-    returnId: null,
-    webOrderId: null,
-    customerId: 'customer-1',
-    refundedPaymentId: null,
-    tender,
-    isOnline: false,
-    amount,
-    tendered: null,
-    status: tender === 'card' ? 'pending' : 'succeeded',
-    processorRef: null,
-    cardName: null,
-    cardLastFour: null,
-    reference: '',
-    message: '',
-    tillId,
-    at: '2026-01-01T00:00:00.000Z',
-  };
+  const status = tender === 'card' ? 'pending' : 'succeeded';
+  return buildPayment({id: clientId, clientId, customerId: 'customer-1', tender, amount, status, tillId});
 }
 
 const PAYMENTS_ROUTE = 'POST /customers/customer-1/payments';

@@ -1,8 +1,8 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createMemoryStorage} from '../../dev/standIns/createMemoryStorage';
 import {buildPage, buildStaff, buildTitle} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
-import {fillField, pressButton, renderApp, renderSignedInApp} from '../support/renderApp';
+import {fillField, pressButton, renderApp, renderSignedInApp, scanCode} from '../support/renderApp';
 
 const ISBN = '9780306406157';
 const REFUSAL = {statusCode: 404, code: 'NOT_FOUND', message: ''};
@@ -30,10 +30,6 @@ async function removeRefusedSale(reason) {
   await pressButton('Remove');
   await fillField('Reason', reason);
   await pressButton('Remove sale');
-}
-
-function scanCode(text) {
-  return act(async () => fireEvent(screen.getByTestId('hardware-scanner'), 'submitEditing', {nativeEvent: {text}}));
 }
 
 describe('The sale queue on screen', () => {

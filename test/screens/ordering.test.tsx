@@ -1,7 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildPage, buildStaff, buildTitle} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
-import {fillField, openSection, pressButton, renderSignedInApp} from '../support/renderApp';
+import {fillField, openSection, pressButton, renderSignedInApp, scanCode} from '../support/renderApp';
 
 const ISBN = '9780306406157';
 const TIME = '2026-01-05T10:00:00.000Z';
@@ -47,10 +47,6 @@ async function openReceiveScreen() {
   await screen.findByText('1 due');
 }
 
-function scanCode(text) {
-  fireEvent(screen.getByTestId('hardware-scanner'), 'submitEditing', {nativeEvent: {text}});
-}
-
 describe('Ordering', () => {
   it('marks a sent order as overdue after its due date', async () => {
     await renderOrdering();
@@ -77,8 +73,8 @@ describe('Ordering', () => {
           : {statusCode: 409, code: 'DELIVERY_EXCEEDS_ORDER', message: ''},
     });
     await openReceiveScreen();
-    scanCode(ISBN);
-    scanCode(ISBN);
+    await scanCode(ISBN);
+    await scanCode(ISBN);
     await pressButton('Book in');
 
     await pressButton('Book in all');
@@ -91,7 +87,7 @@ describe('Ordering', () => {
   it('keeps the scanned quantity when booking in fails', async () => {
     await renderOrdering({[DELIVERY_ROUTE]: {statusCode: 503, code: 'DATABASE_UNAVAILABLE', message: ''}});
     await openReceiveScreen();
-    scanCode(ISBN);
+    await scanCode(ISBN);
 
     await pressButton('Book in');
 
@@ -102,7 +98,7 @@ describe('Ordering', () => {
   it('offers to create a scanned title without opening stock', async () => {
     await renderOrdering();
     await openReceiveScreen();
-    scanCode('9780141439549');
+    await scanCode('9780141439549');
 
     await pressButton('Create title');
 

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakeReaderServices} from '../support/createFakeReaderServices';
 import {buildPage, buildStaff, buildTitle} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
-import {fillField, openSection, pressButton, pressKeypad, renderSignedInApp} from '../support/renderApp';
+import {fillField, openSection, pressButton, pressKeypad, renderSignedInApp, scanCode} from '../support/renderApp';
 import {buildRefund, buildSaleDetails, buildSaleReturn, buildSaleSummary} from '../support/returnFactories';
 
 /** Starts the app with receipt 7: two copies of Middlemarch for 2000. */
@@ -30,7 +30,7 @@ describe('Sales', () => {
     await renderWithSale();
     await openSection('Sales');
 
-    fireEvent(await screen.findByTestId('hardware-scanner'), 'submitEditing', {nativeEvent: {text: 'R-7'}});
+    await scanCode('R-7');
 
     expect(await screen.findByText('Sold by Ada Owner')).toBeOnTheScreen();
   });

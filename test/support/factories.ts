@@ -85,6 +85,58 @@ export function buildCustomer(fields = {}) {
   };
 }
 
+export function buildPayment(fields = {}) {
+  return {
+    id: 'payment-1',
+    clientId: 'payment-client-1',
+    saleId: null,
+    returnId: null,
+    webOrderId: null,
+    customerId: null,
+    refundedPaymentId: null,
+    tender: 'cash',
+    isOnline: false,
+    amount: 1000,
+    tendered: null,
+    status: 'succeeded',
+    processorRef: null,
+    cardName: null,
+    cardLastFour: null,
+    reference: '',
+    message: '',
+    tillId: null,
+    at: '2026-06-01T10:00:00.000Z',
+    ...fields,
+  };
+}
+
+export function buildSale(fields = {}) {
+  return {
+    id: 'sale-1',
+    shopId: 'shop-1',
+    clientId: 'sale-client-1',
+    receiptNo: 7,
+    staffId: 'staff-1',
+    staffName: 'Ada Owner',
+    customerId: null,
+    customerName: null,
+    orderReference: '',
+    webOrderId: null,
+    status: 'paid',
+    subtotal: 2000,
+    tax: 333,
+    total: 2000,
+    refundDue: 0,
+    voidedAt: null,
+    voidReason: '',
+    createdAt: '2026-06-01T10:00:00.000Z',
+    syncedAt: '2026-06-01T10:00:00.000Z',
+    lines: [],
+    payments: [],
+    ...fields,
+  };
+}
+
 export function buildPage(items) {
   return {items, nextCursor: null};
 }

@@ -1,38 +1,15 @@
-const TIME = '2026-06-01T10:00:00.000Z';
-const SALE_FIELDS = {
-  id: 'sale-1',
-  clientId: 'sale-client-1',
-  receiptNo: 7,
-  status: 'paid',
-  total: 2000,
-  refundDue: 0,
-  customerName: null,
-  createdAt: TIME,
-};
+import {buildPayment, buildSale} from './factories';
 
 export function buildSaleSummary() {
-  return {...SALE_FIELDS, firstTitle: 'Middlemarch', lineCount: 1, itemCount: 2, returnedCount: 0, tenders: ['cash']};
+  return {...buildSale(), firstTitle: 'Middlemarch', lineCount: 1, itemCount: 2, returnedCount: 0, tenders: ['cash']};
 }
 
 export function buildSaleDetails(fields = {}) {
   const pricing = {qty: 2, unitPrice: 1000, listPrice: 1000, discountPct: 0, taxRatePct: 20, lineTotal: 2000};
   return {
-    sale: {
-      ...SALE_FIELDS,
-      shopId: 'shop-1',
-      staffId: 'staff-1',
-      staffName: 'Ada Owner',
-      customerId: null,
-      orderReference: '',
-      webOrderId: null,
-      subtotal: 2000,
-      tax: 333,
-      voidedAt: null,
-      voidReason: '',
-      syncedAt: TIME,
+    sale: buildSale({
       lines: [{id: 'line-1', saleId: 'sale-1', titleId: 'title-1', title: 'Middlemarch', returnedQty: 0, ...pricing}],
-      payments: [],
-    },
+    }),
     customerEmail: '',
     saleAgeDays: 1,
     refundSources: [{paymentId: 'payment-1', tender: 'cash', refundableAmount: 2000, isOnline: false}],
@@ -42,28 +19,14 @@ export function buildSaleDetails(fields = {}) {
 }
 
 export function buildRefund(fields = {}) {
-  return {
+  return buildPayment({
     id: 'refund-1',
     clientId: 'refund-client-1',
-    saleId: null,
     returnId: 'return-1',
-    webOrderId: null,
-    customerId: null,
     refundedPaymentId: 'payment-1',
-    tender: 'cash',
-    isOnline: false,
     amount: -1000,
-    tendered: null,
-    status: 'succeeded',
-    processorRef: null,
-    cardName: null,
-    cardLastFour: null,
-    reference: '',
-    message: '',
-    tillId: null,
-    at: TIME,
     ...fields,
-  };
+  });
 }
 
 export function buildSaleReturn(fields = {}) {
@@ -86,7 +49,7 @@ export function buildSaleReturn(fields = {}) {
     amountDue: 0,
     total: 1000,
     tax: 167,
-    createdAt: TIME,
+    createdAt: '2026-06-01T10:00:00.000Z',
     lines: [
       {
         returnId: 'return-1',
@@ -101,27 +64,5 @@ export function buildSaleReturn(fields = {}) {
     ],
     payments: [buildRefund()],
     ...fields,
-  };
-}
-
-export function buildCashUp() {
-  return {
-    id: 'cash-up-1',
-    tillId: 'till-1',
-    tillName: 'Front counter',
-    openingFloat: 5000,
-    openedAt: TIME,
-    openedBy: {name: 'Ada Owner'},
-    closedAt: null,
-    closedBy: null,
-    note: '',
-    tenderTotals: [],
-    movements: [],
-    paidIn: 0,
-    paidOut: 0,
-    expectedCash: 5000,
-    countedCash: null,
-    variance: null,
-    lateCash: 0,
   };
 }

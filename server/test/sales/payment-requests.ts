@@ -27,11 +27,3 @@ export async function getSale(client, sale) {
 export async function getOnHand(client, sale) {
   return (await client.get(`/titles/${sale.lines[0].titleId}`)).body.onHand;
 }
-
-export async function createAccount(client, fields) {
-  return (await client.post('/customers', {name: 'Abbey School', ...fields}).expect(201)).body.id;
-}
-
-export async function getBalance(client, customerId) {
-  return (await client.get(`/customers/${customerId}`)).body.balanceMinor;
-}

@@ -1,16 +1,8 @@
 import {ReservationsService} from '../../src/sales/reservations.service.js';
+import {createCustomer, getBalance} from '../customers/support.js';
 import {buildCashSale, buildLine, createTitle} from '../support/factories.js';
 import {createOwnerClient, setUpServer} from '../support/test-server.js';
-import {
-  createAccount,
-  createSale,
-  getBalance,
-  getOnHand,
-  getSale,
-  postPayment,
-  postSale,
-  settleLastPayment,
-} from './payment-requests.js';
+import {createSale, getOnHand, getSale, postPayment, postSale, settleLastPayment} from './payment-requests.js';
 
 const server = setUpServer();
 let owner;
@@ -26,30 +18,30 @@ describe('POST /sales', () => {
   });
 
   it('names the seller and the customer', async () => {
-    const customerId = await createAccount(owner, {name: 'Abbey School'});
+    const customer = await createCustomer(owner, {name: 'Abbey School'});
 
-    const sale = await createSale(owner, 1800, [{tender: 'cash', amount: 1800}], {customerId});
+    const sale = await createSale(owner, 1800, [{tender: 'cash', amount: 1800}], {customerId: customer.id});
 
     expect(sale).toMatchObject({staffName: 'Test Owner', customerName: 'Abbey School'});
   });
 
   it('returns 409 and stores nothing when an account payment exceeds the credit limit', async () => {
-    const customerId = await createAccount(owner, {creditLimitMinor: 5000, openingBalanceMinor: 4500});
+    const customer = await createCustomer(owner, {creditLimitMinor: 5000, openingBalanceMinor: 4500});
 
-    const response = await postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId});
+    const response = await postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId: customer.id});
 
     expect(response.body).toMatchObject({statusCode: 409, code: 'CREDIT_LIMIT_EXCEEDED'});
-    expect(await createSale(owner, 500, [{tender: 'account', amount: 500}], {customerId})).toMatchObject({
+    expect(await createSale(owner, 500, [{tender: 'account', amount: 500}], {customerId: customer.id})).toMatchObject({
       receiptNo: 1,
     });
-    expect(await getBalance(owner, customerId)).toBe(5000);
+    expect(await getBalance(owner, customer)).toBe(5000);
   });
 
   it('accepts only one of two concurrent account sales that together exceed the limit', async () => {
-    const customerId = await createAccount(owner, {creditLimitMinor: 1500});
+    const customer = await createCustomer(owner, {creditLimitMinor: 1500});
 
     const responses = await Promise.all(
-      [1, 2].map(() => postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId})),
+      [1, 2].map(() => postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId: customer.id})),
     );
 
     expect(responses.map(response => response.status).toSorted((left, right) => left - right)).toEqual([201, 409]);
@@ -62,9 +54,9 @@ describe('POST /sales', () => {
   });
 
   it("returns 404 for another shop's customer", async () => {
-    const customerId = await createAccount(await createOwnerClient(server), {creditLimitMinor: 5000});
+    const customer = await createCustomer(await createOwnerClient(server), {creditLimitMinor: 5000});
 
-    const response = await postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId});
+    const response = await postSale(owner, 1000, [{tender: 'account', amount: 1000}], {customerId: customer.id});
 
     expect(response.status).toBe(404);
   });
@@ -108,14 +100,14 @@ describe('POST /sales/:id/payments', () => {
   });
 
   it('records a repeated clientId once', async () => {
-    const customerId = await createAccount(owner, {creditLimitMinor: 5000});
+    const customer = await createCustomer(owner, {creditLimitMinor: 5000});
     const sale = await createSale(owner, 3000, []);
-    const payment = {clientId: crypto.randomUUID(), tender: 'account', amount: 1000, customerId};
+    const payment = {clientId: crypto.randomUUID(), tender: 'account', amount: 1000, customerId: customer.id};
 
     const responses = await Promise.all([1, 2, 3].map(() => postPayment(owner, sale, payment)));
 
     expect(responses.map(response => response.body.payments.length)).toEqual([1, 1, 1]);
-    expect(await getBalance(owner, customerId)).toBe(1000);
+    expect(await getBalance(owner, customer)).toBe(1000);
   });
 
   it('returns 400 for a clientId that another sale has used', async () => {

@@ -1,14 +1,7 @@
 import {setTestPin} from '../../dev/test-shops.js';
+import {createCustomer, getBalance} from '../customers/support.js';
 import {createOwnerClient, createStaffClient, setUpServer} from '../support/test-server.js';
-import {
-  createAccount,
-  createSale,
-  getBalance,
-  getOnHand,
-  getSale,
-  postPayment,
-  settleLastPayment,
-} from './payment-requests.js';
+import {createSale, getOnHand, getSale, postPayment, settleLastPayment} from './payment-requests.js';
 
 const server = setUpServer();
 const CASH = [{tender: 'cash', amount: 1800}];
@@ -23,9 +16,9 @@ function postRefund(sale, fields = {}) {
 
 describe('POST /sales/:id/void', () => {
   it('reverses every tender and restores the stock', async () => {
-    const customerId = await createAccount(owner, {creditLimitMinor: 5000});
+    const customer = await createCustomer(owner, {creditLimitMinor: 5000});
     const payments = ['card', 'cash', 'account', 'voucher'].map(tender => ({tender, amount: 500}));
-    const sale = await createSale(owner, 2000, payments, {customerId});
+    const sale = await createSale(owner, 2000, payments, {customerId: customer.id});
 
     const {body} = await owner.post(`/sales/${sale.id}/void`, {reason: 'Wrong book'});
 
@@ -36,7 +29,7 @@ describe('POST /sales/:id/void', () => {
       {tender: 'cash', amount: -500, status: 'succeeded'},
       {tender: 'card', amount: -500, status: 'pending', refundedPaymentId: sale.payments[0].id},
     ]);
-    expect(await getBalance(owner, customerId)).toBe(0);
+    expect(await getBalance(owner, customer)).toBe(0);
     expect(await getOnHand(owner, sale)).toBe(3);
   });
 

@@ -16,7 +16,7 @@ function createEncoder(paperWidthMm: PaperWidthMm): ReceiptPrinterEncoder {
 }
 
 /** Control characters in a title would be commands to the printer. No code page has the narrow spaces in amounts. */
-function sanitiseText(text: string): string {
+function sanitizeText(text: string): string {
   return text.normalize('NFC').replace(/[\p{Cc}\s]/gu, ' ');
 }
 
@@ -28,22 +28,22 @@ function writeRows(encoder: ReceiptPrinterEncoder, rows: ReceiptRow[]): void {
       {width: encoder.columns - amountWidth - 1, marginRight: 1, align: 'left'},
       {width: amountWidth, align: 'right'},
     ],
-    rows.map(({label, note, amount}) => [note ? `${label} (${note})` : label, amount].map(sanitiseText)),
+    rows.map(({label, note, amount}) => [note ? `${label} (${note})` : label, amount].map(sanitizeText)),
   );
 }
 
 export function encodeReceipt(receipt: Receipt, paperWidthMm: PaperWidthMm): Uint8Array {
   const encoder = createEncoder(paperWidthMm).initialize().codepage('auto').align('center');
-  encoder.bold(true).height(2).line(sanitiseText(receipt.shopName)).height(1).bold(false);
-  for (const detail of receipt.shopDetails) encoder.line(sanitiseText(detail));
-  encoder.newline().line(sanitiseText(receipt.heading)).align('left').rule();
+  encoder.bold(true).height(2).line(sanitizeText(receipt.shopName)).height(1).bold(false);
+  for (const detail of receipt.shopDetails) encoder.line(sanitizeText(detail));
+  encoder.newline().line(sanitizeText(receipt.heading)).align('left').rule();
   writeRows(encoder, receipt.itemRows);
   encoder.rule().bold(true);
   writeRows(encoder, receipt.totalRow ? [receipt.totalRow] : []);
   encoder.bold(false);
   writeRows(encoder, receipt.detailRows);
   encoder.newline().align('center').barcode(receipt.code, 'code128', {height: 60, width: 1}).line(receipt.code);
-  for (const line of receipt.footer.split('\n')) encoder.line(sanitiseText(line));
+  for (const line of receipt.footer.split('\n')) encoder.line(sanitizeText(line));
   return encoder.cut('partial').encode();
 }
 
