@@ -114,6 +114,14 @@ a.book-title:hover {
   border-block: 1px solid var(--border);
 }
 
+/* The fade shows that the row scrolls. The padding lets its last letter leave the fade. */
+@media (max-width: 1239px) {
+  .letters {
+    padding-right: 40px;
+    mask-image: linear-gradient(to left, transparent, #000 64px);
+  }
+}
+
 .letters a {
   display: grid;
   flex: none;

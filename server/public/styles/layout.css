@@ -90,6 +90,10 @@ main {
   gap: 0 24px;
 }
 
+.empty .contact-links {
+  justify-content: center;
+}
+
 .contact-links a,
 .site-header nav a,
 .site-footer nav a,

@@ -8,13 +8,19 @@ import {getOrderPath} from '../website/website-paths.js';
 import type {WebOrderMessage} from './web-order-messages.js';
 import type {WebOrder} from './web-order.entity.js';
 
-function buildRows({shop, lines, fulfilment, shippingFee, total}: WebOrder): MailRow[] {
+function buildRows({shop, lines, fulfilment, address, shippingFee, total}: WebOrder): MailRow[] {
   const rows: MailRow[] = lines.map(({title, author, qty, unitPrice}) => ({
     label: qty > 1 ? `${qty} × ${title}` : title,
     detail: author,
     value: formatMoney(qty * unitPrice, shop.currency),
   }));
-  if (fulfilment === 'ship') rows.push({label: 'Delivery', value: formatMoney(shippingFee, shop.currency)});
+  if (fulfilment === 'ship') {
+    rows.push({
+      label: 'Delivery',
+      detail: address?.replaceAll('\n', ', '),
+      value: formatMoney(shippingFee, shop.currency),
+    });
+  }
   return [...rows, {label: 'Total', value: formatMoney(total, shop.currency), isEmphasized: true}];
 }
 

@@ -31,6 +31,9 @@ function buildShopModel({shop, settings, checkoutOptions, basket, publicUrl}: Vi
     shopPath: getShopPath(shop),
     phoneUrl: `tel:${shop.phone.replace(/[^\d+]/g, '')}`,
     basketCount: sumBy(basket, line => line.qty),
+    hasVisitDetails:
+      [shop.webBlurb, shop.address, shop.phone, settings.contactEmail].some(Boolean) ||
+      settings.openingHours.length > 0,
     canOrder: checkoutOptions.length > 0,
     fulfilmentSummary: describeCheckoutOptions(shop, checkoutOptions),
   };

@@ -111,6 +111,16 @@ describe('an order paid online', () => {
     ]);
   });
 
+  it('repeats the delivery address in the confirmation e-mail', async () => {
+    const shopperEmail = createEmailAddress();
+
+    await createPickedOrder({fulfilment: 'ship', address: '27 Alma Terrace\nYork', shopperEmail});
+
+    expect(await listMails(server, shopperEmail)).toMatchObject([
+      {text: expect.stringContaining('Delivery (27 Alma Terrace, York)')},
+    ]);
+  });
+
   it('returns 409 when an order for collection is marked shipped', async () => {
     const order = await createPickedOrder({fulfilment: 'collect'});
 

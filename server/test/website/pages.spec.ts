@@ -148,3 +148,19 @@ it.each([
 ])('describes Monday-only hours at %s as "%s"', (now, expectedText) => {
   expect(describeNextOpening([{weekday: 1, opens: '09:00', closes: '17:30'}], moment(now))).toBe(expectedText);
 });
+
+describe('the home page of a new shop', () => {
+  it('says that it has no books yet', async () => {
+    expect((await shopper.get('')).text).toContain('Our books will be here soon');
+  });
+
+  it('omits "Visit us" while there are no details to show', async () => {
+    expect((await shopper.get('')).text).not.toContain('Visit us');
+  });
+
+  it('shows "Visit us" once the shop has an address', async () => {
+    await owner.patch('/shop', {address: '14 Harbour Lane'}).expect(200);
+
+    expect((await shopper.get('')).text).toContain('<h2>Visit us</h2>');
+  });
+});
