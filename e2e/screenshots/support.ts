@@ -25,19 +25,20 @@ export async function captureScreen({page}, name) {
 }
 
 /** The `maxFontSizeMultiplier` that `Text` gives its large sizes, which a browser ignores. */
-const MAX_FONT_SCALES = {24: 1.4, 32: 1.4, 64: 1.15};
+const MAX_FONT_SCALES = {20: 1.6, 24: 1.4, 32: 1.4, 64: 1.15};
 
 /**
- * Approximates a system font scale of 200%. A browser ignores `adjustsFontSizeToFit`, so it truncates text that a
- * device shrinks.
+ * Approximates a system font scale of 200%. A browser ignores `adjustsFontSizeToFit` and reports a `fontScale` of 1,
+ * so it truncates text that a device shrinks or moves to a single column.
  */
 export function doubleTextSize({page}) {
   const rules = Object.entries(tailwindConfig.theme.fontSize).map(([name, value]) => {
     const [fontSize, lineHeight = '0.625em'] = [value].flat();
     const scale = MAX_FONT_SCALES[name] ?? 2;
-    return `.text-${name} {font-size: calc(${scale} * ${fontSize}) !important; line-height: calc(${scale} * ${lineHeight}) !important}`;
+    return `.text-${name}:not([aria-hidden=true] > *) {font-size: calc(${scale} * ${fontSize}) !important; line-height: calc(${scale} * ${lineHeight}) !important}`;
   });
-  const navigationRule = '[role=navigation] .text-12 {font-size: 13.8px !important; line-height: 18px !important}';
+  const navigationRule =
+    ':is([role=navigation], [aria-label^="Signed in"]) div.text-12 {font-size: 13.8px !important; line-height: 18px !important}';
   return page.addStyleTag({content: [...rules, navigationRule].join('\n')});
 }
 

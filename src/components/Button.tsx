@@ -48,7 +48,7 @@ export function Button(props: ButtonProps) {
   const isProminent = size === 'large' && variant === 'primary';
   const sizeClass = size === 'large' ? 'min-h-[60px] rounded-card' : 'min-h-12 rounded-control';
   return (
-    <View className={`gap-1 ${props.className ?? ''}`}>
+    <View className={`max-w-full gap-1 ${props.className ?? ''}`}>
       <Pressable
         role="button"
         aria-label={label}

@@ -1,7 +1,8 @@
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable} from 'react-native';
 import type {ColorToken} from '../theme/ThemeScope';
 import {formatNumber} from '../utils/text';
 import {Icon, type IconName} from './Icon';
+import {ScrollingRow} from './ScrollingRow';
 import {Text} from './Text';
 
 interface ChipProps {
@@ -45,21 +46,15 @@ interface ChipGroupProps<Value> {
 /** A single choice, such as a list's filter, in one row that scrolls sideways. */
 export function ChipGroup<Value>({options, value, onChange}: ChipGroupProps<Value>) {
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2">
-        {options.map((option, optionIndex) => (
-          <Chip
-            key={optionIndex}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ScrollView>
-    </View>
+    <ScrollingRow>
+      {options.map((option, optionIndex) => (
+        <Chip
+          key={optionIndex}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollingRow>
   );
 }

@@ -11,7 +11,7 @@ interface DetailHeadingProps {
 export function DetailHeading({title, subtitle, badge}: DetailHeadingProps) {
   return (
     <View className="gap-0.5">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text role="heading" variant="title" className="shrink">
           {title}
         </Text>

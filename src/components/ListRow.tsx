@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
+import {useLayout} from '../hooks/useLayout';
 import {Text, type TextVariant} from './Text';
 
 interface ListRowProps {
@@ -24,6 +25,7 @@ export function ListRow({
   isFlush,
   onPress,
 }: ListRowProps) {
+  const {isSingleColumn} = useLayout();
   const className = `min-h-14 flex-row items-center gap-3 ${isFlush ? 'py-2' : 'px-4 py-3'} ${isSelected ? 'bg-primaryContainer' : ''}`;
   const content = (
     <>
@@ -37,8 +39,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isSingleColumn && trailing ? (
+          <View className="flex-row flex-wrap items-center gap-3 pt-1">{trailing}</View>
+        ) : null}
       </View>
-      {trailing}
+      {!isSingleColumn && trailing}
     </>
   );
   if (!onPress) return <View className={className}>{content}</View>;

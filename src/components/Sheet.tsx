@@ -36,7 +36,7 @@ export function Sheet({title, subtitle, onClose, footer, hasList, children}: She
             <View
               className={`w-full max-w-[480px] shrink bg-surface ${isPhone ? 'rounded-t-card' : 'rounded-card'} ${hasList ? 'h-[620px]' : ''}`}
               style={{paddingBottom: (isPhone ? insets.bottom : 0) + 20}}>
-              <View className="min-h-[68px] flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-3">
+              <View className="min-h-[68px] flex-row items-center gap-2 pb-2 pl-5 pr-2 pt-4">
                 <View className="flex-1">
                   <Text role="heading" variant="heading" numberOfLines={2}>
                     {title}

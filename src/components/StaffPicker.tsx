@@ -1,5 +1,6 @@
 import {Pressable, View} from 'react-native';
 import {ROLE_LABELS} from '#domain/permissions';
+import {useLayout} from '../hooks/useLayout';
 import type {Staff} from '../services/api';
 import {Avatar} from './Avatar';
 import {Text} from './Text';
@@ -12,10 +13,11 @@ interface StaffPickerProps<Person> {
 
 /** A grid of people, one tap each. */
 export function StaffPicker<Person extends Staff>({people, selectedId, onSelect}: StaffPickerProps<Person>) {
+  const {isSingleColumn} = useLayout();
   return (
     <View className="-m-1 flex-row flex-wrap">
       {people.map(person => (
-        <View key={person.id} className="w-1/3 p-1">
+        <View key={person.id} className={`p-1 ${isSingleColumn ? 'w-full' : 'w-1/3'}`}>
           <Pressable
             role="button"
             aria-label={person.name}

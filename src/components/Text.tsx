@@ -25,6 +25,8 @@ export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 /** Large variants scale less, so that an amount or a long word stays on one line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  action: 1.6,
+  heading: 1.6,
   title: 1.4,
   bookHeading: 1.4,
   amount: 1.4,

@@ -17,6 +17,7 @@ export interface FormStatus {
   submitForm: () => unknown;
   isSubmitting: boolean;
   hasUnsavedChanges: boolean;
+  hasFieldErrors: boolean;
   formError?: string;
 }
 
@@ -60,6 +61,7 @@ export function useAppForm<Input extends FieldValues, Output extends FieldValues
     submitForm,
     isSubmitting,
     hasUnsavedChanges: isDirty && !isSubmitting,
+    hasFieldErrors: Object.keys(errors).some(name => name !== 'root'),
     formError: errors.root?.message,
   };
 }

@@ -4,10 +4,19 @@ const TABLET_MIN_WIDTH = 700;
 const WIDE_MIN_WIDTH = 1000;
 /** A phone in landscape is as wide as a tablet but too low for two panes. */
 const TABLET_MIN_HEIGHT = 500;
+const LARGE_FONT_SCALE = 1.5;
 
-/** `isWide`: rail, list and detail fit side by side. `isPhone`: only one pane fits. */
+/**
+ * `isWide`: rail, list and detail fit side by side. `isPhone`: only one pane fits.
+ * `isSingleColumn`: the text is so large for the phone that two columns of it would break words.
+ */
 export function useLayout() {
-  const {width, height} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
   const isPhone = width < TABLET_MIN_WIDTH || height < TABLET_MIN_HEIGHT;
-  return {isPhone, isWide: !isPhone && width >= WIDE_MIN_WIDTH, paddingClass: isPhone ? 'px-4' : 'px-6'};
+  return {
+    isPhone,
+    isWide: !isPhone && width >= WIDE_MIN_WIDTH,
+    isSingleColumn: width < TABLET_MIN_WIDTH && fontScale >= LARGE_FONT_SCALE,
+    paddingClass: isPhone ? 'px-4' : 'px-6',
+  };
 }

@@ -120,6 +120,18 @@ describe('Switching staff', () => {
   });
 });
 
+describe('The rail', () => {
+  it('marks Settings on a settings page that another section opened', async () => {
+    await renderWithStaff();
+    await openSection('Online');
+    await setWindowSize({width: 1200, height: 800});
+
+    await pressButton('Website');
+
+    expect(await screen.findByRole('link', {name: 'Settings', selected: true})).toBeOnTheScreen();
+  });
+});
+
 describe('Staff screen', () => {
   it('shows a duplicate address beside its field', async () => {
     const {server} = await renderWithStaff();

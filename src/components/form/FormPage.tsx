@@ -13,11 +13,13 @@ interface FormPageProps {
 
 /** A form that fills its screen, needs the server, and asks before it discards typed text. */
 export function FormPage({form, submitLabel, children}: FormPageProps) {
+  // An invalid field may be scrolled out of view.
+  const fieldErrorNotice = form.hasFieldErrors ? 'Check the fields marked in red.' : undefined;
   return (
     <FormLayout
       footer={
         <>
-          <Banner message={form.formError} />
+          <Banner message={form.formError ?? fieldErrorNotice} />
           <SubmitButton form={form} label={submitLabel} />
         </>
       }>

@@ -9,9 +9,14 @@ import {Sheet} from '../Sheet';
 import {PressableField} from './PressableField';
 import {getOptionLabel, type SelectFieldProps} from './SelectField';
 
-/** A choice among too many options for a picker, such as time zones. */
+/** A choice among too many options for a picker, such as time zones. The current one is listed first. */
 export function SearchSelectField({options, value, onChange, ...fieldProps}: SelectFieldProps) {
   const [query, setQuery] = useState<string | null>(null);
+
+  function listMatches(text: string) {
+    const matches = options.filter(option => normalizeText(option.label).includes(normalizeText(text)));
+    return [...matches.filter(option => option.value === value), ...matches.filter(option => option.value !== value)];
+  }
 
   function selectValue(selectedValue: string) {
     onChange(selectedValue);
@@ -25,7 +30,7 @@ export function SearchSelectField({options, value, onChange, ...fieldProps}: Sel
         <Sheet hasList title={fieldProps.label} onClose={() => setQuery(null)}>
           <SearchField autoFocus placeholder="Search" value={query} onChangeText={setQuery} />
           <FlatList
-            data={options.filter(option => normalizeText(option.label).includes(normalizeText(query)))}
+            data={listMatches(query)}
             keyExtractor={option => option.value}
             keyboardShouldPersistTaps="handled"
             ListEmptyComponent={<EmptyState icon="magnify" tone="neutral" title="No matches" />}

@@ -19,11 +19,13 @@ export interface ScreenProps {
   leadingPane?: ReactNode;
   /** A pane after the content. */
   trailingPane?: ReactNode;
+  /** Centres the header and the content in a column as wide as a form. */
+  isNarrow?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a signed-in screen: rail or menu, header, offline banner, and a padded column for `children`. */
-export function Screen({title, actions, onBack, leadingPane, trailingPane, children}: ScreenProps) {
+export function Screen({title, actions, onBack, leadingPane, trailingPane, isNarrow, children}: ScreenProps) {
   const {isWide, paddingClass} = useLayout();
   const hasMenu = !isWide && !onBack;
   // Held here because rotation replaces the rail's button with the header's.
@@ -34,7 +36,7 @@ export function Screen({title, actions, onBack, leadingPane, trailingPane, child
       {isWide && <Rail onSwitchStaff={openStaffSwitch} />}
       {leadingPane}
       <Pane className="flex-1">
-        <View className={`flex-1 gap-3 pt-4 ${paddingClass}`}>
+        <View className={`flex-1 gap-3 pt-4 ${paddingClass} ${isNarrow ? 'w-full max-w-[728px] self-center' : ''}`}>
           <Header title={title} onBack={onBack}>
             {actions}
             {hasMenu && <CurrentStaffButton onPress={openStaffSwitch} />}

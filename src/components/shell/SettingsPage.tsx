@@ -16,7 +16,7 @@ export function SettingsPage({route, actions, children}: SettingsPageProps) {
   const navigation = useNavigation();
   const {isWide} = useLayout();
   const listPane = (
-    <Pane className="w-[310px]">
+    <Pane className="w-[350px]">
       <View className="flex-1 gap-3 pl-6 pt-4">
         <Header title="Settings" />
         <SettingsList
@@ -28,6 +28,7 @@ export function SettingsPage({route, actions, children}: SettingsPageProps) {
   );
   return (
     <Screen
+      isNarrow
       title={SETTINGS_ENTRIES.find(entry => entry.route === route)?.title ?? ''}
       actions={actions}
       onBack={isWide ? undefined : () => navigation.goBack()}

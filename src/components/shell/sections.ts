@@ -3,6 +3,7 @@ import type {Permission} from '#domain/permissions';
 import {usePermissionCheck} from '../../hooks/useSession';
 import type {RootStackParamList, RouteName} from '../../navigation/types';
 import type {IconName} from '../Icon';
+import {SETTINGS_ENTRIES} from './SettingsList';
 
 export interface Section {
   route: RouteName;
@@ -23,11 +24,17 @@ const SECTIONS: Section[] = [
   {route: 'Settings', label: 'Settings', icon: 'cog-outline', permission: 'shop:read'},
 ];
 
+/** A settings page belongs to Settings, whichever section opened it. */
+function getActiveRoute(routes: readonly {name: string}[]): RouteName {
+  if (SETTINGS_ENTRIES.some(entry => entry.route === routes.at(-1)?.name)) return 'Settings';
+  return SECTIONS.find(section => section.route === routes[1]?.name)?.route ?? 'Till';
+}
+
 /** The sections that the current role may open. The Till is the stack's root, and any other section lies directly on it. */
 export function useSections() {
   const navigation = useNavigation();
   const isPermitted = usePermissionCheck();
-  const secondRoute = useNavigationState(state => state.routes[1]?.name);
+  const activeRoute = useNavigationState(state => getActiveRoute(state.routes));
 
   function openSection<Name extends RouteName>(route: Name, params?: RootStackParamList[Name]) {
     navigation.dispatch(state => {
@@ -38,7 +45,7 @@ export function useSections() {
 
   return {
     sections: SECTIONS.filter(section => isPermitted(section.permission)),
-    activeRoute: SECTIONS.find(section => section.route === secondRoute)?.route ?? 'Till',
+    activeRoute,
     openSection,
   };
 }

@@ -1,10 +1,11 @@
-import {ChipGroup} from '../../components/Chip';
+import {View} from 'react-native';
 import {FormLayout, FormSection} from '../../components/form/FormLayout';
 import {createOptions} from '../../components/form/SelectField';
 import {SettingsPage} from '../../components/shell/SettingsPage';
 import {Text} from '../../components/Text';
 import {appearanceChanged, type Appearance} from '../../features/preferences/preferencesSlice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {AppearanceTile} from './components/AppearanceTile';
 
 const APPEARANCE_OPTIONS = createOptions<Appearance>({system: 'Match device', light: 'Light', dark: 'Dark'});
 
@@ -15,11 +16,17 @@ export function AppearanceScreen() {
     <SettingsPage route="Appearance">
       <FormLayout>
         <FormSection title="Theme">
-          <ChipGroup
-            options={APPEARANCE_OPTIONS}
-            value={appearance}
-            onChange={value => dispatch(appearanceChanged(value))}
-          />
+          <View role="radiogroup" className="flex-row gap-3">
+            {APPEARANCE_OPTIONS.map(({value, label}) => (
+              <AppearanceTile
+                key={value}
+                appearance={value}
+                label={label}
+                isSelected={value === appearance}
+                onPress={() => dispatch(appearanceChanged(value))}
+              />
+            ))}
+          </View>
           <Text color="textSecondary">
             This applies to this device only. Text size follows the device’s own setting.
           </Text>

@@ -46,7 +46,7 @@ export function ShopSettingsScreen() {
             <FormTextField control={control} name="taxNumber" kind="code" label="Tax number" />
           </FieldRow>
         </FormSection>
-        <FormSection title="Returns">
+        <FormSection title="Refunds">
           <FormTextField
             control={control}
             name="managerRefundLimit"

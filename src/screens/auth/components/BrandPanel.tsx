@@ -10,10 +10,11 @@ const SHELF = [
   {book: {title: 'Moby-Dick', author: 'Herman Melville'}, width: 116},
 ];
 
-export function BrandPanel() {
+/** `className` sizes the panel. */
+export function BrandPanel({className}: {className: string}) {
   const {colors} = useTheme();
   return (
-    <View className="w-[46%]" style={{backgroundColor: colors.navigationBackground}}>
+    <View className={className} style={{backgroundColor: colors.navigationBackground}}>
       <ThemeScope scheme="dark" className="flex-1 justify-between p-10">
         <View className="flex-row items-center gap-2">
           <Logo />

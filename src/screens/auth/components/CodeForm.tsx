@@ -42,7 +42,7 @@ export function CodeForm({email, onChangeEmail}: {email: string; onChangeEmail: 
     <>
       <View className="gap-1">
         <Text role="heading" variant="amount">
-          Check your e-mail
+          Check your inbox
         </Text>
         <Text color="textSecondary">We sent a code to {email}. It works for 10 minutes.</Text>
       </View>

@@ -14,7 +14,7 @@ function LineRow({line, isReserved}: {line: WebOrderLine; isReserved: boolean}) 
     <View role="listitem" className="flex-row gap-3 border-b border-border py-3">
       <BookCover book={line} />
       <View className="flex-1 gap-0.5">
-        <Text variant="bookTitle" numberOfLines={2}>
+        <Text variant="bookTitle" numberOfLines={3}>
           {line.title}
         </Text>
         {line.author ? (

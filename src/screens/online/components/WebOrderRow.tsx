@@ -16,7 +16,7 @@ interface WebOrderRowProps {
 }
 
 export function WebOrderRow({order, isSelected, onPress}: WebOrderRowProps) {
-  const {isWide} = useLayout();
+  const {isWide, isPhone} = useLayout();
   const {formatRelativeTime} = useFormatters();
   const fulfilmentIcon = order.fulfilment === 'ship' ? 'truck-fast-outline' : 'storefront-outline';
   return (
@@ -24,8 +24,8 @@ export function WebOrderRow({order, isSelected, onPress}: WebOrderRowProps) {
       title={joinDetails(order.shopperName, `#${order.number}`)}
       subtitle={joinDetails(
         getFulfilmentLabel(order),
-        formatCount(order.itemCount, 'item'),
         formatRelativeTime(order.createdAt),
+        !isPhone && `${formatCount(order.itemCount, 'item')}: ${order.titles.join(', ')}`,
       )}
       leading={
         order.needsAttention ? (

@@ -27,13 +27,17 @@ function TableRow({cells, isHeading}: {cells: string[]; isHeading: boolean}) {
   ));
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function StackedRow({cells, columns}: {cells: string[]; columns: string[]}) {
+  if (cells === columns) return <TableRow isHeading cells={[...cells.slice(0, 1), ...cells.slice(-1)]} />;
+  const details = cells.map((cell, index) => `${columns[index]} ${cell}`.replaceAll(' ', NO_BREAK_SPACE)).slice(1, -1);
   return (
     <>
       <View className="flex-1">
         <Text variant="bodyMedium">{cells[0]}</Text>
         <Text variant="footnote" color="textSecondary">
-          {joinDetails(...cells.slice(1, -1).map((cell, index) => `${columns[index + 1]} ${cell}`))}
+          {joinDetails(...details)}
         </Text>
       </View>
       <Text variant="bodyStrong" isTabular>
@@ -46,7 +50,7 @@ function StackedRow({cells, columns}: {cells: string[]; columns: string[]}) {
 /** A table of formatted figures. On a phone, the middle columns move under the first. */
 export function ReportTable({columns, rows, header, emptyState}: ReportTableProps) {
   const {isPhone} = useLayout();
-  const shownRows = isPhone || rows.length === 0 ? rows : [columns, ...rows];
+  const shownRows = rows.length === 0 ? rows : [columns, ...rows];
   return (
     <CardList
       items={shownRows.map((cells, rowIndex) => ({id: String(rowIndex), cells}))}

@@ -15,8 +15,9 @@ interface Stat {
 }
 
 export function StatCards({stats}: {stats: Stat[]}) {
-  const {isWide, isPhone} = useLayout();
+  const {isWide, isPhone, isSingleColumn} = useLayout();
   const fitsOneRow = isWide || (!isPhone && stats.length <= 3);
+  const wrappedBasisClass = isSingleColumn ? 'basis-full' : 'basis-2/5';
   return (
     <View className="flex-row flex-wrap gap-3">
       {stats.map(({icon, label, value = '…', note}) => (
@@ -25,9 +26,9 @@ export function StatCards({stats}: {stats: Stat[]}) {
           accessible
           aria-label={`${label} ${value}`}
           accessibilityHint={note}
-          className={`grow gap-1 p-4 ${fitsOneRow ? 'basis-1/5' : 'basis-2/5'}`}>
-          <View className="flex-row items-center gap-2.5">
-            <IconTile icon={icon} tone="primary" size={32} />
+          className={`grow gap-1 ${isPhone ? 'p-3' : 'p-4'} ${fitsOneRow ? 'basis-1/5' : wrappedBasisClass}`}>
+          <View className="flex-row items-center gap-2">
+            <IconTile icon={icon} tone="primary" size={isPhone ? 28 : 32} />
             <Text variant="overline" color="textSecondary" className="flex-1">
               {label}
             </Text>

@@ -28,6 +28,7 @@ export function TakingsChart({heading, periods, rows}: TakingsChartProps) {
   const {colors} = useTheme();
   const {isWide} = useLayout();
   const [width, setWidth] = useState(0);
+  const height = isWide ? 420 : 260;
   const formatAmount = (amount: number) => formatWholeMoney(amount, currency);
   const tenders = listUsedTenders(rows);
   const data = periods.map(period => ({
@@ -51,16 +52,18 @@ export function TakingsChart({heading, periods, rows}: TakingsChartProps) {
         <Text role="heading" variant="strong" className="grow">
           {heading}
         </Text>
-        {tenders.map(tender => (
-          <View key={tender} className="flex-row items-center gap-1.5">
-            <View className="h-2.5 w-2.5 rounded-sm" style={{backgroundColor: TENDER_COLORS[tender]}} />
-            <Text variant="footnote" color="textSecondary">
-              {TENDER_LABELS[tender]} {formatAmount(sumTakings(rows, tender))}
-            </Text>
-          </View>
-        ))}
+        <View className="shrink flex-row flex-wrap gap-x-4 gap-y-1">
+          {tenders.map(tender => (
+            <View key={tender} className="flex-row items-center gap-1.5">
+              <View className="h-2.5 w-2.5 rounded-sm" style={{backgroundColor: TENDER_COLORS[tender]}} />
+              <Text variant="footnote" color="textSecondary">
+                {TENDER_LABELS[tender]} {formatAmount(sumTakings(rows, tender))}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
-      <View onLayout={event => setWidth(event.nativeEvent.layout.width)} style={{height: isWide ? 420 : 260}}>
+      <View onLayout={event => setWidth(event.nativeEvent.layout.width)} style={{height}}>
         {width > 0 && (
           <View className="absolute">
             <BarChart
@@ -73,7 +76,7 @@ export function TakingsChart({heading, periods, rows}: TakingsChartProps) {
               }))}
               mode="stacked"
               width={width}
-              height={isWide ? 420 : 260}
+              height={height}
               barRadius={4}
               renderBar={renderBar}
               showYAxisLabels={!showsTotals}
@@ -83,7 +86,7 @@ export function TakingsChart({heading, periods, rows}: TakingsChartProps) {
               tooltip
               formatXLabel={label => periods.find(period => period.label === label)?.axisLabel ?? ''}
               formatYLabel={formatAmount}
-              accessibilityLabel={`${heading}: ${periods.map(period => `${period.label} ${formatAmount(sumTakings(period.rows))}`).join(', ')}`}
+              accessibilityLabel={`${heading}: ${periods.map((period, index) => `${period.label} ${totalLabels[index]}`).join(', ')}`}
               theme={{
                 background: colors.surface,
                 plotBackground: colors.surface,
