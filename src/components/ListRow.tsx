@@ -26,21 +26,22 @@ export function ListRow({
   onPress,
 }: ListRowProps) {
   const {isSingleColumn} = useLayout();
+  const maxLineCount = isSingleColumn ? 4 : 2;
   const className = `min-h-14 flex-row items-center gap-3 ${isFlush ? 'py-2' : 'px-4 py-3'} ${isSelected ? 'bg-primaryContainer' : ''}`;
   const content = (
     <>
       {leading}
       <View className="flex-1">
-        <Text variant={titleVariant} numberOfLines={2}>
+        <Text variant={titleVariant} numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="footnote" color="textSecondary" numberOfLines={2}>
+          <Text variant="footnote" color="textSecondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}
         {isSingleColumn && trailing ? (
-          <View className="flex-row flex-wrap items-center gap-3 pt-1">{trailing}</View>
+          <View className="flex-row flex-wrap items-center justify-end gap-3 pt-1">{trailing}</View>
         ) : null}
       </View>
       {!isSingleColumn && trailing}
