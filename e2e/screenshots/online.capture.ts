@@ -11,7 +11,7 @@ test('web orders', async ({device, demoOwner}) => {
   await download.saveAs('screenshots/packing-slip.pdf');
   await device.pressButton('Cancel order');
   await captureScreen(device, 'web-order-cancel');
-  await device.pressButton('Keep order');
+  await device.pressButton('Close');
   await device.pressButton('Mark picked');
   await device.pressButton('Mark shipped');
   await device.getField('Tracking (optional)').fill('Royal Mail AB123456789GB');

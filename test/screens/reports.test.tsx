@@ -32,6 +32,16 @@ describe('Reports', () => {
     expect(await screen.findByLabelText('Takings £47.00')).toBeOnTheScreen();
   });
 
+  it('marks a figure whose request failed', async () => {
+    const {server} = await renderSignedInApp();
+    server.setResponse('GET /reports/takings', {items: [], accountPayments: []});
+    server.setResponse('GET /reports/stock-value', {statusCode: 500, code: 'INTERNAL_ERROR', message: ''});
+
+    await openSection('Reports');
+
+    expect(await screen.findByLabelText('Stock at cost Not loaded')).toBeOnTheScreen();
+  });
+
   it('says so when the dates have no sales', async () => {
     await openReports({});
 

@@ -96,12 +96,19 @@ describe('the book page', () => {
     expect(text).toContain(`property="og:image" content="${server.url}/covers/${body.coverId}/large"`);
   });
 
-  it('has schema.org data and escapes markup in a title', async () => {
+  it('escapes markup in a title', async () => {
+    const title = await createWebTitle(owner, {title: '</script><b>Bold'});
+
+    const {text} = await shopper.get(`/books/${title.id}`).expect(200);
+
+    expect(text).not.toContain('<b>');
+  });
+
+  it('has schema.org data', async () => {
     const title = await createWebTitle(owner, {title: '</script><b>Bold', isbn: '9780306406157'});
 
     const {text} = await shopper.get(`/books/${title.id}`);
 
-    expect(text).not.toContain('<b>');
     expect(JSON.parse(/ld\+json">(.*?)<\/script>/.exec(text)[1])).toMatchObject({
       '@type': ['Book', 'Product'],
       name: '</script><b>Bold',

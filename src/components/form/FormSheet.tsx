@@ -10,17 +10,18 @@ interface FormSheetProps {
   subtitle?: string;
   form: FormStatus;
   submitLabel: string;
+  isDestructive?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A sheet whose form needs the server, and which asks before it discards typed text. */
-export function FormSheet({form, submitLabel, onClose, children, ...sheetProps}: FormSheetProps) {
+export function FormSheet({form, submitLabel, isDestructive, onClose, children, ...sheetProps}: FormSheetProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Sheet
       {...sheetProps}
-      footer={<SubmitButton form={form} label={submitLabel} />}
+      footer={<SubmitButton form={form} label={submitLabel} variant={isDestructive ? 'danger' : 'primary'} />}
       onClose={form.hasUnsavedChanges ? () => setIsConfirming(true) : onClose}>
       {children}
       <Banner message={form.formError} />

@@ -1,11 +1,15 @@
 import type {FormStatus} from '../../hooks/useAppForm';
 import {useOfflineReason} from '../../hooks/useOfflineReason';
-import {Button} from '../Button';
+import {Button, type ButtonProps} from '../Button';
+
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+  form: FormStatus;
+}
 
 /** Submits a form that needs the server. */
-export function SubmitButton({form, label}: {form: FormStatus; label: string}) {
+export function SubmitButton({form, ...buttonProps}: SubmitButtonProps) {
   const offlineReason = useOfflineReason();
   return (
-    <Button label={label} isLoading={form.isSubmitting} disabledReason={offlineReason} onPress={form.submitForm} />
+    <Button {...buttonProps} isLoading={form.isSubmitting} disabledReason={offlineReason} onPress={form.submitForm} />
   );
 }

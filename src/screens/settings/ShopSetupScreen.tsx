@@ -10,9 +10,11 @@ import {Pane} from '../../components/shell/Pane';
 import {Text} from '../../components/Text';
 import {signOut} from '../../features/session/sessionThunks';
 import {useAppForm} from '../../hooks/useAppForm';
+import {useLayout} from '../../hooks/useLayout';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useCreateShopMutation, useGetSessionQuery} from '../../services/api';
 import {createTextSchema} from '../../utils/fieldSchemas';
+import {BrandPanel} from '../auth/components/BrandPanel';
 import {ShopFields} from './components/ShopFields';
 import {shopFormSchema} from './shopForm';
 
@@ -20,6 +22,7 @@ const formSchema = shopFormSchema.extend({ownerName: createTextSchema(LIMITS.nam
 
 export function ShopSetupScreen() {
   const dispatch = useAppDispatch();
+  const {isWide, paddingClass} = useLayout();
   const [createShop] = useCreateShopMutation();
   // Creating the shop invalidates this query, and its new result opens the Till.
   const {isFetching} = useGetSessionQuery();
@@ -38,27 +41,35 @@ export function ShopSetupScreen() {
   });
 
   return (
-    <Pane className="flex-1 bg-background">
-      <View className="flex-1 px-4">
-        <FormLayout
-          footer={
-            <>
-              <Banner message={formError} />
-              <Button size="large" label="Open the till" isLoading={isSubmitting || isFetching} onPress={submitForm} />
-            </>
-          }>
-          <View className="pt-6">
-            <Header title="Set up your shop">
-              <Button variant="ghost" label="Sign out" onPress={() => dispatch(signOut())} />
-            </Header>
-            <Text color="textSecondary">You can change these later in Settings.</Text>
-          </View>
-          <ShopFields control={control} />
-          <FormSection title="You">
-            <FormTextField control={control} name="ownerName" kind="name" label="Your name" autoComplete="name" />
-          </FormSection>
-        </FormLayout>
-      </View>
-    </Pane>
+    <View className="flex-1 flex-row bg-background">
+      {isWide && <BrandPanel className="w-[46%]" />}
+      <Pane className="flex-1">
+        <View className={`flex-1 ${paddingClass}`}>
+          <FormLayout
+            footer={
+              <>
+                <Banner message={formError} />
+                <Button
+                  size="large"
+                  label="Open the till"
+                  isLoading={isSubmitting || isFetching}
+                  onPress={submitForm}
+                />
+              </>
+            }>
+            <View className="pt-6">
+              <Header title="Set up your shop">
+                <Button variant="ghost" label="Sign out" onPress={() => dispatch(signOut())} />
+              </Header>
+              <Text color="textSecondary">You can change these later in Settings.</Text>
+            </View>
+            <FormSection title="You">
+              <FormTextField control={control} name="ownerName" kind="name" label="Your name" autoComplete="name" />
+            </FormSection>
+            <ShopFields control={control} />
+          </FormLayout>
+        </View>
+      </Pane>
+    </View>
   );
 }

@@ -1,14 +1,10 @@
 import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/form/FormFields';
 import {FormSheet} from '../../../components/form/FormSheet';
-import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useAppForm} from '../../../hooks/useAppForm';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useToast} from '../../../hooks/useToast';
 import {useCancelWebOrderMutation, useMarkWebOrderShippedMutation, type WebOrder} from '../../../services/api';
 import {createTextSchema} from '../../../utils/fieldSchemas';
@@ -55,9 +51,8 @@ export function ShipOrderSheet({order, onClose}: OrderSheetProps) {
 export function CancelOrderSheet({order, onClose}: OrderSheetProps) {
   const showToast = useToast();
   const {formatMoney} = useFormatters();
-  const offlineReason = useOfflineReason();
   const [cancelOrder] = useCancelWebOrderMutation();
-  const {control, submitForm, isSubmitting, formError} = useAppForm({
+  const {control, ...formStatus} = useAppForm({
     schema: cancelFormSchema,
     defaultValues: {note: ''},
     async onSubmit(cancelWebOrderBody) {
@@ -68,28 +63,18 @@ export function CancelOrderSheet({order, onClose}: OrderSheetProps) {
   });
   const isPaid = order.paymentRef !== null;
   return (
-    <Sheet
+    <FormSheet
       title={`Cancel order ${order.number}?`}
       subtitle={order.shopperName}
       onClose={onClose}
-      footer={
-        <>
-          <Button
-            variant="danger"
-            label={isPaid ? `Cancel and refund ${formatMoney(order.total)}` : 'Cancel order'}
-            isLoading={isSubmitting}
-            disabledReason={offlineReason}
-            onPress={submitForm}
-          />
-          <Button variant="secondary" label="Keep order" onPress={onClose} />
-        </>
-      }>
+      form={formStatus}
+      isDestructive
+      submitLabel={isPaid ? `Cancel and refund ${formatMoney(order.total)}` : 'Cancel order'}>
       <Text color="textSecondary">
         {isPaid ? 'The payment goes back to the shopper’s card.' : 'Nothing has been paid.'} Any reserved books go back
         on sale.
       </Text>
       <FormTextField control={control} name="note" kind="multiline" label="Message to the shopper (optional)" />
-      <Banner message={formError} />
-    </Sheet>
+    </FormSheet>
   );
 }

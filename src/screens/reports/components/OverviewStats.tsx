@@ -19,8 +19,9 @@ export function OverviewStats({range, takings}: {range: DateRange; takings: numb
   const {formatMoney} = useFormatters();
   const {weekCount, ...comparisonRange} = getComparisonRange(range);
   const earlierTakings = useGetTakingsReportQuery(comparisonRange).currentData;
-  const summary = useGetSalesSummaryQuery(range, FRESH_QUERY_OPTIONS).currentData;
-  const stockRows = useGetStockValueReportQuery(undefined, FRESH_QUERY_OPTIONS).data?.items;
+  const {currentData: summary, isError: hasSummaryFailed} = useGetSalesSummaryQuery(range, FRESH_QUERY_OPTIONS);
+  const {data: stockValue, isError: hasStockFailed} = useGetStockValueReportQuery(undefined, FRESH_QUERY_OPTIONS);
+  const stockRows = stockValue?.items;
   return (
     <StatCards
       stats={[
@@ -33,18 +34,21 @@ export function OverviewStats({range, takings}: {range: DateRange; takings: numb
         {
           icon: 'receipt-text-outline',
           label: 'Sales',
+          hasFailed: hasSummaryFailed,
           value: summary && formatNumber(summary.saleCount),
           note: summary && `Average ${formatMoney(scaleAmount(summary.salesTotal, 1, Math.max(summary.saleCount, 1)))}`,
         },
         {
           icon: 'keyboard-return',
           label: 'Refunds',
+          hasFailed: hasSummaryFailed,
           value: summary && formatMoney(summary.returnsTotal),
           note: summary && formatCount(summary.returnCount, 'return'),
         },
         {
           icon: 'bookshelf',
           label: 'Stock at cost',
+          hasFailed: hasStockFailed,
           value: stockRows && formatMoney(sumBy(stockRows, row => row.costValue)),
           note: stockRows && formatCopies(sumBy(stockRows, row => row.copyCount)),
         },

@@ -11,6 +11,7 @@ interface Stat {
   label: string;
   /** Undefined while it loads. */
   value: string | undefined;
+  hasFailed?: boolean;
   note?: string;
 }
 
@@ -20,7 +21,7 @@ export function StatCards({stats}: {stats: Stat[]}) {
   const wrappedBasisClass = isSingleColumn ? 'basis-full' : 'basis-2/5';
   return (
     <View className="flex-row flex-wrap gap-3">
-      {stats.map(({icon, label, value = '…', note}) => (
+      {stats.map(({icon, label, hasFailed, value = hasFailed ? 'Not loaded' : '…', note}) => (
         <Card
           key={label}
           accessible
