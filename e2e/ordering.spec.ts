@@ -155,3 +155,20 @@ test('a title gets a supplier, joins a draft from its page, and the draft is edi
 
   await expect(device.getField('At cost £13.00')).toBeVisible();
 });
+
+test('a swipe removes a line from an order', async ({device, owner, page}) => {
+  await owner.post('/titles', {...MIDDLEMARCH, reorderLevel: 7});
+  await device.signIn(owner);
+  await device.openSection('Ordering');
+  await device.pressButton('New order');
+  await device.pressButton('Auto-suggest');
+  const {x, y} = await device.getButton('Quantity of Middlemarch: 8').boundingBox();
+
+  await page.mouse.move(x - 300, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x - 500, y + 20, {steps: 10});
+  await page.mouse.up();
+  await page.getByText('Remove', {exact: true}).click();
+
+  await expect(device.getText('No titles yet')).toBeVisible();
+});
