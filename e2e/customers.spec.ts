@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {shareFile} from './support/files';
 import {expect, test} from './support/fixtures';
 
 test('a customer created at the till is sent with a cash sale', async ({device, owner}) => {
@@ -31,6 +32,6 @@ test('a card payment lowers the balance and the statement is shared', async ({de
 
   await device.pressButton('Statement');
   await expect(device.getField('Closing balance £25.00')).toBeVisible();
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Share PDF')]);
+  const download = await shareFile(device, 'Share PDF');
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF/);
 });

@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import {pickFile} from './support/files';
+import {pickFile, shareFile} from './support/files';
 import {expect, test} from './support/fixtures';
 
 const STOCK_LIST = 'ISBN;Title;Ticket;Stock\n978-0-306-40615-7;Middlemarch;13,75;3\n9,78044E+12;Emma;8,99;1\n';
@@ -17,10 +17,7 @@ test('an owner imports a stock list, shares its refused row and finds the book o
   await device.pressButton('Import 1 title');
   await expect(device.getHeading('1 title imported')).toBeVisible();
 
-  const [download] = await Promise.all([
-    device.page.waitForEvent('download'),
-    device.pressButton('Share 1 refused row'),
-  ]);
+  const download = await shareFile(device, 'Share 1 refused row');
   expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFFRow,.*\r\n3,"ISBN: A spreadsheet has rounded/);
 
   await device.pressButton('See the inventory');

@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {shareFile} from './support/files';
 import {expect, test} from './support/fixtures';
 
 const ISBN = '9780306406157';
@@ -19,7 +20,7 @@ test('acceptance check 9: a suggested title is ordered, and 5 of 10 are received
   await device.pressButton('Save order');
   await device.pressButton('Send order');
   await device.pressButton('CSV');
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Share CSV')]);
+  const download = await shareFile(device, 'Share CSV');
   await device.pressButton('Receive');
   await device.pressButton('Quantity of Middlemarch: 0');
   await device.pressKeypad('5');

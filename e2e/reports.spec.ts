@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import moment from 'moment';
+import {shareFile} from './support/files';
 import {expect, test} from './support/fixtures';
 
 const CSV_HEADERS = {
@@ -18,7 +19,7 @@ test('each report exports its own CSV file', async ({device, owner}) => {
 
   for (const [report, header] of Object.entries(CSV_HEADERS)) {
     await device.pressButton(report);
-    const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Export CSV')]);
+    const download = await shareFile(device, 'Export CSV');
     expect(await readFile(await download.path(), 'utf8')).toContain(header);
   }
 });

@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {shareFile} from './support/files';
 import {expect, test} from './support/fixtures';
 
 const ISBN = '9780306406157';
@@ -106,7 +107,7 @@ test('a receipt is shared as a PDF', async ({device, owner}) => {
   await device.pressButton('Complete sale');
   await device.getText('Receipt 1 ·').waitFor();
 
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Share')]);
+  const download = await shareFile(device, 'Share');
 
   expect(download.suggestedFilename()).toBe('receipt-R-1.pdf');
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF/);

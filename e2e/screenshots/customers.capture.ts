@@ -1,5 +1,5 @@
 import {captureRequestStates} from './requestStates';
-import {captureScreen, test} from './support';
+import {captureScreen, saveSharedFile, test} from './support';
 
 test('customers', async ({device, demoOwner}) => {
   await device.signIn(demoOwner);
@@ -19,8 +19,7 @@ test('customers', async ({device, demoOwner}) => {
   await device.pressButton('Statement');
   await device.pressButton('3 months');
   await captureScreen(device, 'customer-statement');
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Share PDF')]);
-  await download.saveAs('screenshots/statement.pdf');
+  await saveSharedFile(device, 'Share PDF', 'statement.pdf');
   await device.pressButton('Close');
   await device.pressButton(/BACS 78455/);
   await captureScreen(device, 'customer-reverse-payment');

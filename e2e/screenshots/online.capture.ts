@@ -1,5 +1,5 @@
 import {importServerModule} from '../support/fixtures';
-import {captureScreen, doubleTextSize, holdRequests, LONG_TITLE, test} from './support';
+import {captureScreen, doubleTextSize, holdRequests, LONG_TITLE, saveSharedFile, test} from './support';
 
 test('web orders', async ({device, demoOwner}) => {
   await device.signIn(demoOwner);
@@ -7,8 +7,7 @@ test('web orders', async ({device, demoOwner}) => {
   await captureScreen(device, 'web-orders');
   await device.pressButton(/^Felix Warner/);
   await captureScreen(device, 'web-order');
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Packing slip')]);
-  await download.saveAs('screenshots/packing-slip.pdf');
+  await saveSharedFile(device, 'Packing slip', 'packing-slip.pdf');
   await device.pressButton('Cancel order');
   await captureScreen(device, 'web-order-cancel');
   await device.pressButton('Close');

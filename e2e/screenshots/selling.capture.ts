@@ -1,4 +1,4 @@
-import {captureScreen, test} from './support';
+import {captureScreen, saveSharedFile, test} from './support';
 
 test('sign-in and setup', async ({device}) => {
   await device.openApp();
@@ -29,8 +29,7 @@ test('a cash sale', async ({device, demoOwner}) => {
   await device.pressButton('Complete sale');
   await device.getButton('New sale').waitFor();
   await captureScreen(device, 'receipt');
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton('Share')]);
-  await download.saveAs('screenshots/receipt.pdf');
+  await saveSharedFile(device, 'Share', 'receipt.pdf');
 });
 
 test('scanning without a camera', async ({device, owner}) => {

@@ -1,4 +1,5 @@
 import tailwindConfig from '../../tailwind.config';
+import {shareFile} from '../support/files';
 import {test} from '../support/fixtures';
 
 const VIEWPORTS = {
@@ -22,6 +23,12 @@ export async function captureScreen({page}, name) {
     }
   }
   await page.setViewportSize(VIEWPORTS.landscape);
+}
+
+/** Saves the file that `buttonName` shares as `screenshots/<fileName>`. */
+export async function saveSharedFile(device, buttonName, fileName) {
+  const download = await shareFile(device, buttonName);
+  await download.saveAs(`screenshots/${fileName}`);
 }
 
 /** The `maxFontSizeMultiplier` that `Text` gives its large sizes, which a browser ignores. */

@@ -5,7 +5,7 @@ import {CatalogueService} from '../titles/catalogue.service.js';
 import {TitleSearchService} from '../titles/title-search.service.js';
 import {Title} from '../titles/title.entity.js';
 
-export const PAGE_SIZE = 24;
+const PAGE_SIZE = 24;
 const SHELF_SIZE = 6;
 const POPULAR_CACHE_MS = 300_000;
 

@@ -1,4 +1,5 @@
 import {deleteAllData} from '../../dev/test-shops.js';
+import {createCustomer} from '../customers/support.js';
 import {buildLine, createCashSale, createTitle} from '../support/factories.js';
 import {createClient, createOwnerClient, setUpServer} from '../support/test-server.js';
 
@@ -63,7 +64,7 @@ describe('shop setup', () => {
 
   it('fixes the currency after a payment that has no receipt', async () => {
     const owner = await createOwnerClient(server, {currency: 'GBP'});
-    const {body: customer} = await owner.post('/customers', {name: 'Abbey School'});
+    const customer = await createCustomer(owner, {name: 'Abbey School'});
     const payment = {clientId: crypto.randomUUID(), tender: 'cash', amount: 500};
     await owner.post(`/customers/${customer.id}/payments`, payment).expect(201);
 

@@ -1,3 +1,4 @@
+import {createCustomer} from '../customers/support.js';
 import {buildLine, createTitle} from '../support/factories.js';
 import {createOwnerClient, createStaffClient, setUpServer} from '../support/test-server.js';
 
@@ -20,7 +21,7 @@ async function listLabels(client) {
 
 describe('parked baskets', () => {
   it('hands the lines, customer and reservation to another till', async () => {
-    const {body: customer} = await owner.post('/customers', {name: 'Ada'});
+    const customer = await createCustomer(owner, {name: 'Ada'});
     const reservation = {kind: 'webOrder', id: crypto.randomUUID()};
     const basket = buildBasket({customerId: customer.id, reservation});
     const bookseller = await createStaffClient(server, owner.shop, 'bookseller');
@@ -66,7 +67,7 @@ describe('parked baskets', () => {
   });
 
   it('removes the name of an erased customer from a label', async () => {
-    const {body: customer} = await owner.post('/customers', {name: 'Ida Marsh'});
+    const customer = await createCustomer(owner, {name: 'Ida Marsh'});
     await owner.post('/parked-baskets', buildBasket({label: 'Ida Marsh', customerId: customer.id})).expect(201);
 
     await owner.post(`/customers/${customer.id}/erase`).expect(200);
