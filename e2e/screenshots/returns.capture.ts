@@ -1,4 +1,5 @@
 import {queueCardOutcome} from '../support/fakeCardReader';
+import {importServerModule} from '../support/fixtures';
 import {captureRequestStates} from './requestStates';
 import {captureScreen, test} from './support';
 
@@ -30,7 +31,9 @@ test('a sale that does not load', async ({device, demoOwner, server}) => {
   await captureRequestStates(device, 'sale-detail', `${server.url}/sales/`, () => device.pressButton(/Receipt \d+/));
 });
 
-test("a bookseller's return that needs approval", async ({device, owner, createStaff}) => {
+test("a bookseller's return that needs approval", async ({device, owner, createStaff, server}) => {
+  const {setTestPin} = await importServerModule('dev/test-shops.js');
+  await setTestPin(server, owner.staff);
   const {id} = await owner.post('/titles', {title: 'The Complete Pelican Shakespeare', priceMinor: 7500, onHand: 1});
   await owner.post('/sales', {
     clientId: crypto.randomUUID(),

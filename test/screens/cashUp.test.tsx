@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {buildPage, buildTitle} from '../support/factories';
 import {openSection, pressButton, pressKeypad, renderSignedInApp} from '../support/renderApp';
+import {setWindowSize} from '../support/setWindowSize';
 
 function buildCashUp() {
   return {
@@ -24,8 +25,8 @@ function buildCashUp() {
   };
 }
 
-/** Opens the detail of an open cash-up of this till, which expects 5000. */
-async function openCashUp(server) {
+/** Lists one open cash-up of this till, which expects 5000. */
+async function listCashUps(server) {
   let cashUp = buildCashUp();
   server.setResponse('GET /cash-ups', ({query}) => {
     cashUp = {...cashUp, tillId: query.get('tillId') ?? cashUp.tillId};
@@ -34,6 +35,10 @@ async function openCashUp(server) {
   server.setResponse('GET /cash-ups/cash-up-1', () => cashUp);
   await openSection('Sales');
   await pressButton('Cash-up');
+}
+
+async function openCashUp(server) {
+  await listCashUps(server);
   await pressButton(/^Front counter/);
 }
 
@@ -49,6 +54,17 @@ describe('Cash-up', () => {
     await pressButton('Use £50.20');
 
     expect(await screen.findByLabelText('Difference £0.20 over')).toBeOnTheScreen();
+  });
+
+  it('keeps the count of the preselected cash-up open when the device rotates', async () => {
+    const {server} = await renderSignedInApp();
+    await listCashUps(server);
+    await setWindowSize({width: 1200, height: 800});
+    await pressButton('Count and close');
+
+    await setWindowSize({width: 800, height: 1200});
+
+    expect(screen.getByRole('button', {name: 'Close cash-up'})).toBeOnTheScreen();
   });
 
   it('asks before discarding a count', async () => {

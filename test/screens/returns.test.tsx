@@ -4,6 +4,7 @@ import {buildPage, buildStaff, buildTitle} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
 import {fillField, openSection, pressButton, pressKeypad, renderSignedInApp, scanCode} from '../support/renderApp';
 import {buildRefund, buildSaleDetails, buildSaleReturn, buildSaleSummary} from '../support/returnFactories';
+import {setWindowSize} from '../support/setWindowSize';
 
 /** Starts the app with receipt 7: two copies of Middlemarch for 2000. */
 function renderWithSale(details = buildSaleDetails(), options = {}) {
@@ -84,6 +85,20 @@ describe('New return', () => {
     await startReturnOfOneCopy();
 
     expect(screen.getByText(/past the 30-day window\. A manager must approve it/)).toBeOnTheScreen();
+  });
+
+  it('keeps the approval sheet open when the device rotates', async () => {
+    const {server} = await renderWithSale(buildSaleDetails({saleAgeDays: 31}), {
+      staff: buildStaff({role: 'bookseller'}),
+    });
+    server.setResponse('POST /returns', {statusCode: 403, code: 'APPROVAL_REQUIRED', message: ''});
+    await startReturnOfOneCopy();
+    await pressButton('Refund £10.00');
+    await screen.findByText('Manager approval');
+
+    await setWindowSize({width: 1200, height: 800});
+
+    expect(screen.getByText('Manager approval')).toBeOnTheScreen();
   });
 
   it('does not ask the reader when the server refuses the return', async () => {

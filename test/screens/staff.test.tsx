@@ -1,20 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
 import {TOKEN_KEY} from '../../src/features/session/sessionThunks';
 import {buildPage, buildShop, buildStaff} from '../support/factories';
 import {FakeServer} from '../support/FakeServer';
 import {fillField, openSection, pressButton, pressKeypad, renderSignedInApp} from '../support/renderApp';
+import {setWindowSize} from '../support/setWindowSize';
 
 const OWNER = {...buildStaff(), hasPin: true};
 const MANAGER = {...buildStaff({id: 'staff-2', name: 'Tom Manager', role: 'manager'}), hasPin: true};
-
-const INITIAL_WINDOW = Dimensions.get('window');
-
-function setWindowSize(size) {
-  return act(async () => Dimensions.set({window: {...INITIAL_WINDOW, ...size}}));
-}
-
-afterEach(() => setWindowSize(INITIAL_WINDOW));
 
 async function renderWithStaff() {
   const server = new FakeServer();

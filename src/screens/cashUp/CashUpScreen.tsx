@@ -22,13 +22,14 @@ export function CashUpScreen({navigation}: RouteProps<'CashUp'>) {
   const tillId = useAppSelector(state => state.preferences.tillId);
   const cashUpsQuery = useCashUpPages({limit: 20});
   const {data: ownPage} = useListCashUpsQuery({tillId, limit: 1});
-  const [chosenId, setChosenId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string>();
   const [isOpening, setIsOpening] = useState(false);
 
   const latestCashUp = ownPage?.items[0];
   const canOpen = ownPage !== undefined && latestCashUp?.closedAt !== null;
   const knownTillCount = new Set(cashUpsQuery.items?.map(cashUp => cashUp.tillId)).size;
-  const selectedId = chosenId ?? (isWide ? latestCashUp?.id : undefined);
+  // Stored, not derived, so that rotating to a narrow layout keeps a count in progress.
+  if (isWide && !selectedId && latestCashUp) setSelectedId(latestCashUp.id);
 
   return (
     <ListDetailScreen
@@ -48,7 +49,7 @@ export function CashUpScreen({navigation}: RouteProps<'CashUp'>) {
           message="You can sell without one. Open a float to check the drawer at closing time."
         />
       }
-      onCloseDetail={() => setChosenId(undefined)}>
+      onCloseDetail={() => setSelectedId(undefined)}>
       {Boolean(cashUpsQuery.items?.length) && <SectionLabel label="All tills" />}
       <PagedList
         query={cashUpsQuery}
@@ -64,7 +65,7 @@ export function CashUpScreen({navigation}: RouteProps<'CashUp'>) {
             cashUp={cashUp}
             isOwnTill={cashUp.tillId === tillId}
             isSelected={cashUp.id === selectedId}
-            onPress={() => setChosenId(cashUp.id)}
+            onPress={() => setSelectedId(cashUp.id)}
           />
         )}
       />
@@ -72,7 +73,7 @@ export function CashUpScreen({navigation}: RouteProps<'CashUp'>) {
         <OpenCashUpSheet
           previous={latestCashUp}
           defaultTillName={`Till ${knownTillCount + 1}`}
-          onOpened={setChosenId}
+          onOpened={setSelectedId}
           onClose={() => setIsOpening(false)}
         />
       )}

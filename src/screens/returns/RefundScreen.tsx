@@ -3,9 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {calculatePaidAmount, type Tender} from '#domain/sales';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {IconTile} from '../../components/IconTile';
-import {Money} from '../../components/Money';
-import {SectionLabel} from '../../components/SectionLabel';
+import {OutcomeSummary} from '../../components/receipts/OutcomeSummary';
 import {Pane} from '../../components/shell/Pane';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLayout} from '../../hooks/useLayout';
@@ -37,27 +35,19 @@ function getOutcomeLabel(saleReturn: SaleReturn): string {
 
 function RefundOutcome({saleReturn}: {saleReturn: SaleReturn}) {
   const {payments, total} = saleReturn;
-  const {isPhone} = useLayout();
   const {formatMoney} = useFormatters();
   const sumRefunds = (tender: Tender) => -calculatePaidAmount(payments.filter(payment => payment.tender === tender));
   const cashAmount = sumRefunds('cash');
   const voucherAmount = sumRefunds('voucher');
-  const isFinished = isFinishedAtTill(saleReturn);
   return (
-    <View className="items-center gap-1">
-      <View className="mb-2 overflow-hidden rounded-full">
-        <IconTile icon={isFinished ? 'check' : 'clock-outline'} tone={isFinished ? 'success' : 'warning'} size={64} />
-      </View>
-      <SectionLabel label={getOutcomeLabel(saleReturn)} />
-      <Money amount={cashAmount > 0 ? cashAmount : total} variant={isPhone ? 'amount' : 'display'} />
+    <View className="gap-3">
+      <OutcomeSummary
+        label={getOutcomeLabel(saleReturn)}
+        value={cashAmount > 0 ? cashAmount : total}
+        isFinished={isFinishedAtTill(saleReturn)}
+      />
       {voucherAmount > 0 && (
-        <View className="self-stretch">
-          <Banner
-            tone="primary"
-            icon="ticket-outline"
-            message={`Hand back ${formatMoney(voucherAmount)} in vouchers.`}
-          />
-        </View>
+        <Banner tone="primary" icon="ticket-outline" message={`Hand back ${formatMoney(voucherAmount)} in vouchers.`} />
       )}
     </View>
   );

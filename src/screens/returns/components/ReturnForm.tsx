@@ -10,6 +10,7 @@ import type {CreateReturnBody, SaleDetails} from '../../../services/api';
 import {formatCount, joinDetails} from '../../../utils/text';
 import {getSaleName} from '../../sales/saleLabels';
 import {useReturnDraft} from '../useReturnDraft';
+import {useReturnSubmission} from '../useReturnSubmission';
 import {ConfirmReturnButton} from './ConfirmReturnButton';
 import {RefundOptions} from './RefundOptions';
 import {RefundSummary} from './RefundSummary';
@@ -25,6 +26,7 @@ export function ReturnForm({details, onSubmit}: ReturnFormProps) {
   const {isWide} = useLayout();
   const {formatDateTime} = useFormatters();
   const draft = useReturnDraft(details);
+  const submission = useReturnSubmission(draft, approval => onSubmit({...draft.request, approval}));
   const age = saleAgeDays === 0 ? 'today' : `${formatCount(saleAgeDays, 'day')} ago`;
 
   const items = (
@@ -38,9 +40,7 @@ export function ReturnForm({details, onSubmit}: ReturnFormProps) {
   );
   const options = <RefundOptions draft={draft} hasCustomer={sale.customerId !== null} />;
   const summary = <RefundSummary draft={draft} payments={sale.payments} />;
-  const confirmButton = (
-    <ConfirmReturnButton draft={draft} onSubmit={approval => onSubmit({...draft.request, approval})} />
-  );
+  const confirmButton = <ConfirmReturnButton draft={draft} submission={submission} />;
 
   return (
     <>
@@ -66,6 +66,7 @@ export function ReturnForm({details, onSubmit}: ReturnFormProps) {
           <Card className="p-4">{summary}</Card>
         </FormLayout>
       )}
+      {submission.approvalSheet}
       <HardwareScanner />
       <UnsavedChangesGuard isActive={draft.isDirty} />
     </>
