@@ -66,6 +66,14 @@ async function openOrder(fields, options = {}) {
 }
 
 describe('Web orders', () => {
+  it('marks a line whose title has fewer copies on hand than reserved', async () => {
+    const [line] = buildOrder().lines;
+
+    await openOrder({status: 'ready', lines: [{...line, onHand: 1, reserved: 2}]});
+
+    expect(screen.getByText('Copy missing')).toBeOnTheScreen();
+  });
+
   it('says when there are no orders', async () => {
     await renderSignedInApp({server: createServer([])});
 

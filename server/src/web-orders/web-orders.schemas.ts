@@ -73,6 +73,7 @@ const webOrderLineSchema = z
     location: z.string(),
     trackStock: z.boolean(),
     onHand: z.int(),
+    reserved: z.int(),
     qty: z.int(),
     unitPrice: z.int(),
     taxRatePct: z.number(),

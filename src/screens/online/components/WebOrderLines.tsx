@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {isReservedStockMissing} from '#domain/stock';
 import {isStockReserved} from '#domain/web-orders';
 import {Badge} from '../../../components/Badge';
 import {BookCover} from '../../../components/BookCover';
@@ -9,7 +10,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import type {WebOrder, WebOrderLine} from '../../../services/api';
 
 function LineRow({line, isReserved}: {line: WebOrderLine; isReserved: boolean}) {
-  const isShort = isReserved && line.trackStock && line.onHand < line.qty;
+  const isShort = isReserved && isReservedStockMissing(line);
   return (
     <View role="listitem" className="flex-row gap-3 border-b border-border py-3">
       <BookCover book={line} />
@@ -24,7 +25,7 @@ function LineRow({line, isReserved}: {line: WebOrderLine; isReserved: boolean}) 
         ) : null}
         <View className="flex-row flex-wrap gap-1.5 pt-0.5">
           {line.location ? <Badge tone="primary" label={line.location} /> : null}
-          {isShort && <Badge tone="danger" label={`${line.onHand} on hand`} />}
+          {isShort && <Badge tone="danger" label="Copy missing" />}
         </View>
       </View>
       <View className="items-end gap-0.5">

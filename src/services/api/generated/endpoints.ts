@@ -3516,6 +3516,7 @@ export type WebOrderLine = {
   location: string;
   trackStock: boolean;
   onHand: number;
+  reserved: number;
   qty: number;
   unitPrice: number;
   taxRatePct: number;
