@@ -93,6 +93,6 @@ test('a bookseller voids a card sale with a manager’s PIN', async ({device, ow
   await device.pressButton('Void and refund £20.00');
   await device.pressKeypad(pin);
 
-  await expect(device.getHeading('All recorded')).toBeVisible();
+  await expect(device.getHeading('Sale voided')).toBeVisible();
   expect(await listCardTransactions(device)).toMatchObject([{kind: 'refund', amount: 2000}]);
 });

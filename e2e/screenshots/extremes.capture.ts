@@ -1,7 +1,4 @@
-import {captureScreen, doubleTextSize, test} from './support';
-
-const LONG_TITLE =
-  'The Life and Strange Surprizing Adventures of Robinson Crusoe, of York, Mariner: Who Lived Eight and Twenty Years, All Alone in an Uninhabited Island on the Coast of America (1719)';
+import {captureScreen, doubleTextSize, LONG_TITLE, test} from './support';
 
 async function captureCheckout(device, name) {
   await captureScreen(device, `${name}-till`);

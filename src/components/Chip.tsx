@@ -7,17 +7,20 @@ import {Text} from './Text';
 
 interface ChipProps {
   label: string;
+  /** The accessible name, where `label` is abbreviated. */
+  accessibilityLabel?: string;
   icon?: IconName;
   iconColor?: ColorToken;
   isSelected?: boolean;
   onPress: () => void;
 }
 
-export function Chip({label, icon, iconColor, isSelected = false, onPress}: ChipProps) {
+export function Chip({label, accessibilityLabel, icon, iconColor, isSelected = false, onPress}: ChipProps) {
   const color = isSelected ? 'background' : 'text';
   return (
     <Pressable
       role="button"
+      aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
       className={`min-h-11 flex-row items-center gap-2 rounded-full border px-4 active:opacity-70 ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'}`}>

@@ -25,8 +25,8 @@ export function ListRow({
   isFlush,
   onPress,
 }: ListRowProps) {
-  const {isSingleColumn} = useLayout();
-  const maxLineCount = isSingleColumn ? 4 : 2;
+  const {isRowStacked} = useLayout();
+  const maxLineCount = isRowStacked ? 4 : 2;
   const className = `min-h-14 flex-row items-center gap-3 ${isFlush ? 'py-2' : 'px-4 py-3'} ${isSelected ? 'bg-primaryContainer' : ''}`;
   const content = (
     <>
@@ -40,11 +40,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-        {isSingleColumn && trailing ? (
+        {isRowStacked && trailing ? (
           <View className="flex-row flex-wrap items-center justify-end gap-3 pt-1">{trailing}</View>
         ) : null}
       </View>
-      {!isSingleColumn && trailing}
+      {!isRowStacked && trailing}
     </>
   );
   if (!onPress) return <View className={className}>{content}</View>;

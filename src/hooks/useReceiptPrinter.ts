@@ -12,8 +12,6 @@ interface ReceiptPrinter {
   hasPrinter: boolean;
   printReceipt: (receipt: Receipt) => Promise<boolean>;
   openCashDrawer: () => Promise<boolean>;
-  /** Opens the drawer for cash, and prints if the till prints every sale. Call it once, after the sale is stored. */
-  finishSale: (receipt: Receipt, options: {hasCash: boolean}) => Promise<void>;
 }
 
 export function useReceiptPrinter(): ReceiptPrinter {
@@ -38,14 +36,6 @@ export function useReceiptPrinter(): ReceiptPrinter {
     const openCashDrawer = async () =>
       Boolean(printer?.hasCashDrawer) && sendJob(encodeDrawerPulse, 'The printer didn’t open the cash drawer.');
 
-    return {
-      hasPrinter: printer !== null,
-      printReceipt,
-      openCashDrawer,
-      async finishSale(receipt, {hasCash}) {
-        if (hasCash) await openCashDrawer();
-        if (printer?.printsEverySale) await printReceipt(receipt);
-      },
-    };
+    return {hasPrinter: printer !== null, printReceipt, openCashDrawer};
   }, [openConnection, printer, showToast, getErrorMessage]);
 }

@@ -119,6 +119,17 @@ describe('Payment', () => {
     expect(repeat).toEqual(first);
   });
 
+  it('names the tender and amount of an unconfirmed payment', async () => {
+    const {server} = await openPaymentOf1800();
+    server.setResponse('POST /sales/sale-1/payments', {statusCode: 500, code: 'INTERNAL_ERROR', message: ''});
+    await pressButton('Voucher');
+    await fillField('Voucher number', 'BT-1');
+
+    await pressButton('Take £18.00 by voucher');
+
+    expect(await screen.findByText(/^The voucher payment of £18.00 may have gone through/)).toBeOnTheScreen();
+  });
+
   it('reopens a part-paid sale after a restart', async () => {
     const {services} = await openPaymentOf1800();
     await pressButton('Split');

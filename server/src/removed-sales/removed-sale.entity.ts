@@ -16,7 +16,7 @@ export class RemovedSale {
   @ForeignKey(() => Shop)
   shopId: string;
 
-  /** The `clientId` of the refused request. */
+  /** The sale's `clientId`, from which the reference on its receipt derives. */
   @Column('uuid')
   clientId: string;
 

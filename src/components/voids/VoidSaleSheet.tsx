@@ -21,8 +21,14 @@ const WORDING = {
   void: {title: 'Void this sale?', message: 'Every payment is given back and the books go back into stock.'},
   abandon: {title: 'Cancel this sale?', message: 'Everything paid so far is given back.'},
   refund: {title: 'Money to pay back', message: 'The shop is holding money that belongs to the customer.'},
-  done: {title: 'All recorded', message: 'The shop’s records are up to date.'},
 };
+
+function getOutcomeWording({status, receiptNo}: Sale) {
+  if (status !== 'voided') return {title: 'Refund recorded', message: 'The sale itself stands.'};
+  return receiptNo === null
+    ? {title: 'Sale cancelled', message: 'Nothing was sold.'}
+    : {title: 'Sale voided', message: 'The books are back in stock.'};
+}
 
 interface VoidSaleSheetProps {
   sale: Sale;
@@ -41,6 +47,7 @@ export function VoidSaleSheet({sale: initialSale, onClose}: VoidSaleSheetProps) 
   const [reason, setReason] = useState('');
   const [needsApproval, setNeedsApproval] = useState(false);
   const {sale, stage} = reversal;
+  const wording = stage === 'done' ? getOutcomeWording(sale) : WORDING[stage];
   const refundDue = calculateRefundDue(sale);
   const failedRefund = sale.payments.filter(payment => payment.amount < 0 && payment.status === 'failed').at(-1);
   const pendingPayment = sale.payments.find(payment => payment.status === 'pending');
@@ -99,11 +106,11 @@ export function VoidSaleSheet({sale: initialSale, onClose}: VoidSaleSheetProps) 
 
   return (
     <Sheet
-      title={WORDING[stage].title}
+      title={wording.title}
       subtitle={stage === 'refund' ? `${formatMoney(refundDue)} is owed` : undefined}
       onClose={isRunning ? undefined : () => onClose(sale)}
       footer={renderActions()}>
-      <Text color="textSecondary">{WORDING[stage].message}</Text>
+      <Text color="textSecondary">{wording.message}</Text>
       {sale.payments
         .filter(payment => payment.status !== 'failed' && (stage !== 'done' || payment.amount < 0))
         .map(payment => (

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {v4 as createUuid} from 'uuid';
+import type {Reservation} from '#domain/sales';
 import type {CatalogueTitle, Customer} from '../../services/api';
 import {signedIn} from '../session/sessionSlice';
 
@@ -18,12 +19,6 @@ export interface BasketLine {
 
 export type BasketCustomer = Pick<Customer, 'id' | 'name' | 'discountPct'>;
 
-/** An order whose reserved copies this sale collects. */
-export interface BasketReservation {
-  kind: 'webOrder' | 'specialOrder';
-  id: string;
-}
-
 export type ReservedLine = Pick<BasketLine, 'titleId' | 'title' | 'qty' | 'unitPrice' | 'taxRatePct'>;
 
 export interface BasketState {
@@ -32,7 +27,7 @@ export interface BasketState {
   shopId: string | null;
   lines: BasketLine[];
   customer: BasketCustomer | null;
-  reservation: BasketReservation | null;
+  reservation: Reservation | null;
 }
 
 function createEmptyBasket(shopId: string | null): BasketState {
@@ -88,7 +83,7 @@ export const basketSlice = createSlice({
     },
     customerDetached: state => replaceCustomer(state, null),
     reservationAdded: create.preparedReducer(
-      (reservation: BasketReservation, lines: ReservedLine[], shopId: string | null) => ({
+      (reservation: Reservation, lines: ReservedLine[], shopId: string | null) => ({
         payload: {reservation, shopId, lines: lines.map(line => ({...line, id: createUuid(), reservedQty: line.qty}))},
       }),
       (state, {payload: {reservation, shopId, lines}}) => {

@@ -1,5 +1,6 @@
 import {LIMITS} from '#domain/limits';
 import {sumBy} from '#domain/money';
+import type {Reservation} from '#domain/sales';
 import {getAvailableStock} from '#domain/stock';
 import type {CatalogueTitle, Customer} from '../../services/api';
 import type {AppThunk} from '../../store';
@@ -14,7 +15,6 @@ import {
   lineChanged,
   reservationAdded,
   titleAdded,
-  type BasketReservation,
   type ReservedLine,
 } from './basketSlice';
 
@@ -72,7 +72,7 @@ export function attachCustomer({id, name, discountPct, shopId}: Customer): AppTh
 }
 
 /** Adds an order's reserved copies, without a stock warning. Returns false if the basket cannot take them. */
-export function addReservation(reservation: BasketReservation, lines: ReservedLine[]): AppThunk<boolean> {
+export function addReservation(reservation: Reservation, lines: ReservedLine[]): AppThunk<boolean> {
   return (dispatch, getState) => {
     const {basket, session} = getState();
     if (basket.reservation?.id === reservation.id) return true;

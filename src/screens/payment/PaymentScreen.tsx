@@ -30,7 +30,7 @@ export function PaymentScreen({navigation}: RouteProps<'Payment'>) {
   const isOffline = Boolean(useOfflineReason());
   const isReaderBusy = useAppSelector(state => state.cardPayments.activeIds.length > 0);
   const checkout = useCheckout(showReceipt);
-  const {sale, amountDue, needsConfirmation, isRunning} = checkout;
+  const {sale, amountDue, unresolvedPayment, isRunning} = checkout;
   const [openSheet, setOpenSheet] = useState<'cancel' | 'setAside' | null>(null);
 
   function resetNavigation(...routes: {name: 'Receipt'; params: {sale: ReceiptSale}}[]) {
@@ -55,7 +55,7 @@ export function PaymentScreen({navigation}: RouteProps<'Payment'>) {
   usePreventRemove(sale !== null || isRunning, ({data: {action}}) => {
     if (action.type === 'RESET') return navigation.dispatch(action);
     if (!sale || isRunning || amountDue === 0) return undefined;
-    if (needsConfirmation) return setOpenSheet('setAside');
+    if (unresolvedPayment) return setOpenSheet('setAside');
     if (calculatePaidAmount(sale.payments) > 0) return setOpenSheet(isOffline ? 'setAside' : 'cancel');
     dispatch(discardUnpaidSale(sale.id));
     return navigation.dispatch(action);
@@ -80,8 +80,12 @@ export function PaymentScreen({navigation}: RouteProps<'Payment'>) {
           <View className="w-full max-w-[664px] grow gap-3 self-center">
             <SyncBanner />
             <Banner message={checkout.failureMessage} />
-            {needsConfirmation && !isRunning ? (
-              <UnconfirmedPayment onConfirm={checkout.confirmLastPayment} onSetAside={() => setOpenSheet('setAside')} />
+            {unresolvedPayment && !isRunning ? (
+              <UnconfirmedPayment
+                payment={unresolvedPayment}
+                onConfirm={checkout.confirmLastPayment}
+                onSetAside={() => setOpenSheet('setAside')}
+              />
             ) : (
               <TenderPanel checkout={checkout} />
             )}
@@ -94,7 +98,7 @@ export function PaymentScreen({navigation}: RouteProps<'Payment'>) {
       {openSheet === 'setAside' && (
         <ConfirmSheet
           title="Set this sale aside?"
-          message="Everything paid so far is kept and recorded once the connection is back. The sale will wait in Sales, where you can cancel it and give the money back."
+          message="Everything paid so far is kept and recorded once the connection is back. The sale will wait in Sales under “Needs attention”, where you can cancel it and give the money back."
           confirmLabel="Set aside"
           cancelLabel="Keep paying"
           onConfirm={leaveSale}

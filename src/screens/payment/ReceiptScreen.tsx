@@ -2,15 +2,12 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {ScrollView, View} from 'react-native';
 import {buildReceipt, calculateChange} from '#domain/receipt';
 import {Button} from '../../components/Button';
-import {IconTile} from '../../components/IconTile';
-import {Money} from '../../components/Money';
 import {ReceiptActions} from '../../components/ReceiptActions';
 import {ReceiptCard} from '../../components/ReceiptCard';
+import {OutcomeSummary} from '../../components/receipts/OutcomeSummary';
 import {SaleReceiptOptions} from '../../components/receipts/SaleReceiptOptions';
 import {HardwareScanner} from '../../components/scanner/HardwareScanner';
-import {SectionLabel} from '../../components/SectionLabel';
 import {Pane} from '../../components/shell/Pane';
-import {Text} from '../../components/Text';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLayout} from '../../hooks/useLayout';
 import {useSaleQueue} from '../../hooks/useSaleQueue';
@@ -22,7 +19,7 @@ import {useAutomaticPrint} from './useAutomaticPrint';
 
 export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
   const shop = useShop();
-  const {isWide, isPhone} = useLayout();
+  const {isWide} = useLayout();
   const {formatDateTime} = useFormatters();
   const scanToBasket = useScanToBasket();
   const {lastSyncedSale} = useSaleQueue();
@@ -39,19 +36,12 @@ export function ReceiptScreen({navigation, route}: RouteProps<'Receipt'>) {
     scanToBasket(code);
   }
 
-  const outcome = (
-    <View className="items-center gap-1">
-      <View className="mb-2 overflow-hidden rounded-full">
-        <IconTile icon="check" tone="success" size={64} />
-      </View>
-      <SectionLabel label={change > 0 ? 'Change due' : 'No change due'} />
-      {change > 0 ? (
-        <Money amount={change} variant={isPhone ? 'amount' : 'display'} />
-      ) : (
-        <Text variant="amount">Paid</Text>
-      )}
-    </View>
-  );
+  const outcome =
+    change > 0 ? (
+      <OutcomeSummary label="Change due" value={change} />
+    ) : (
+      <OutcomeSummary label="No change due" value="Paid" />
+    );
   const actions = (
     <View className="gap-3">
       <ReceiptActions receipt={receipt} />

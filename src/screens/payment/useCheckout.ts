@@ -62,19 +62,17 @@ export function useCheckout(onCashQueued: (sale: ReceiptSale) => void) {
     const origin = {tillId, staffId, createdAt: new Date().toISOString()};
     const body = {...request, ...origin, clientId, isPending: request.tender === 'card'};
     const {payments} = await dispatch(sendPayment(preparedSale.id, body));
+    if (request.tender === 'cash') void openCashDrawer();
     const payment = payments.find(candidate => candidate.clientId === clientId);
     const outcome = payment && (await runCardPayment(payment));
     if (outcome?.status === 'failed') setNotice(outcome.message);
   }
 
   async function takePayment(request: TenderRequest): Promise<void> {
-    const isCash = request.tender === 'cash';
-    if (isCash && request.amount === amountDue) {
-      onCashQueued(await dispatch(completeCashSale(request.tendered ?? amountDue, shopSync)));
-    } else {
-      await payOnServer(request);
-    }
-    if (isCash) void openCashDrawer();
+    const isCompletedByCash = request.tender === 'cash' && request.amount === amountDue;
+    if (!isCompletedByCash) return payOnServer(request);
+    onCashQueued(await dispatch(completeCashSale(request.tendered ?? amountDue, shopSync)));
+    void openCashDrawer();
   }
 
   async function confirmLastPayment(): Promise<void> {
@@ -87,8 +85,8 @@ export function useCheckout(onCashQueued: (sale: ReceiptSale) => void) {
   return {
     sale,
     amountDue,
-    /** True while a payment's outcome is unknown, when no other may be taken. */
-    needsConfirmation: Boolean(unconfirmedPayment || sale?.payments.some(payment => payment.status === 'pending')),
+    /** The payment whose outcome is unknown. While there is one, no other may be taken. */
+    unresolvedPayment: unconfirmedPayment ?? sale?.payments.find(payment => payment.status === 'pending'),
     isRunning,
     failureMessage: errorMessage ?? notice,
     cardSheet,

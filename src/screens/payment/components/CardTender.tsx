@@ -22,7 +22,7 @@ export function CardTender({amount, isSubmitting, onSubmit}: TenderProps) {
       </Card>
       <Button
         size="large"
-        label="Try the card again"
+        label={isSubmitting ? 'Taking payment' : 'Try the card again'}
         isLoading={isSubmitting}
         onPress={() => onSubmit({tender: 'card', amount})}
       />

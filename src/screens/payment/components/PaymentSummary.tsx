@@ -97,7 +97,7 @@ export function PaymentSummary({amountDue, sale, onBack}: PaymentSummaryProps) {
                 />
               )}
             />
-            <View>
+            <View className="border-t border-border pt-2">
               {taxBands.map(band => (
                 <DetailRow key={band.taxRatePct} label={getTaxLabel(band.taxRatePct)} value={formatMoney(band.tax)} />
               ))}

@@ -18,7 +18,7 @@ const formSchema = z.object({reason: createTextSchema(LIMITS.noteLength, 'Say wh
 
 function buildRemovalRecord(entry: QueuedSale, reason: string): RecordRemovedSaleBody {
   return {
-    clientId: entry.body.clientId,
+    clientId: entry.receiptSale.clientId,
     queueEntryJson: JSON.stringify(entry),
     lines: entry.receiptSale.lines.map(({title, qty}) => ({title, qty})),
     amount: getQueuedAmount(entry),

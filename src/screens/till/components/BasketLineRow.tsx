@@ -44,8 +44,9 @@ export const BasketLineRow = memo(function BasketLineRow({line}: {line: BasketLi
     <View role="listitem" className="flex-row gap-3 border-b border-border py-3">
       <BookCover book={title ?? line} />
       <View className="flex-1 gap-2">
-        <View className="flex-row gap-3">
-          <Text variant="bookTitle" numberOfLines={2} className="min-w-0 flex-1">
+        {/* The total moves under a title that needs the whole width, so that large text breaks no word. */}
+        <View className="flex-row flex-wrap justify-end gap-x-3">
+          <Text variant="bookTitle" numberOfLines={2} className="shrink grow">
             {line.title}
           </Text>
           <Money amount={lineTotal} />

@@ -79,15 +79,17 @@ function ParkedBasketsSheet({baskets, onClose}: {baskets: ListedBasket[]; onClos
 }
 
 export function ParkedBasketsChip() {
-  const {isPhone} = useLayout();
+  const {isWide} = useLayout();
   const baskets = useParkedBaskets();
   const [isOpen, setIsOpen] = useState(false);
+  const label = `${baskets.length} parked`;
   return (
     <>
       {baskets.length > 0 && (
         <Chip
-          icon={isPhone ? undefined : 'pause-circle-outline'}
-          label={`${baskets.length} parked`}
+          icon="pause-circle-outline"
+          label={isWide ? label : String(baskets.length)}
+          accessibilityLabel={label}
           onPress={() => setIsOpen(true)}
         />
       )}
