@@ -4,6 +4,7 @@ import type {Actor} from '../auth/actor.js';
 import {assertStatus} from '../common/document-status.js';
 import {lockRecord} from '../common/shop-records.js';
 import {SPECIAL_ORDER_ACTIONS} from '../domain/ordering.js';
+import {getAvailableStock} from '../domain/stock.js';
 import {MailService} from '../mail/mail.service.js';
 import {assertAvailableStock} from '../stock/available-stock.js';
 import {StockService, type LockedTitles, type StockChange} from '../stock/stock.service.js';
@@ -91,15 +92,18 @@ export class SpecialOrderStockService {
     await this.releaseCopies(manager, order, order.reservedQty, staffId);
   }
 
-  /** Puts a collected order's copies aside again. The order and its title must be locked. */
-  async reopenOrder(
-    manager: EntityManager,
-    {id, shopId, titleId, qty}: SpecialOrder,
-    staffId: string | null,
-  ): Promise<void> {
-    await manager.update(SpecialOrder, id, {status: 'ready', reservedQty: qty, saleId: null, closedAt: null});
+  /**
+   * Reserves a collected order's copies again. If the till has oversold the title meanwhile, the order takes the
+   * available copies and waits for the rest. The order must be locked.
+   */
+  async reopenOrder(manager: EntityManager, order: SpecialOrder, staffId: string | null): Promise<void> {
+    const {id, shopId, titleId, qty} = order;
+    const title = await this.stock.lockTitle(manager, shopId, titleId);
+    const reservedQty = Math.min(qty, Math.max(getAvailableStock(title), 0));
+    const progress = reservedQty === qty ? ({status: 'ready'} as const) : ({status: 'waiting', readyAt: null} as const);
+    await manager.update(SpecialOrder, id, {...progress, reservedQty, saleId: null, closedAt: null});
     await this.stock.recordMovements(manager, {shopId, staffId, reason: 'specialOrderReserve', refId: id}, [
-      {titleId, qty: 0, reservedQty: qty},
+      {titleId, qty: 0, reservedQty},
     ]);
   }
 

@@ -121,6 +121,28 @@ describe('special orders', () => {
     expect(await reloadOrder(order)).toMatchObject({status: 'ready', reservedQty: 1, title: {onHand: 1, reserved: 1}});
   });
 
+  it.each([
+    {oversoldQty: 1, expectedReservedQty: 1},
+    {oversoldQty: 5, expectedReservedQty: 0},
+  ])(
+    'waits again with $expectedReservedQty of 2 reserved when its sale is voided after $oversoldQty were oversold',
+    async ({oversoldQty, expectedReservedQty}) => {
+      const order = await createSpecialOrder(owner, title, {qty: 2});
+      await receiveCopies(2);
+      const sale = await sellCopies(order, 2);
+      await createCashSale(owner, [buildLine(title, {qty: oversoldQty})]);
+
+      await owner.post(`/sales/${sale.id}/void`, {}).expect(200);
+
+      expect(await reloadOrder(order)).toMatchObject({
+        status: 'waiting',
+        readyAt: null,
+        reservedQty: expectedReservedQty,
+        title: {reserved: expectedReservedQty},
+      });
+    },
+  );
+
   it('is locked before its customer by an erasure, as by a sale', async () => {
     const {body: customer} = await owner.post('/customers', {name: 'Ida Marsh'});
     const order = await createSpecialOrder(owner, title, {customerId: customer.id});
