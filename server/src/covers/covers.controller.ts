@@ -1,9 +1,10 @@
-import {Controller, Delete, Get, Param, Put, Res, StreamableFile, UploadedFile, UseInterceptors} from '@nestjs/common';
-import {FileInterceptor, type NodeResponse} from '@nestjs/platform-node';
-import {ApiBody, ApiConsumes, ApiExcludeEndpoint} from '@nestjs/swagger';
+import {Controller, Delete, Get, Param, Put, Res, StreamableFile} from '@nestjs/common';
+import type {NodeResponse} from '@nestjs/platform-node';
+import {ApiExcludeEndpoint} from '@nestjs/swagger';
 import {z} from 'zod';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Access, Endpoint, IdParam} from '../common/endpoint.decorator.js';
+import {AcceptsFile, RequiredFile, type TemporaryFile} from '../common/file-upload.js';
 import {COVER_SIZES, MAX_COVER_MEGABYTES, type CoverSize} from '../domain/covers.js';
 import {titleSchema} from '../titles/titles.schemas.js';
 import {CoversService} from './covers.service.js';
@@ -28,17 +29,15 @@ export class CoversController {
   }
 
   @Put('titles/:id/cover')
+  @AcceptsFile(MAX_COVER_MEGABYTES)
   @Endpoint({
     summary: `Set a title's cover from a JPEG, PNG or WebP file of at most ${MAX_COVER_MEGABYTES} MB`,
     access: 'titles:write',
     response: titleSchema,
     tags: ['Titles'],
   })
-  @ApiConsumes('multipart/form-data')
-  @ApiBody({schema: {type: 'object', properties: {file: {type: 'string', format: 'binary'}}, required: ['file']}})
-  @UseInterceptors(FileInterceptor('file', {limits: {fileSize: MAX_COVER_MEGABYTES * 1_000_000}}))
-  uploadCover(@CurrentActor() actor: Actor, @IdParam() id: string, @UploadedFile() file?: {buffer: Buffer}) {
-    return this.covers.uploadCover(actor, id, file?.buffer);
+  uploadCover(@CurrentActor() actor: Actor, @IdParam() id: string, @RequiredFile() file: TemporaryFile) {
+    return this.covers.uploadCover(actor, id, file);
   }
 
   @Delete('titles/:id/cover')

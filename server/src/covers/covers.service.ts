@@ -1,7 +1,9 @@
 import {Injectable} from '@nestjs/common';
+import {readFile} from 'node:fs/promises';
 import {DataSource} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
-import {BadRequestError, NotFoundError} from '../common/errors.js';
+import {NotFoundError} from '../common/errors.js';
+import type {TemporaryFile} from '../common/file-upload.js';
 import type {CoverSize} from '../domain/covers.js';
 import {incrementCounter} from '../shops/shop-counters.js';
 import {StockService} from '../stock/stock.service.js';
@@ -22,9 +24,9 @@ export class CoversService {
     return cover[size];
   }
 
-  async uploadCover(actor: Actor, titleId: string, bytes: Buffer | undefined): Promise<Title> {
-    if (!bytes) throw new BadRequestError('VALIDATION_FAILED', 'file: a multipart file is required', {field: 'file'});
-    return this.replaceCover(actor, titleId, {id: crypto.randomUUID(), ...(await resizeCover(bytes))});
+  async uploadCover(actor: Actor, titleId: string, file: TemporaryFile): Promise<Title> {
+    const images = await resizeCover(await readFile(file.path));
+    return this.replaceCover(actor, titleId, {id: crypto.randomUUID(), ...images});
   }
 
   deleteCover(actor: Actor, titleId: string): Promise<Title> {

@@ -1,5 +1,3 @@
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
-
 export const IMPORT_LIMITS = {
   rowCount: 250_000,
   columnCount: 500,

@@ -1,3 +1,5 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 /** Input limits, enforced by the server's schemas and by the app's forms. Amounts are minor units. */
 export const LIMITS = {
   amount: 999_999_999,

@@ -1,10 +1,10 @@
 import {Body, Controller, Delete, Get, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
+import {AcceptsFile, RequiredFile, type TemporaryFile} from '../common/file-upload.js';
 import {emptySchema} from '../common/schemas.js';
 import {IMPORT_LIMITS} from '../domain/imports.js';
 import {CsvEndpoint} from '../exports/csv-stream.js';
-import {AcceptsFile, RequiredFile, type TemporaryFile} from './file-upload.js';
 import {ImportPreviewService} from './import-preview.service.js';
 import {
   createImportSchema,

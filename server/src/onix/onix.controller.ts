@@ -2,8 +2,8 @@ import {Controller, Get, Param, Post, Query} from '@nestjs/common';
 import {createReadStream} from 'node:fs';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint} from '../common/endpoint.decorator.js';
+import {AcceptsFile, RequiredFile, type TemporaryFile} from '../common/file-upload.js';
 import {IMPORT_LIMITS} from '../domain/imports.js';
-import {AcceptsFile, RequiredFile, type TemporaryFile} from '../imports/file-upload.js';
 import {
   importOnixSchema,
   isbnParamSchema,

@@ -58,7 +58,9 @@ export type Progress = z.infer<typeof progressSchema>;
 /** `id` is the title's. */
 const titleFields = {id: z.string(), title: z.string(), author: z.string(), location: z.string()};
 
-const countedTitleSchema = z.object({...titleFields, countedQty: z.number()}).meta({id: 'CountedTitle'});
+const countedTitleSchema = z
+  .object({...titleFields, coverId: z.string().nullable(), countedQty: z.number()})
+  .meta({id: 'CountedTitle'});
 export type CountedTitle = z.infer<typeof countedTitleSchema>;
 export const countedTitlePageSchema = createPageSchema(countedTitleSchema).meta({id: 'CountedTitlePage'});
 

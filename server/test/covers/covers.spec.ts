@@ -48,6 +48,16 @@ describe('cover pictures', () => {
     expect(changes.items).toMatchObject([{id: title.id, coverId: body.coverId}]);
   });
 
+  it("names the picture in a stocktake's counted titles", async () => {
+    const {body} = await uploadCover(await createImage().jpeg().toBuffer());
+    const {body: stocktake} = await owner.post('/stocktakes', {clientId: crypto.randomUUID()});
+    const path = `/stocktakes/${stocktake.id}/counts`;
+
+    await owner.post(path, {counts: [{clientId: crypto.randomUUID(), titleId: title.id, qty: 1}]}).expect(200);
+
+    expect((await owner.get(path)).body.items).toMatchObject([{id: title.id, coverId: body.coverId}]);
+  });
+
   it('stops serving a removed picture', async () => {
     const {body} = await uploadCover(await createImage().jpeg().toBuffer());
 
@@ -74,7 +84,7 @@ describe('cover pictures', () => {
   });
 
   it('refuses a file over 15 MB', async () => {
-    await uploadCover(Buffer.alloc(15_000_001)).expect(413);
+    await uploadCover(Buffer.alloc(15 * 1024 * 1024 + 1)).expect(413);
   });
 
   it('refuses a request without a file', async () => {

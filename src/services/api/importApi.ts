@@ -1,8 +1,8 @@
-import {BYTES_PER_MEGABYTE, IMPORT_LIMITS, type ImportKind} from '#domain/imports';
+import {IMPORT_LIMITS, type ImportKind} from '#domain/imports';
 import type {PickedFile} from '../../platform/Files';
 import type {ApiError} from './apiError';
 import {baseApi} from './baseApi';
-import {createFileBody} from './createFileBody';
+import {createFileBody, exceedsFileSize} from './fileUpload';
 import type {ImportJob, OnixSummary, PreviewImportApiArg} from './generated/endpoints';
 import {createImportResponse, importOnixResponse, previewImportResponse} from './generated/zod.gen';
 
@@ -15,7 +15,7 @@ export interface CsvRequest {
 
 /** Throws what the server would, without sending the file first. */
 export function assertFileSize(file: PickedFile, maxMegabytes: number = IMPORT_LIMITS.fileMegabytes): void {
-  if (file.size === null || file.size <= maxMegabytes * BYTES_PER_MEGABYTE) return;
+  if (!exceedsFileSize(file, maxMegabytes)) return;
   const message = `size ${file.size} exceeds maxMegabytes ${maxMegabytes}`;
   throw {statusCode: 413, code: 'IMPORT_FILE_TOO_LARGE', message, details: {maxMegabytes}} satisfies ApiError;
 }

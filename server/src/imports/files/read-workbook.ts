@@ -3,7 +3,8 @@ import {once} from 'node:events';
 import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {Worker} from 'node:worker_threads';
 import {ApiError, BadRequestError} from '../../common/errors.js';
-import {BYTES_PER_MEGABYTE, IMPORT_LIMITS} from '../../domain/imports.js';
+import {IMPORT_LIMITS} from '../../domain/imports.js';
+import {BYTES_PER_MEGABYTE} from '../../domain/limits.js';
 import {assertTableSize, isBlankRow, type TableRow} from './table.js';
 
 /** Deflate expands by at most about 1,000, so one slice stays below 5 MB. */

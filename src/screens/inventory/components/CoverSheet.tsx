@@ -14,7 +14,7 @@ import {useToast} from '../../../hooks/useToast';
 import type {PhotoCapture} from '../../../platform/Camera';
 import type {PickedFile} from '../../../platform/Files';
 import {useDeleteCoverMutation, useUploadCoverMutation, type Title} from '../../../services/api';
-import {createFileBody} from '../../../services/api/createFileBody';
+import {createFileBody, exceedsFileSize} from '../../../services/api/fileUpload';
 
 const INLINE_ERROR_OPTIONS = {errorDisplay: 'inline'} as const;
 
@@ -69,7 +69,7 @@ export function CoverSheet({title, onClose}: {title: Title; onClose: () => void}
 
   const chooseAction = useAsyncAction(async () => {
     const file = await files.pickFile('image');
-    const exceedsLimit = (file?.size ?? 0) > MAX_COVER_MEGABYTES * 1_000_000;
+    const exceedsLimit = file !== null && exceedsFileSize(file, MAX_COVER_MEGABYTES);
     setIsTooLarge(exceedsLimit);
     if (file && !exceedsLimit) await saveCover(file);
   }, INLINE_ERROR_OPTIONS);

@@ -11,8 +11,8 @@ import {ApiBody, ApiConsumes} from '@nestjs/swagger';
 import {rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {finalize} from 'rxjs';
-import {BadRequestError} from '../common/errors.js';
-import {BYTES_PER_MEGABYTE} from '../domain/imports.js';
+import {BYTES_PER_MEGABYTE} from '../domain/limits.js';
+import {BadRequestError} from './errors.js';
 
 /** An upload in the temporary directory. It is deleted when its request ends. */
 export interface TemporaryFile {
