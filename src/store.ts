@@ -4,6 +4,7 @@ import {basketPromptSlice} from './features/basket/basketPromptSlice';
 import {basketSlice} from './features/basket/basketSlice';
 import {cardPaymentsSlice} from './features/cardPayments/cardPaymentsSlice';
 import {checkoutSlice} from './features/checkout/checkoutSlice';
+import {deliveryCountsSlice} from './features/deliveries/deliveryCountsSlice';
 import {devicesSlice} from './features/devices/devicesSlice';
 import {preferencesSlice} from './features/preferences/preferencesSlice';
 import {sessionSlice} from './features/session/sessionSlice';
@@ -31,6 +32,7 @@ export function createStore(services: AppServices) {
       ),
       checkout: persistReducer(createPersistConfig('checkout'), checkoutSlice.reducer),
       connectivity: connectivitySlice.reducer,
+      deliveryCounts: persistReducer(createPersistConfig('deliveryCounts'), deliveryCountsSlice.reducer),
       devices: persistReducer(createPersistConfig('devices'), devicesSlice.reducer),
       parkedBaskets: persistReducer(createPersistConfig('parkedBaskets'), parkedBasketsSlice.reducer),
       preferences: persistReducer(createPersistConfig('preferences'), preferencesSlice.reducer),

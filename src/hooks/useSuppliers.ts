@@ -6,14 +6,18 @@ export const useSupplierPages = createPagedQuery(api.endpoints.listSuppliers, ['
 
 /** Loads every page of suppliers, for a field that chooses one. */
 export function useSuppliers() {
-  const {items, error, isFetching, loadMore} = useSupplierPages({limit: 200});
+  const {items, error, isFetching, loadMore} = useSupplierPages({filter: 'all', limit: 200});
   useEffect(() => {
     if (!error) loadMore();
   }, [error, loadMore]);
   return {
-    suppliers: items,
+    isLoaded: items !== undefined,
     error: isFetching ? undefined : error,
-    options: (items ?? []).map(({id, name}) => ({value: id, label: name})),
+    /** Leaves out archived suppliers, except `selectedId`. */
+    listOptions: (selectedId: string) =>
+      (items ?? [])
+        .filter(({id, archived}) => !archived || id === selectedId)
+        .map(({id, name, archived}) => ({value: id, label: archived ? `${name} (archived)` : name})),
     findSupplier: (id: string): Supplier | undefined => items?.find(supplier => supplier.id === id),
   };
 }

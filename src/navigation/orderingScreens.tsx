@@ -1,6 +1,6 @@
 import {OrderFormScreen} from '../screens/ordering/orders/OrderFormScreen';
-import {ReceiveScreen} from '../screens/ordering/orders/ReceiveScreen';
 import {OrderingScreen} from '../screens/ordering/OrderingScreen';
+import {ReceiveScreen} from '../screens/ordering/receiving/ReceiveScreen';
 import {EditSupplierReturnScreen, NewSupplierReturnScreen} from '../screens/ordering/returns/ReturnFormScreens';
 import {SpecialOrderFormScreen} from '../screens/ordering/specialOrders/SpecialOrderFormScreen';
 import {SECTION_OPTIONS, Stack} from './Stack';

@@ -1,18 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {buildPage, buildTitle} from '../support/factories';
+import {buildReadySpecialOrder} from '../support/orderingFactories';
 import {pressButton, renderSignedInApp} from '../support/renderApp';
 
-const TIME = '2026-01-05T10:00:00.000Z';
-
 async function listReadyOrder(titleFields) {
-  const title = buildTitle(titleFields);
-  const contact = {customerId: null, name: 'Ruth Okafor', email: '', phone: '', note: ''};
-  const times = {createdAt: TIME, readyAt: TIME, closedAt: null};
-  const order = {id: 'order-1', titleId: title.id, title, qty: 1, reservedQty: 1, status: 'ready', source: 'website'};
   const {server} = await renderSignedInApp();
-  server.setResponse('GET /special-orders', buildPage([{...order, ...contact, ...times}]));
+  server.setResponse('GET /special-orders', buildPage([buildReadySpecialOrder(buildTitle(titleFields))]));
   await pressButton('Special orders');
-  await screen.findByText(/Ruth Okafor/);
+  await screen.findByText(/Ida Marsh/);
 }
 
 describe('A ready special order', () => {

@@ -7,8 +7,8 @@ import {PurchaseOrder} from './purchase-order.entity.js';
 @Index(['titleId'])
 @Check('qty_ordered >= 0 AND qty_received >= 0 AND unit_cost >= 0')
 export class PurchaseOrderLine {
-  @PrimaryColumn('uuid')
-  purchaseOrderId: string;
+  @PrimaryColumn('uuid', {name: 'purchase_order_id'})
+  poId: string;
 
   @ManyToOne(() => PurchaseOrder, order => order.lines, {nullable: false})
   @JoinColumn({name: 'purchase_order_id'})

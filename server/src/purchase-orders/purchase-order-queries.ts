@@ -19,13 +19,16 @@ export async function findOrderDetail(
 ): Promise<PurchaseOrder | null> {
   const order = await selectOrderSummaries(manager, shopId).andWhere({id}).getOne();
   if (!order) return null;
-  const where = {purchaseOrderId: id};
   order.lines = await manager.find(PurchaseOrderLine, {
-    where,
+    where: {poId: id},
     relations: {title: true},
     order: {title: {sortTitle: 'ASC', id: 'ASC'}},
   });
-  order.deliveries = await manager.find(Delivery, {where, relations: {staff: true}, order: {at: 'ASC'}});
+  order.deliveries = await manager.find(Delivery, {
+    where: {purchaseOrderId: id},
+    relations: {staff: true},
+    order: {at: 'ASC'},
+  });
   return order;
 }
 

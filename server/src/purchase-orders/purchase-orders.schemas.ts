@@ -59,6 +59,7 @@ export const purchaseOrderSchema = purchaseOrderSummarySchema
     lines: z.array(
       z
         .object({
+          poId: z.string(),
           titleId: z.string(),
           title: lineTitleSchema,
           qtyOrdered: z.int(),

@@ -65,9 +65,9 @@ export class PurchaseOrdersService {
     return this.changeOrder(actor, id, async (manager, order) => {
       assertStatus(order, PURCHASE_ORDER_ACTIONS.edit);
       const {supplierId = order.supplierId, note = order.note, lines = [], removedTitleIds = []} = body;
-      await manager.delete(PurchaseOrderLine, {purchaseOrderId: id, titleId: Any(removedTitleIds)});
+      await manager.delete(PurchaseOrderLine, {poId: id, titleId: Any(removedTitleIds)});
       await upsertOrderLines(manager, id, await this.buildDraftLines(manager, {...order, supplierId}, lines));
-      const lineCount = await manager.countBy(PurchaseOrderLine, {purchaseOrderId: id});
+      const lineCount = await manager.countBy(PurchaseOrderLine, {poId: id});
       if (lineCount > MAX_DOCUMENT_LINE_COUNT) {
         throw new ConflictError('TOO_MANY_ORDER_LINES', `lineCount ${lineCount} exceeds ${MAX_DOCUMENT_LINE_COUNT}`);
       }
@@ -79,7 +79,7 @@ export class PurchaseOrdersService {
     return this.changeOrder(actor, id, async (manager, order) => {
       if (order.status === 'sent') return;
       assertStatus(order, PURCHASE_ORDER_ACTIONS.send);
-      if (!(await manager.existsBy(PurchaseOrderLine, {purchaseOrderId: id}))) {
+      if (!(await manager.existsBy(PurchaseOrderLine, {poId: id}))) {
         throw new ConflictError('DOCUMENT_EMPTY', `PurchaseOrder ${id} has no lines`);
       }
       const {leadDays} = await loadRecord(manager, Supplier, order.shopId, order.supplierId);

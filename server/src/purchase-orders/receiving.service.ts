@@ -42,7 +42,7 @@ export class ReceivingService {
       const order = await lockRecord(manager, PurchaseOrder, actor.shop.id, id);
       assertStatus(order, PURCHASE_ORDER_ACTIONS.receive);
       const supplier = await loadRecord(manager, Supplier, order.shopId, order.supplierId);
-      const orderLines = await manager.findBy(PurchaseOrderLine, {purchaseOrderId: id});
+      const orderLines = await manager.findBy(PurchaseOrderLine, {poId: id});
       const linesByTitleId = new Map(orderLines.map(line => [line.titleId, line]));
       const locks = await this.lockDelivery(manager, actor, body);
 

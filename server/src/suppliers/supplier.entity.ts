@@ -27,4 +27,8 @@ export class Supplier {
   /** The usual discount off the cover price. */
   @PercentColumn({default: 0})
   discountPct: number;
+
+  /** Hides the supplier from lists and choices. Its orders, returns and titles keep it. */
+  @Column('boolean', {default: false})
+  archived: boolean;
 }

@@ -1,13 +1,14 @@
 import {Body, Controller, Get, Patch, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
-import {textSearchSchema, type TextSearchQuery} from '../common/list-filters.js';
 import {
   createSupplierSchema,
+  listSuppliersSchema,
   supplierPageSchema,
   supplierSchema,
   updateSupplierSchema,
   type CreateSupplierBody,
+  type ListSuppliersQuery,
   type UpdateSupplierBody,
 } from './suppliers.schemas.js';
 import {SuppliersService} from './suppliers.service.js';
@@ -18,7 +19,7 @@ export class SuppliersController {
 
   @Get()
   @Endpoint({summary: 'List suppliers by name', access: 'shop:read', response: supplierPageSchema, tags: ['Suppliers']})
-  listSuppliers(@CurrentActor() actor: Actor, @Query({schema: textSearchSchema}) query: TextSearchQuery) {
+  listSuppliers(@CurrentActor() actor: Actor, @Query({schema: listSuppliersSchema}) query: ListSuppliersQuery) {
     return this.suppliers.listSuppliers(actor, query);
   }
 

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {textSearchSchema} from '../common/list-filters.js';
 import {createPageSchema} from '../common/pagination.js';
 import {blankableEmailSchema, createTextSchema, idSchema, percentSchema} from '../common/schemas.js';
 import {LIMITS} from '../domain/limits.js';
@@ -19,17 +20,27 @@ export const createSupplierSchema = supplierFieldsSchema
   .meta({id: 'CreateSupplierBody'});
 export type CreateSupplierBody = z.infer<typeof createSupplierSchema>;
 
-export const updateSupplierSchema = supplierFieldsSchema.partial().meta({id: 'UpdateSupplierBody'});
+export const updateSupplierSchema = supplierFieldsSchema
+  .extend({archived: z.boolean()})
+  .partial()
+  .meta({id: 'UpdateSupplierBody'});
 export type UpdateSupplierBody = z.infer<typeof updateSupplierSchema>;
+
+export const listSuppliersSchema = textSearchSchema.extend({
+  filter: z.enum(['active', 'archived', 'all']).default('active'),
+});
+export type ListSuppliersQuery = z.infer<typeof listSuppliersSchema>;
 
 export const supplierSchema = z
   .object({
     id: z.string(),
+    shopId: z.string(),
     name: z.string(),
     email: z.string(),
     accountRef: z.string(),
     leadDays: z.int(),
     discountPct: z.number(),
+    archived: z.boolean(),
   })
   .meta({id: 'Supplier'});
 

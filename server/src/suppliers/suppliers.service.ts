@@ -2,18 +2,19 @@ import {Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {createIdempotently} from '../common/idempotency.js';
-import {buildContainsCondition, type TextSearchQuery} from '../common/list-filters.js';
+import {buildContainsCondition} from '../common/list-filters.js';
 import {loadPage, type Page} from '../common/pagination.js';
 import {loadRecord} from '../common/shop-records.js';
 import {Supplier} from './supplier.entity.js';
-import type {CreateSupplierBody, UpdateSupplierBody} from './suppliers.schemas.js';
+import type {CreateSupplierBody, ListSuppliersQuery, UpdateSupplierBody} from './suppliers.schemas.js';
 
 @Injectable()
 export class SuppliersService {
   constructor(private readonly dataSource: DataSource) {}
 
-  listSuppliers({shop}: Actor, {q, ...pageQuery}: TextSearchQuery): Promise<Page<Supplier>> {
+  listSuppliers({shop}: Actor, {q, filter, ...pageQuery}: ListSuppliersQuery): Promise<Page<Supplier>> {
     const builder = this.dataSource.createQueryBuilder(Supplier, 'supplier').where({shopId: shop.id});
+    if (filter !== 'all') builder.andWhere({archived: filter === 'archived'});
     if (q) builder.andWhere(buildContainsCondition('supplier.name', 'supplier.accountRef'), {q});
     return loadPage(builder, pageQuery, {keys: ['name', 'id'], direction: 'ASC'});
   }

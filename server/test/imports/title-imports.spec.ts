@@ -45,6 +45,16 @@ describe('new titles', () => {
     expect(second.supplierId).toBe(first.supplierId);
   });
 
+  it('prefers a supplier in use to an archived namesake', async () => {
+    const {body: activeSupplier} = await owner.post('/suppliers', {name: 'Quay Books'});
+    const {body: archivedSupplier} = await owner.post('/suppliers', {name: 'Quay Books'});
+    await owner.patch(`/suppliers/${archivedSupplier.id}`, {archived: true}).expect(200);
+
+    const titles = await importTitles(owner, 'Title,Price,Supplier\nA,1,Quay Books');
+
+    expect(titles).toMatchObject([{supplierId: activeSupplier.id}]);
+  });
+
   it('makes titles searchable despite a typing error', async () => {
     await importFile(owner, 'Title,Price\nMiddlemarch,8.99');
 

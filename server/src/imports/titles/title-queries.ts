@@ -111,7 +111,12 @@ export async function resolveSupplierIds(
   names: string[],
 ): Promise<Map<string, string>> {
   if (names.length === 0) return new Map();
-  const suppliers = await manager.find(Supplier, {select: {id: true, name: true}, where: {shopId}});
+  // The last of several namesakes stays in the map, so archived suppliers come first.
+  const suppliers = await manager.find(Supplier, {
+    select: {id: true, name: true},
+    where: {shopId},
+    order: {archived: 'DESC'},
+  });
   const idsByLowerCaseName = new Map(suppliers.map(({id, name}) => [name.toLowerCase(), id]));
   const idsByName = new Map<string, string>();
   for (const name of new Set(names)) {

@@ -16,7 +16,7 @@ interface PreferredSupplierFieldProps {
 /** Chooses the title's supplier, and offers the cost that their usual discount gives. */
 export function PreferredSupplierField({form: {control, setValue}, isCostLocked}: PreferredSupplierFieldProps) {
   const {currency} = useShop();
-  const {options, findSupplier} = useSuppliers();
+  const {listOptions, findSupplier} = useSuppliers();
   const [supplierId, priceText, costText] = useWatch({control, name: ['supplierId', 'priceMinor', 'costMinor']});
   const discountPct = findSupplier(supplierId)?.discountPct;
   const price = parseMoney(priceText, currency);
@@ -27,7 +27,7 @@ export function PreferredSupplierField({form: {control, setValue}, isCostLocked}
         control={control}
         name="supplierId"
         label="Preferred supplier"
-        options={[{value: '', label: 'None'}, ...options]}
+        options={[{value: '', label: 'None'}, ...listOptions(supplierId)]}
       />
       {!isCostLocked && proposedCost !== null && proposedCost !== parseMoney(costText, currency) && (
         <Button

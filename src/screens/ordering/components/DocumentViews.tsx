@@ -71,7 +71,7 @@ export function DocumentDetail<Line extends {title: LineTitle; unitCost: number}
           isFlush
           title={item.title.title}
           titleVariant="bookTitle"
-          subtitle={joinDetails(item.title.author, item.title.location, `${formatMoney(item.unitCost)} each`)}
+          subtitle={joinDetails(`${formatMoney(item.unitCost)} each`, item.title.author, item.title.location)}
           leading={<BookCover book={item.title} width={34} />}
           trailing={renderQty(item)}
         />

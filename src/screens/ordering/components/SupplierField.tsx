@@ -16,14 +16,15 @@ interface SupplierFieldProps<Input extends FieldValues, Output> {
   name: Path<Input>;
 }
 
-/** Chooses a supplier, and offers to add the first one. */
+/** Chooses a supplier, and offers to add one if there is none. */
 export function SupplierField<Input extends FieldValues, Output>(props: SupplierFieldProps<Input, Output>) {
   const {field, fieldState} = useController(props);
-  const {suppliers, options, error} = useSuppliers();
+  const {isLoaded, listOptions, error} = useSuppliers();
   const getErrorMessage = useErrorMessage();
   const canAdd = usePermission('suppliers:write');
   const [isAdding, setIsAdding] = useState(false);
-  const isEmpty = suppliers?.length === 0;
+  const options = listOptions(field.value);
+  const isEmpty = isLoaded && options.length === 0;
   return (
     <View className="gap-2">
       <SelectField
@@ -32,10 +33,10 @@ export function SupplierField<Input extends FieldValues, Output>(props: Supplier
         value={field.value}
         onChange={field.onChange}
         hint={isEmpty && !canAdd ? 'Ask a manager to add your suppliers.' : undefined}
-        error={error && !suppliers ? getErrorMessage(error) : fieldState.error?.message}
+        error={error && !isLoaded ? getErrorMessage(error) : fieldState.error?.message}
       />
       {isEmpty && canAdd && (
-        <Button variant="tinted" icon="plus" label="Add your first supplier" onPress={() => setIsAdding(true)} />
+        <Button variant="tinted" icon="plus" label="Add a supplier" onPress={() => setIsAdding(true)} />
       )}
       {isAdding && (
         <SupplierSheet onSaved={supplier => field.onChange(supplier.id)} onClose={() => setIsAdding(false)} />

@@ -54,12 +54,12 @@ export function DraftLineRow({line, unitCost, subtitle, badges, onChange}: Draft
             </Text>
           </View>
         </View>
-        <View className="flex-row items-center justify-between gap-2">
+        <View className={`flex-row items-center justify-end gap-2 ${isPhone ? 'flex-wrap' : ''}`}>
           <Pressable
             role="button"
             aria-label={`Cost of ${titleText}: ${formatMoney(unitCost)}`}
             onPress={() => setEditedField('unitCost')}
-            className={`min-h-11 flex-row items-center gap-1.5 active:opacity-60 ${isPhone ? 'pl-12' : 'px-3'}`}>
+            className={`min-h-11 flex-row items-center gap-1.5 active:opacity-60 ${isPhone ? 'grow pl-12' : 'px-3'}`}>
             <Text color="textSecondary" isTabular>
               {formatMoney(unitCost)} each
             </Text>

@@ -16,7 +16,7 @@ export function EntryBanner({
     return (
       <Banner
         tone="warning"
-        message={`${lastEntry.code} isn’t in your inventory. Create it, then scan it again.`}
+        message={`${lastEntry.code} isn’t in your inventory.`}
         trailing={<Button variant="secondary" label="Create title" onPress={() => onCreateTitle(lastEntry.code)} />}
       />
     );

@@ -35,8 +35,8 @@ interface LineEditorProps {
   tools?: ReactNode;
   emptyMessage: string;
   submitLabel: string;
-  /** Lets the screen be left without a question. */
-  isSaved?: boolean;
+  /** The caller stores every change, so the screen can be left without a question. */
+  isStored?: boolean;
   /** The fields above the lines. */
   children: ReactNode;
 }
@@ -50,7 +50,7 @@ export function LineEditor({
   tools,
   emptyMessage,
   submitLabel,
-  isSaved,
+  isStored,
   children,
 }: LineEditorProps) {
   const navigation = useNavigation();
@@ -114,8 +114,8 @@ export function LineEditor({
         <Banner
           message={isTooLong ? `Keep to ${formatNumber(MAX_DOCUMENT_LINE_COUNT)} titles at a time.` : form.formError}
         />
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
+        <View className={`flex-row items-center ${isPhone ? 'gap-3' : 'gap-6'}`}>
+          <View className={`flex-1 ${isPhone ? '' : 'items-end'}`}>
             <Money variant="title" amount={sumBy(requestLines, line => line.qty * line.unitCost)} />
             <Text variant="footnote" color="textSecondary">
               {joinDetails(
@@ -136,7 +136,7 @@ export function LineEditor({
         </View>
       </View>
       <HardwareScanner onScan={draft.addCode} />
-      <UnsavedChangesGuard isActive={(draft.isChanged || form.hasUnsavedChanges) && !form.isSubmitting && !isSaved} />
+      <UnsavedChangesGuard isActive={(draft.isChanged || form.hasUnsavedChanges) && !form.isSubmitting && !isStored} />
       {openSheet === 'picker' && (
         <TitlePickerSheet
           isTrackedOnly

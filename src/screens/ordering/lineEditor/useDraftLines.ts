@@ -1,5 +1,5 @@
-import {useState} from 'react';
-import {useCatalogue} from '../../../hooks/useCatalogue';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useShopSync} from '../../../context/ShopSyncContext';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {useLookUpTitleDemandMutation} from '../../../services/api';
 import {createDraftLine, incrementLine, type DraftLine} from './draftLines';
@@ -12,7 +12,7 @@ export type Draft = ReturnType<typeof useDraftLines>;
 
 /** Holds the lines being edited. `excludedOrderId` is the saved draft that they belong to. */
 export function useDraftLines(initialLines: DraftLine[], excludedOrderId?: string) {
-  const {index} = useCatalogue();
+  const {catalogue} = useShopSync();
   const getErrorMessage = useErrorMessage();
   const [lookUpTitles] = useLookUpTitleDemandMutation();
   const [originalLines] = useState(initialLines);
@@ -40,11 +40,24 @@ export function useDraftLines(initialLines: DraftLine[], excludedOrderId?: strin
   }
 
   function addCode(code: string): void {
-    const title = index.findByCode(code);
+    const title = catalogue.getSnapshot().index.findByCode(code);
     if (!title) setLastEntry({kind: 'unknown', code});
     else if (!title.trackStock) setLastEntry({kind: 'failed', message: `Stock isn’t counted for ${title.title}.`});
     else void addCopy(title.id);
   }
+
+  // An unknown code is counted as soon as its title has been created, so that it need not be scanned again.
+  const unknownCode = lastEntry?.kind === 'unknown' ? lastEntry.code : undefined;
+  const addCreatedCode = useEffectEvent(addCode);
+  useEffect(() => {
+    if (!unknownCode) return undefined;
+    const unsubscribe = catalogue.subscribe(() => {
+      if (!catalogue.getSnapshot().index.findByCode(unknownCode)) return;
+      unsubscribe();
+      addCreatedCode(unknownCode);
+    });
+    return unsubscribe;
+  }, [catalogue, unknownCode]);
 
   /** A quantity of 0 removes the line, unless it is a line of the order being received. */
   function changeLine(id: string, changes: Partial<Pick<DraftLine, 'qty' | 'unitCost'>>): void {

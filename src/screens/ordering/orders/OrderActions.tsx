@@ -5,12 +5,16 @@ import {hasStatus, PURCHASE_ORDER_ACTIONS} from '#domain/ordering';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
+import {useToast} from '../../../hooks/useToast';
 import {useCancelPurchaseOrderMutation, useClosePurchaseOrderMutation, type PurchaseOrder} from '../../../services/api';
 import {formatCopies} from '../../../utils/text';
+import {useDeliveryCount} from '../receiving/useDeliveryCount';
 import {SendOrderSheet} from './SendOrderSheet';
 
 export function OrderActions({order}: {order: PurchaseOrder}) {
   const navigation = useNavigation();
+  const showToast = useToast();
+  const {storedCount} = useDeliveryCount(order);
   const offlineReason = useOfflineReason();
   const [closeOrder] = useClosePurchaseOrderMutation();
   const [cancelOrder] = useCancelPurchaseOrderMutation();
@@ -33,7 +37,7 @@ export function OrderActions({order}: {order: PurchaseOrder}) {
       {isAllowed('receive') && (
         <Button
           icon="tray-arrow-down"
-          label="Receive"
+          label={storedCount ? 'Carry on receiving' : 'Receive'}
           disabledReason={offlineReason}
           onPress={() => navigation.navigate('Receive', {orderId: id})}
         />
@@ -68,7 +72,11 @@ export function OrderActions({order}: {order: PurchaseOrder}) {
           message={`You stop waiting for ${formatCopies(order.qtyOutstanding)}. What has arrived stays in stock, and the rest can be suggested again.`}
           cancelLabel="Keep waiting"
           confirmLabel="Close order"
-          onConfirm={() => closeOrder({id}).unwrap()}
+          onConfirm={() =>
+            closeOrder({id})
+              .unwrap()
+              .then(() => showToast(`Order ${order.number} closed`))
+          }
           onClose={closeSheet}
         />
       )}
@@ -83,7 +91,11 @@ export function OrderActions({order}: {order: PurchaseOrder}) {
           }
           cancelLabel="Keep order"
           confirmLabel="Cancel order"
-          onConfirm={() => cancelOrder({id}).unwrap()}
+          onConfirm={() =>
+            cancelOrder({id})
+              .unwrap()
+              .then(() => showToast(`Order ${order.number} cancelled`))
+          }
           onClose={closeSheet}
         />
       )}

@@ -119,11 +119,7 @@ function OrderForm({order, defaultSupplierId = '', onSaved}: OrderFormProps) {
         <FormTextField control={form.control} name="note" label="Note to the supplier (optional)" />
       </FieldRow>
       {supplier && (
-        <SwitchField
-          label={`Suggest only titles you usually buy from ${supplier.name}`}
-          value={isSupplierOnly}
-          onChange={setIsSupplierOnly}
-        />
+        <SwitchField label="Suggest only this supplier’s titles" value={isSupplierOnly} onChange={setIsSupplierOnly} />
       )}
     </LineEditor>
   );

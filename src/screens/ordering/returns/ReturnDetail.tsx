@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {hasStatus, SUPPLIER_RETURN_ACTIONS} from '#domain/ordering';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {DetailRow} from '../../../components/DetailRow';
 import {QueryView} from '../../../components/QueryView';
 import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
@@ -11,6 +12,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useOfflineReason} from '../../../hooks/useOfflineReason';
 import {useShop} from '../../../hooks/useSession';
 import {useShareFile} from '../../../hooks/useShareFile';
+import {useToast} from '../../../hooks/useToast';
 import {useCancelSupplierReturnMutation, useGetSupplierReturnQuery, type SupplierReturn} from '../../../services/api';
 import {createReturnsNotePdf} from '../../../services/documents/supplierDocuments';
 import {formatCopies, joinDetails} from '../../../utils/text';
@@ -21,6 +23,7 @@ import {CreditSheet, ShipReturnSheet} from './ReturnSheets';
 function ReturnActions({supplierReturn}: {supplierReturn: SupplierReturn}) {
   const navigation = useNavigation();
   const shop = useShop();
+  const showToast = useToast();
   const offlineReason = useOfflineReason();
   const [cancelReturn] = useCancelSupplierReturnMutation();
   const shareNote = useShareFile(files => createReturnsNotePdf(files, shop, supplierReturn));
@@ -80,7 +83,11 @@ function ReturnActions({supplierReturn}: {supplierReturn: SupplierReturn}) {
           message="The copies stay in stock."
           cancelLabel="Keep return"
           confirmLabel="Cancel return"
-          onConfirm={() => cancelReturn({id}).unwrap()}
+          onConfirm={() =>
+            cancelReturn({id})
+              .unwrap()
+              .then(() => showToast(`Return ${number} cancelled`))
+          }
           onClose={sheetProps.onClose}
         />
       )}
@@ -92,15 +99,11 @@ function ReturnView({supplierReturn}: {supplierReturn: SupplierReturn}) {
   const {formatMoney, formatDate} = useFormatters();
   const {number, status, supplier, authorisationRef, creditRef, qty, expectedCredit, receivedCredit, shippedAt} =
     supplierReturn;
-  const details = joinDetails(
-    shippedAt ? `Sent ${formatDate(shippedAt)}` : `Started ${formatDate(supplierReturn.createdAt)}`,
-    authorisationRef && `Authorisation ${authorisationRef}`,
-    creditRef && `Credit note ${creditRef}`,
-  );
+  const dateText = shippedAt ? `Sent ${formatDate(shippedAt)}` : `Started ${formatDate(supplierReturn.createdAt)}`;
   return (
     <DocumentDetail
       heading={`Return ${number}`}
-      subheading={`${joinDetails(supplier.name, formatCopies(qty))}\n${details}`}
+      subheading={`${supplier.name}\n${joinDetails(dateText, formatCopies(qty))}`}
       badge={RETURN_BADGES[status]}
       lines={supplierReturn.lines}
       renderQty={line => (
@@ -119,6 +122,8 @@ function ReturnView({supplierReturn}: {supplierReturn: SupplierReturn}) {
         )}
       </View>
       <ReturnActions supplierReturn={supplierReturn} />
+      {authorisationRef ? <DetailRow label="Authorisation" value={authorisationRef} /> : null}
+      {creditRef ? <DetailRow label="Credit note" value={creditRef} /> : null}
     </DocumentDetail>
   );
 }

@@ -81,7 +81,11 @@ function SpecialOrderActions({order}: {order: SpecialOrder}) {
           message={`${order.reservedQty > 0 ? 'What was put aside goes back on sale.' : 'It leaves the order suggestions.'} ${email ? 'We e-mail them to say so.' : 'Let them know yourself.'}`}
           cancelLabel="Keep order"
           confirmLabel="Cancel order"
-          onConfirm={() => cancelOrder({id}).unwrap()}
+          onConfirm={() =>
+            cancelOrder({id})
+              .unwrap()
+              .then(() => showToast('Special order cancelled'))
+          }
           onClose={() => setIsCancelling(false)}
         />
       )}

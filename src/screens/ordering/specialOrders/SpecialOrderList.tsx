@@ -65,14 +65,16 @@ export function SpecialOrderListActions() {
 }
 
 export function SpecialOrderList({selectedId, onSelect}: SelectionProps) {
+  const navigation = useNavigation();
   const filters = useListFilters<SpecialOrderStatus>();
   const ordersQuery = useSpecialOrderPages({q: filters.q, status: filters.status});
   const emptyState = (
     <EmptyState
       icon="bookmark-outline"
       title="Nobody is waiting for a book"
-      message="Books ordered for customers, here or on your website, appear in this list."
-    />
+      message="Books ordered for customers, here or on your website, appear in this list.">
+      <Button icon="plus" label="Take an order" onPress={() => navigation.navigate('SpecialOrderForm')} />
+    </EmptyState>
   );
   return (
     <>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {ArchiveButton} from '../../../components/ArchiveButton';
 import {Avatar} from '../../../components/Avatar';
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
@@ -12,7 +13,12 @@ import {StatTile} from '../../../components/StatTile';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {usePermission, useShop} from '../../../hooks/useSession';
-import {useGetSupplierQuery, useListPurchaseOrdersQuery, type Supplier} from '../../../services/api';
+import {
+  useGetSupplierQuery,
+  useListPurchaseOrdersQuery,
+  useUpdateSupplierMutation,
+  type Supplier,
+} from '../../../services/api';
 import {formatCopies, formatCount, joinDetails} from '../../../utils/text';
 import {getOrderBadge} from '../orderingText';
 import {SupplierSheet} from './SupplierSheet';
@@ -50,30 +56,23 @@ function RecentOrders({supplierId}: {supplierId: string}) {
   );
 }
 
-function SupplierView({supplier}: {supplier: Supplier}) {
+function SupplierActions({supplier}: {supplier: Supplier}) {
   const navigation = useNavigation();
   const canEdit = usePermission('suppliers:write');
+  const [updateSupplier] = useUpdateSupplierMutation();
   const [isEditing, setIsEditing] = useState(false);
-  const {id, name, email, accountRef, leadDays, discountPct} = supplier;
+  const {id, name, archived} = supplier;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={DETAIL_CONTENT_CLASS}>
-      <View className="flex-row items-center gap-4">
-        <Avatar name={name} size={64} />
-        <View className="flex-1">
-          <Text role="heading" variant="title">
-            {name}
-          </Text>
-          <Text selectable color="textSecondary">
-            {[email, accountRef && `Account ${accountRef}`].filter(Boolean).join('\n')}
-          </Text>
-        </View>
-      </View>
-      <View className="flex-row gap-2">
-        <StatTile label="Usual discount" value={`${discountPct}%`} />
-        <StatTile label="Delivers in" value={formatCount(leadDays, 'day')} />
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        {canEdit && (
+    <View className="gap-2">
+      {!archived && (
+        <Button
+          icon="truck-outline"
+          label="Start an order"
+          onPress={() => navigation.navigate('OrderForm', {supplierId: id})}
+        />
+      )}
+      {canEdit && (
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
             className="grow"
@@ -81,18 +80,45 @@ function SupplierView({supplier}: {supplier: Supplier}) {
             label="Edit"
             onPress={() => setIsEditing(true)}
           />
-        )}
-        <Button
-          variant="tinted"
-          className="grow"
-          icon="truck-outline"
-          label="Start an order"
-          onPress={() => navigation.navigate('OrderForm', {supplierId: id})}
-        />
+          <ArchiveButton
+            noun="Supplier"
+            name={name}
+            isArchived={archived}
+            archiveMessage="They are no longer offered for orders and returns. Open orders can still be received, and you can restore them."
+            restoreMessage="They are offered for orders and returns again."
+            className="grow"
+            onChange={isArchived => updateSupplier({id, updateSupplierBody: {archived: isArchived}}).unwrap()}
+          />
+        </View>
+      )}
+      {isEditing && <SupplierSheet supplier={supplier} onClose={() => setIsEditing(false)} />}
+    </View>
+  );
+}
+
+function SupplierView({supplier}: {supplier: Supplier}) {
+  const {id, name, email, accountRef, leadDays, discountPct, archived} = supplier;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName={DETAIL_CONTENT_CLASS}>
+      <View className="flex-row items-center gap-4">
+        <Avatar name={name} size={64} />
+        <View className="flex-1 items-start gap-1">
+          <Text role="heading" variant="title">
+            {name}
+          </Text>
+          <Text selectable color="textSecondary">
+            {[email, accountRef && `Account ${accountRef}`].filter(Boolean).join('\n')}
+          </Text>
+          {archived && <Badge label="Archived" />}
+        </View>
       </View>
+      <View className="flex-row gap-2">
+        <StatTile label="Usual discount" value={`${discountPct}%`} />
+        <StatTile label="Delivers in" value={formatCount(leadDays, 'day')} />
+      </View>
+      <SupplierActions supplier={supplier} />
       <SectionLabel label="Recent orders" />
       <RecentOrders supplierId={id} />
-      {isEditing && <SupplierSheet supplier={supplier} onClose={() => setIsEditing(false)} />}
     </ScrollView>
   );
 }

@@ -1180,6 +1180,7 @@ const injectedRtkApi = api
               cursor: queryArg.cursor,
               limit: queryArg.limit,
               q: queryArg.q,
+              filter: queryArg.filter,
             },
           }),
           providesTags: ["Suppliers"],
@@ -2034,6 +2035,7 @@ export type ListSuppliersApiArg = {
   cursor?: string;
   limit?: number;
   q?: string;
+  filter?: "active" | "archived" | "all";
 };
 export type CreateSupplierApiResponse =
   /** status 201 Create a supplier */ Supplier;
@@ -2785,11 +2787,13 @@ export type EmailReceiptBody = {
 };
 export type Supplier = {
   id: string;
+  shopId: string;
   name: string;
   email: string;
   accountRef: string;
   leadDays: number;
   discountPct: number;
+  archived: boolean;
 };
 export type PurchaseOrderSummary = {
   id: string;
@@ -2825,6 +2829,7 @@ export type LineTitle = {
   reserved: number;
 };
 export type PurchaseOrderLine = {
+  poId: string;
   titleId: string;
   title: LineTitle;
   qtyOrdered: number;
@@ -3248,6 +3253,7 @@ export type CountedTitle = {
   title: string;
   author: string;
   location: string;
+  coverId: string | null;
   countedQty: number;
 };
 export type CountedTitlePage = {
@@ -3382,6 +3388,7 @@ export type UpdateSupplierBody = {
   accountRef?: string;
   leadDays?: number;
   discountPct?: number;
+  archived?: boolean;
 };
 export type TitlePage = {
   items: Title[];

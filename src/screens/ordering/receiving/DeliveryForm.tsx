@@ -1,23 +1,17 @@
-import {skipToken} from '@reduxjs/toolkit/query';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
+import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
 import {LIMITS} from '#domain/limits';
 import {sumBy} from '#domain/money';
-import {getOutstandingQty} from '#domain/ordering';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {FormSwitchField, FormTextField} from '../../../components/form/FormFields';
 import {FieldRow} from '../../../components/form/FormLayout';
-import {QueryView} from '../../../components/QueryView';
-import {Screen} from '../../../components/shell/Screen';
 import {useAppForm} from '../../../hooks/useAppForm';
-import {useClientId} from '../../../hooks/useClientId';
 import {usePermission} from '../../../hooks/useSession';
 import {useSuppliers} from '../../../hooks/useSuppliers';
-import type {RouteProps} from '../../../navigation/types';
 import {
-  useGetPurchaseOrderQuery,
   useReceivePurchaseOrderMutation,
   useReceiveWithoutOrderMutation,
   type DeliveryResult,
@@ -25,13 +19,14 @@ import {
 } from '../../../services/api';
 import {parseApiError} from '../../../services/api/apiError';
 import {createTextSchema} from '../../../utils/fieldSchemas';
-import {formatCopies, joinDetails} from '../../../utils/text';
+import {formatCopies} from '../../../utils/text';
 import {SupplierField, supplierIdSchema} from '../components/SupplierField';
-import type {LineDescription} from '../lineEditor/DraftLineRow';
-import {listRequestLines, type DraftLine} from '../lineEditor/draftLines';
+import {listRequestLines} from '../lineEditor/draftLines';
 import {LineEditor} from '../lineEditor/LineEditor';
 import {useDraftLines} from '../lineEditor/useDraftLines';
+import {describeDeliveryLine, fillOutstandingQty, listCountedLines, listDeliveryLines} from './deliveryLines';
 import {DeliveryResultSheet} from './DeliveryResultSheet';
+import {useDeliveryCount} from './useDeliveryCount';
 
 const formSchema = z.object({
   supplierId: supplierIdSchema,
@@ -40,50 +35,39 @@ const formSchema = z.object({
 });
 type FormValues = z.infer<typeof formSchema>;
 
-/** Lines that are still due come first. */
-function listExpectedLines(order: PurchaseOrder | undefined): DraftLine[] {
-  const lines = (order?.lines ?? []).map(line => ({
-    id: line.titleId,
-    title: line.title,
-    qty: 0,
-    unitCost: line.unitCost,
-    outstandingQty: getOutstandingQty(line),
-  }));
-  return [...lines.filter(line => line.outstandingQty > 0), ...lines.filter(line => line.outstandingQty === 0)];
+interface DeliveryFormProps {
+  /** Undefined for a delivery without an order. */
+  order?: PurchaseOrder;
+  onFinished: (orderId: string) => void;
 }
 
-function describeOrderLine({title, qty, outstandingQty}: DraftLine): LineDescription {
-  const subtitle = joinDetails(title.author, title.isbn, title.location);
-  if (outstandingQty === undefined) return {subtitle, badges: [{tone: 'warning', label: 'Not on this order'}]};
-  if (qty > outstandingQty) return {subtitle, badges: [{tone: 'warning', label: `${qty - outstandingQty} too many`}]};
-  if (qty === outstandingQty) return {subtitle, badges: [{tone: 'success', label: 'All here'}]};
-  return {
-    subtitle,
-    badges: [{tone: 'primary', label: qty === 0 ? `${outstandingQty} due` : `${qty} of ${outstandingQty}`}],
-  };
-}
-
-function DeliveryForm({order, onFinished}: {order?: PurchaseOrder; onFinished: (orderId: string) => void}) {
-  const clientId = useClientId();
+/** Counts a delivery and books it in. The count is stored on the device until then. */
+export function DeliveryForm({order, onFinished}: DeliveryFormProps) {
+  const {storedCount, storeCount, removeCount} = useDeliveryCount(order);
+  const [clientId] = useState(() => storedCount?.clientId ?? createUuid());
   const canUpdateCosts = usePermission('prices:write');
   const {findSupplier} = useSuppliers();
   const [receiveOrder] = useReceivePurchaseOrderMutation();
   const [receiveWithoutOrder] = useReceiveWithoutOrderMutation();
   const [unconfirmedValues, setUnconfirmedValues] = useState<FormValues>();
   const [result, setResult] = useState<DeliveryResult>();
-  const draft = useDraftLines(listExpectedLines(order));
+  const draft = useDraftLines(listDeliveryLines(order, storedCount));
 
-  async function sendDelivery({supplierId, ...fields}: FormValues, isExcessConfirmed: boolean) {
-    const body = {...fields, clientId, lines: listRequestLines(draft.lines, findSupplier(supplierId))};
+  async function sendDelivery({supplierId: selectedId, ...fields}: FormValues, isExcessConfirmed: boolean) {
+    const body = {...fields, clientId, lines: listRequestLines(draft.lines, findSupplier(selectedId))};
     const request = order
       ? receiveOrder({id: order.id, receiveOrderBody: {...body, isExcessConfirmed}})
-      : receiveWithoutOrder({receiveWithoutOrderBody: {...body, supplierId}});
+      : receiveWithoutOrder({receiveWithoutOrderBody: {...body, supplierId: selectedId}});
     setResult(await request.unwrap());
   }
 
   const form = useAppForm({
     schema: formSchema,
-    defaultValues: {supplierId: order?.supplierId ?? '', reference: '', updatesCosts: false},
+    defaultValues: {
+      supplierId: order?.supplierId ?? storedCount?.supplierId ?? '',
+      reference: storedCount?.reference ?? '',
+      updatesCosts: canUpdateCosts && Boolean(storedCount?.updatesCosts),
+    },
     // The server detects the excess, because another till may have received a part of the order meanwhile.
     onSubmit: values =>
       sendDelivery(values, false).catch((error: unknown) => {
@@ -92,18 +76,22 @@ function DeliveryForm({order, onFinished}: {order?: PurchaseOrder; onFinished: (
       }),
   });
   const {control} = form;
-  const supplier = findSupplier(useWatch({control, name: 'supplierId'}));
-  const fillOutstanding = () =>
-    draft.setLines(lines => lines.map(line => ({...line, qty: Math.max(line.qty, line.outstandingQty ?? 0)})));
+  const [supplierId, reference, updatesCosts] = useWatch({control, name: ['supplierId', 'reference', 'updatesCosts']});
+
+  useEffect(() => {
+    const lines = listCountedLines(draft.lines);
+    if (result || lines.length === 0) removeCount();
+    else storeCount({clientId, supplierId, reference, updatesCosts, lines});
+  }, [draft.lines, clientId, supplierId, reference, updatesCosts, result, storeCount, removeCount]);
 
   return (
     <>
       <LineEditor
         draft={draft}
         form={form}
-        supplier={supplier ?? order?.supplier}
-        isSaved={Boolean(result)}
-        describeLine={line => (order ? describeOrderLine(line) : {...describeOrderLine(line), badges: []})}
+        supplier={order?.supplier ?? findSupplier(supplierId)}
+        isStored
+        describeLine={line => describeDeliveryLine(line, order)}
         emptyMessage="Scan each copy in the box. If you sent an order for these, open that order and choose Receive instead."
         submitLabel="Book in"
         tools={
@@ -113,7 +101,7 @@ function DeliveryForm({order, onFinished}: {order?: PurchaseOrder; onFinished: (
               className="grow"
               icon="check-all"
               label="Everything arrived"
-              onPress={fillOutstanding}
+              onPress={() => draft.setLines(fillOutstandingQty)}
             />
           )
         }>
@@ -137,21 +125,5 @@ function DeliveryForm({order, onFinished}: {order?: PurchaseOrder; onFinished: (
       )}
       {result && <DeliveryResultSheet result={result} onClose={() => onFinished(result.purchaseOrder.id)} />}
     </>
-  );
-}
-
-export function ReceiveScreen({navigation, route}: RouteProps<'Receive'>) {
-  const orderQuery = useGetPurchaseOrderQuery(route.params ? {id: route.params.orderId} : skipToken);
-  const showOrder = (selectedId: string) => navigation.popTo('Ordering', {tab: 'orders', selectedId});
-  return (
-    <Screen
-      title={orderQuery.data ? `Receive order ${orderQuery.data.number}` : 'Book in a delivery'}
-      onBack={() => navigation.goBack()}>
-      {route.params ? (
-        <QueryView query={orderQuery}>{order => <DeliveryForm order={order} onFinished={showOrder} />}</QueryView>
-      ) : (
-        <DeliveryForm onFinished={showOrder} />
-      )}
-    </Screen>
   );
 }
