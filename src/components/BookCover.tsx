@@ -5,6 +5,18 @@ import {useAppSelector} from '../hooks/useStore';
 const ASPECT_RATIO = 1.46;
 const FULL_TITLE_MIN_WIDTH = 100;
 
+const TITLE_PADDING = 8;
+const TITLE_FONT_SIZES = {min: 9, max: 14};
+/** The average advance of the book font, in ems. */
+const CHARACTER_WIDTH = 0.64;
+
+/** Returns the largest size at which no word of `title` breaks in `width`. */
+function getTitleFontSize(title: string, width: number): number {
+  const maxWordLength = Math.max(...title.split(/[\s-]/).map(word => word.length));
+  const fontSize = Math.floor(width / (maxWordLength * CHARACTER_WIDTH));
+  return Math.min(Math.max(fontSize, TITLE_FONT_SIZES.min), TITLE_FONT_SIZES.max);
+}
+
 interface BookCoverProps {
   book: {title: string; author?: string; coverId?: string | null};
   width?: number;
@@ -35,7 +47,10 @@ export function BookCover({book: {title, author, coverId}, width = 42}: BookCove
         allowFontScaling={false}
         numberOfLines={5}
         className="px-1 text-center font-book"
-        style={{color: foreground, fontSize: isLarge ? 14 : width * 0.44}}>
+        style={{
+          color: foreground,
+          fontSize: isLarge ? getTitleFontSize(title, width - spineWidth - TITLE_PADDING) : width * 0.44,
+        }}>
         {isLarge ? title : getCoverInitial(title)}
       </NativeText>
       <View className="h-px" style={{width: width * 0.25, backgroundColor: foreground}} />

@@ -1,9 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {buildPage, buildShop, buildTitle} from '../support/factories';
-import {fillField, openSection, pressButton, renderSignedInApp} from '../support/renderApp';
+import {fillField, openSection, pressButton, renderSignedInApp, scanCode} from '../support/renderApp';
+
+const ISBN = '9780306406157';
 
 async function openInventory({titles = [], currency = 'GBP'} = {}) {
-  const {server} = await renderSignedInApp({shop: buildShop({currency})});
+  const {server} = await renderSignedInApp({titles, shop: buildShop({currency})});
   server.setResponse('GET /titles', buildPage(titles));
   server.setResponse('POST /titles', buildTitle());
   for (const title of titles) server.setResponse(`GET /titles/${title.id}`, title);
@@ -73,6 +75,61 @@ describe('Inventory', () => {
     await pressButton('Save title');
 
     await waitFor(() => expect(server.getBodies(`PATCH /titles/${title.id}`)).toEqual([{location: 'A1'}]));
+  });
+
+  it('shows the Flagged and Archived filters only when they list a title', async () => {
+    const {server} = await renderSignedInApp();
+    server.setResponse('GET /titles/counts', {all: 3, lowStock: 0, outOfStock: 0, onWeb: 0, flagged: 1, archived: 0});
+
+    await openSection('Inventory');
+
+    expect(await screen.findByRole('button', {name: 'Flagged 1'})).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /^Archived/})).toBeNull();
+  });
+
+  it('reloads a title and its history with one retry', async () => {
+    const title = buildTitle();
+    const server = await openInventory({titles: [title]});
+    server.setResponse(`GET /titles/${title.id}`, {statusCode: 500, code: 'INTERNAL_ERROR', message: ''});
+    await pressButton(/^Middlemarch/);
+    await screen.findByRole('button', {name: 'Try again'});
+    server.setResponse(`GET /titles/${title.id}`, title);
+    server.setResponse(`GET /titles/${title.id}/movements`, buildPage([]));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('No stock has moved yet.')).toBeOnTheScreen();
+  });
+
+  it('opens a scanned title', async () => {
+    await openInventory({titles: [buildTitle({isbn: ISBN})]});
+
+    await scanCode(ISBN);
+
+    expect(await screen.findByRole('heading', {name: 'Middlemarch'})).toBeOnTheScreen();
+  });
+
+  it('offers to create a title from an unknown scanned ISBN', async () => {
+    await openInventory();
+    await scanCode(ISBN);
+
+    await pressButton('Create title');
+
+    expect(await screen.findByLabelText('ISBN')).toHaveDisplayValue(ISBN);
+  });
+
+  it.each([
+    ['Take out of stock', 3],
+    ['Add to stock', 7],
+  ])('previews "%s" of 2 copies from 5 as %i on hand', async (directionLabel, expectedQty) => {
+    await openInventory({titles: [buildTitle({onHand: 5})]});
+    await pressButton(/^Middlemarch/);
+    await pressButton('Adjust stock');
+
+    await pressButton(directionLabel);
+    await fillField('Copies', '2');
+
+    expect(await screen.findByText(`That makes ${expectedQty} on hand.`)).toBeOnTheScreen();
   });
 
   it('needs a reason for a stock adjustment', async () => {

@@ -1,6 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildPage, buildStaff, buildTitle} from '../support/factories';
-import {openSection, pressButton, renderSignedInApp} from '../support/renderApp';
+import {openSection, pressButton, renderSignedInApp, scanCode} from '../support/renderApp';
 
 const ISBN = '9780306406157';
 const STOCKTAKE = {
@@ -24,11 +24,6 @@ async function openStocktake({location = 'Poetry', ...options} = {}) {
   await pressButton(/^Stocktake/);
   await pressButton(/^Poetry/);
   return server;
-}
-
-async function scanCode(text) {
-  const scanner = await screen.findByTestId('hardware-scanner');
-  await act(async () => fireEvent(scanner, 'submitEditing', {nativeEvent: {text}}));
 }
 
 describe('Stocktake', () => {

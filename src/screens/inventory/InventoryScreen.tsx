@@ -1,13 +1,16 @@
 import {useState} from 'react';
+import {normalizeIsbn} from '#domain/barcodes';
 import {Button} from '../../components/Button';
 import {appendCounts, ChipGroup} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {createOptions} from '../../components/form/SelectField';
 import {PagedList} from '../../components/PagedList';
+import {HardwareScanner} from '../../components/scanner/HardwareScanner';
 import {ScanButton} from '../../components/scanner/ScanButton';
 import {SearchField} from '../../components/SearchField';
 import {ListDetailScreen} from '../../components/shell/ListDetailScreen';
 import {TitleRow} from '../../components/TitleRow';
+import {useShopSync} from '../../context/ShopSyncContext';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useLayout} from '../../hooks/useLayout';
 import type {RouteProps} from '../../navigation/types';
@@ -29,10 +32,14 @@ const FILTER_OPTIONS = createOptions<TitleFilter>({
   archived: 'Archived',
 });
 
+/** These filters are shown only while they list a title or are selected. */
+const OPTIONAL_FILTERS: TitleFilter[] = ['flagged', 'archived'];
+
 const useTitlePages = createPagedQuery(api.endpoints.listTitles, ['Titles']);
 
 export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
   const {isPhone} = useLayout();
+  const {catalogue} = useShopSync();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<TitleFilter>('all');
   const [isPickingForWeb, setIsPickingForWeb] = useState(false);
@@ -42,6 +49,16 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
   const selectedId = route.params?.titleId;
   const selectTitle = (titleId?: string) => navigation.setParams({titleId});
   const openAddTitle = () => navigation.navigate('AddTitle');
+  const filterOptions = FILTER_OPTIONS.filter(
+    ({value}) => !OPTIONAL_FILTERS.includes(value) || value === filter || counts?.[value],
+  );
+  const searchedIsbn = filter === 'all' ? normalizeIsbn(debouncedQuery) : null;
+
+  function showScannedTitle(code: string) {
+    setQuery(code);
+    setFilter('all');
+    selectTitle(catalogue.getSnapshot().index.findByCode(code)?.id);
+  }
 
   const emptyState =
     debouncedQuery === '' && filter === 'all' ? (
@@ -57,8 +74,15 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
         icon="book-search-outline"
         tone="neutral"
         title="No matches"
-        message="Try another search or filter."
-      />
+        message={searchedIsbn ? 'That ISBN isn’t in your inventory.' : 'Try another search or filter.'}>
+        {searchedIsbn && (
+          <Button
+            icon="plus"
+            label="Create title"
+            onPress={() => navigation.navigate('AddTitle', {code: searchedIsbn})}
+          />
+        )}
+      </EmptyState>
     );
 
   return (
@@ -88,9 +112,9 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
         placeholder="Title, author or ISBN"
         value={query}
         onChangeText={setQuery}
-        trailing={<ScanButton onScan={setQuery} />}
+        trailing={<ScanButton onScan={showScannedTitle} />}
       />
-      <ChipGroup options={appendCounts(FILTER_OPTIONS, counts)} value={filter} onChange={setFilter} />
+      <ChipGroup options={appendCounts(filterOptions, counts)} value={filter} onChange={setFilter} />
       {isPickingForWeb ? (
         <WebTitlePicker query={titlesQuery} matching={{q: debouncedQuery, filter}} emptyState={emptyState} />
       ) : (
@@ -102,6 +126,7 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
           )}
         />
       )}
+      <HardwareScanner onScan={showScannedTitle} />
     </ListDetailScreen>
   );
 }

@@ -54,7 +54,7 @@ export function StocktakeReviewScreen({navigation, route: {params}}: RouteProps<
       title={`Review: ${getStocktakeName(params)}`}
       onBack={() => navigation.goBack()}
       actions={stocktake?.status === 'posted' && <Badge label="Posted" tone="success" />}>
-      <QueryView query={summaryQuery}>
+      <QueryView query={summaryQuery} relatedQueries={[linesQuery]}>
         {summary => (
           <View className="w-full max-w-[780px] flex-1 gap-3 self-center">
             <View className="flex-row gap-2">

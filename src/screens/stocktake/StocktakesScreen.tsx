@@ -13,6 +13,7 @@ import type {RouteProps} from '../../navigation/types';
 import {api, type Stocktake} from '../../services/api';
 import {createPagedQuery} from '../../services/api/createPagedQuery';
 import {formatCount, joinDetails} from '../../utils/text';
+import {CountProgress} from './components/CountProgress';
 import {StartStocktakeSheet} from './components/StartStocktakeSheet';
 import {getStocktakeName} from './getStocktakeName';
 import {useCountSync, usePendingCounts} from './usePendingCounts';
@@ -31,16 +32,23 @@ function StocktakeRow({stocktake, onPress}: {stocktake: Stocktake; onPress: () =
   const badge = STATUS_BADGES[stocktake.status];
   useCountSync(stocktake.id);
   return (
-    <ListRow
-      title={getStocktakeName(stocktake)}
-      subtitle={joinDetails(
-        `${stocktake.closedAt ? 'Ended' : 'Started'} ${formatDateTime(stocktake.closedAt ?? stocktake.createdAt)}`,
-        pendingCount > 0 && `${formatCount(pendingCount, 'scan')} to send`,
+    <View>
+      <ListRow
+        title={getStocktakeName(stocktake)}
+        subtitle={joinDetails(
+          `${stocktake.closedAt ? 'Ended' : 'Started'} ${formatDateTime(stocktake.closedAt ?? stocktake.createdAt)}`,
+          pendingCount > 0 && `${formatCount(pendingCount, 'scan')} to send`,
+        )}
+        leading={<IconTile icon={stocktake.location ? 'bookshelf' : 'storefront-outline'} tone={badge.tone} />}
+        trailing={<Badge {...badge} />}
+        onPress={stocktake.status === 'cancelled' ? undefined : onPress}
+      />
+      {stocktake.status === 'counting' && (
+        <View className="px-4 pb-4">
+          <CountProgress stocktakeId={stocktake.id} />
+        </View>
       )}
-      leading={<IconTile icon={stocktake.location ? 'bookshelf' : 'storefront-outline'} tone={badge.tone} />}
-      trailing={<Badge {...badge} />}
-      onPress={stocktake.status === 'cancelled' ? undefined : onPress}
-    />
+    </View>
   );
 }
 

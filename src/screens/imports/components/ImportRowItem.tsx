@@ -2,6 +2,8 @@ import {View} from 'react-native';
 import {formatProblem} from '#domain/import-problems';
 import {FIELD_LABELS} from '#domain/imports';
 import {FORMAT_LABELS, type TitleFormat} from '#domain/stock';
+import {Avatar} from '../../../components/Avatar';
+import {BookCover} from '../../../components/BookCover';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {ImportRow} from '../../../services/api';
@@ -37,6 +39,8 @@ export function ImportRowItem({row}: {row: ImportRow}) {
   const [figure, figureCaption] = getOpeningFigures(row, formatMoney);
   return (
     <View className="flex-row gap-3 px-4 py-3">
+      {record.title ? <BookCover book={{title: record.title}} width={34} /> : null}
+      {record.name ? <Avatar name={record.name} /> : null}
       <View className="flex-1 gap-0.5">
         <Text variant={record.title ? 'bookTitle' : 'bodyStrong'} numberOfLines={2}>
           {record.title ?? record.name ?? 'Unnamed'}

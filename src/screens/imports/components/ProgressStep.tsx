@@ -50,15 +50,17 @@ export function ProgressStep({job, onResume, onStop}: ProgressStepProps) {
           </Text>
         </View>
       </Card>
-      {hasFailed && (
-        <Button label="Carry on" isLoading={isRunning} disabledReason={offlineReason} onPress={runAction} />
-      )}
-      <Button
-        variant="secondary"
-        label="Stop importing"
-        disabledReason={offlineReason}
-        onPress={() => setIsStopping(true)}
-      />
+      <View className="gap-3">
+        {hasFailed && (
+          <Button label="Carry on" isLoading={isRunning} disabledReason={offlineReason} onPress={runAction} />
+        )}
+        <Button
+          variant="secondary"
+          label="Stop importing"
+          disabledReason={offlineReason}
+          onPress={() => setIsStopping(true)}
+        />
+      </View>
       {isStopping && (
         <ConfirmSheet
           isDestructive

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {HistoryList} from '../../../components/HistoryList';
 import {QueryView} from '../../../components/QueryView';
@@ -14,11 +14,16 @@ import {MovementRow} from './MovementRow';
 import {TitleActions} from './TitleActions';
 import {TitleSummary} from './TitleSummary';
 
+/** Above this, the labels of four tiles in a row are truncated. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+
 const useMovementPages = createPagedQuery(api.endpoints.listMovements, ['Titles']);
 
 function TitleOverview({title}: {title: Title}) {
   const {isPhone} = useLayout();
-  const tilePairClass = `flex-row gap-2 ${isPhone ? '' : 'flex-1'}`;
+  const {fontScale} = useWindowDimensions();
+  const hasTwoTileRows = isPhone || fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const tilePairClass = `flex-row gap-2 ${hasTwoTileRows ? '' : 'flex-1'}`;
   return (
     <View className="gap-4 pb-2">
       <TitleSummary title={title} />
@@ -26,7 +31,7 @@ function TitleOverview({title}: {title: Title}) {
         <Banner message="More were sold than were in stock. Count the shelf and adjust." icon="flag-outline" />
       )}
       {title.trackStock && (
-        <View className={isPhone ? 'gap-2' : 'flex-row gap-2'}>
+        <View className={hasTwoTileRows ? 'gap-2' : 'flex-row gap-2'}>
           <View className={tilePairClass}>
             <StatTile label="On hand" value={formatNumber(title.onHand)} />
             <StatTile label="Reserved" value={formatNumber(title.reserved)} />
@@ -57,7 +62,7 @@ export function TitleDetail({titleId}: {titleId: string}) {
   const movementsQuery = useMovementPages({id: titleId});
 
   return (
-    <QueryView query={titleQuery}>
+    <QueryView query={titleQuery} relatedQueries={[movementsQuery]}>
       {title => (
         <HistoryList
           query={movementsQuery}
