@@ -11,7 +11,7 @@ const VARIANTS = {
   ghost: {className: '', color: 'textSecondary'},
 } satisfies Record<string, {className: string; color: ColorToken}>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => unknown;
   variant?: keyof typeof VARIANTS;

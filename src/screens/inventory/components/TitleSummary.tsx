@@ -4,6 +4,7 @@ import {FORMAT_LABELS} from '#domain/stock';
 import {Badge} from '../../../components/Badge';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayout} from '../../../hooks/useLayout';
 import {useShop} from '../../../hooks/useSession';
 import type {Title} from '../../../services/api';
 import {formatIsbn} from '../../../utils/isbn';
@@ -14,6 +15,7 @@ import {CoverButton} from './CoverButton';
 const MAX_LARGE_TITLE_LENGTH = 48;
 
 export function TitleSummary({title}: {title: Title}) {
+  const {isSingleColumn} = useLayout();
   const shop = useShop();
   const {formatMoney} = useFormatters();
   const taxRatePct = title.taxRatePct ?? shop.taxRatePct;
@@ -28,9 +30,9 @@ export function TitleSummary({title}: {title: Title}) {
     joinDetails(title.isbn && `ISBN ${formatIsbn(title.isbn)}`, title.barcode && `Barcode ${title.barcode}`),
   ];
   return (
-    <View className="flex-row gap-5">
+    <View className={`gap-5 ${isSingleColumn ? '' : 'flex-row'}`}>
       <CoverButton title={title} />
-      <View className="flex-1 gap-1">
+      <View className={`gap-1 ${isSingleColumn ? '' : 'flex-1'}`}>
         <Text role="heading" variant={title.title.length > MAX_LARGE_TITLE_LENGTH ? 'bookTitle' : 'bookHeading'}>
           {title.title}
         </Text>
