@@ -7,6 +7,7 @@ import {DetailRow} from '../../../components/DetailRow';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayout} from '../../../hooks/useLayout';
 import type {Customer} from '../../../services/api';
 
 function BalanceCard({customer}: {customer: Customer}) {
@@ -39,20 +40,21 @@ function BalanceCard({customer}: {customer: Customer}) {
 }
 
 export function CustomerSummary({customer}: {customer: Customer}) {
+  const {isSingleColumn} = useLayout();
   const {formatMoney, formatDate} = useFormatters();
   const {balanceMinor, creditLimitMinor, discountPct, erasedAt} = customer;
   const contactLines = [customer.email, customer.phone, customer.address.replace(/\s*\n\s*/g, ', ')].filter(Boolean);
   const excessMinor = balanceMinor - creditLimitMinor;
   return (
     <>
-      <View className="flex-row gap-4">
+      <View className={`gap-4 ${isSingleColumn ? '' : 'flex-row'}`}>
         <Avatar name={customer.name} size={64} />
-        <View className="flex-1 items-start justify-center gap-1">
+        <View className={`items-start justify-center gap-1 ${isSingleColumn ? '' : 'flex-1'}`}>
           <Text role="heading" variant="title" numberOfLines={3}>
             {customer.name}
           </Text>
           {contactLines.length > 0 && (
-            <Text selectable variant="footnote" color="textSecondary">
+            <Text selectable variant="footnote" color="textSecondary" className="max-w-full">
               {contactLines.join('\n')}
             </Text>
           )}

@@ -81,7 +81,7 @@ export function ReturnLines({lines, draft}: {lines: SaleLine[]; draft: ReturnDra
     draft.updateChoices({qtyByLineId: Object.fromEntries(lines.map(line => [line.id, line.qty]))});
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
         <SectionLabel label="What is coming back" />
         <Button
           variant="tinted"

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {CardList} from '../../../components/CardList';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {TitleRow} from '../../../components/TitleRow';
+import {useLayout} from '../../../hooks/useLayout';
 import {useSaleQueue} from '../../../hooks/useSaleQueue';
 import type {CatalogueTitle} from '../../../services/api';
 import {countQueuedCopies} from '../../../sync/queuedStock';
@@ -18,6 +19,7 @@ interface TitleResultsProps {
 
 export const TitleResults = memo(function TitleResults({results, onSelect}: TitleResultsProps) {
   const {query, quickKeys, heading, titles} = results;
+  const {isSingleColumn} = useLayout();
   const {entries} = useSaleQueue();
   const queuedCopies = useMemo(() => countQueuedCopies(entries), [entries]);
   return (
@@ -25,7 +27,8 @@ export const TitleResults = memo(function TitleResults({results, onSelect}: Titl
       items={titles}
       keyboardDismissMode="on-drag"
       windowSize={5}
-      contentContainerClassName="grow pb-28"
+      // Leaves room for the floating basket bar, which has two rows under large text.
+      contentContainerClassName={`grow ${isSingleColumn ? 'pb-56' : 'pb-28'}`}
       ListHeaderComponent={
         <View className="gap-3 pb-2.5">
           <CatalogueProgress />
