@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {Linking, Platform} from 'react-native';
 import {ZvtTerminal} from '../../services/cardReader/zvt/ZvtTerminal';
 import type {AppServices} from '../AppServices';
+import {createSplitStorage} from './createSplitStorage';
 import {installPolyfills} from './installPolyfills';
 import {keychainStorage} from './keychainStorage';
 import {nativeBluetooth} from './nativeBluetooth';
@@ -16,7 +17,7 @@ export function createNativeServices(): AppServices {
   installPolyfills();
   // NetInfo's default reachability probe calls a Google address. The app probes its own server instead.
   NetInfo.configure({reachabilityShouldRun: () => false});
-  const storage = createAsyncStorage('deckle');
+  const storage = createSplitStorage(createAsyncStorage('deckle'));
   return {
     defaultServerUrl: SERVER_URL ?? '',
     fetch: (input, init) => fetch(input, init),
