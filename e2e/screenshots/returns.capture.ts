@@ -1,12 +1,7 @@
 import {queueCardOutcome} from '../support/fakeCardReader';
 import {importServerModule} from '../support/fixtures';
 import {captureRequestStates} from './requestStates';
-import {captureScreen, test} from './support';
-
-async function saveSharedFile(device, buttonName, path) {
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.pressButton(buttonName)]);
-  await download.saveAs(path);
-}
+import {captureScreen, saveSharedFile, test} from './support';
 
 test('sales history', async ({device, demoOwner}) => {
   await device.signIn(demoOwner);
@@ -77,7 +72,7 @@ test('a return', async ({device, demoOwner}) => {
   await device.pressButton('Give cash');
   await device.getButton('Done').waitFor();
   await captureScreen(device, 'refund');
-  await saveSharedFile(device, 'Share', 'screenshots/refund-receipt.pdf');
+  await saveSharedFile(device, 'Share', 'refund-receipt.pdf');
 });
 
 test('cash-up', async ({device, demoOwner}) => {
@@ -86,7 +81,7 @@ test('cash-up', async ({device, demoOwner}) => {
   await device.pressButton('Cash-up');
   await device.page.getByRole('button', {name: /short/}).first().click();
   await captureScreen(device, 'cash-up-closed');
-  await saveSharedFile(device, 'Share summary', 'screenshots/cash-up.pdf');
+  await saveSharedFile(device, 'Share summary', 'cash-up.pdf');
   await device.pressButton('Open a float');
   await device.pressButton('Count notes and coins');
   for (const denomination of ['£20.00', '£10.00', '£10.00']) await device.pressButton(`One more ${denomination}`);
