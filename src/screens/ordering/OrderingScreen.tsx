@@ -10,7 +10,7 @@ import {useCountSpecialOrdersQuery} from '../../services/api';
 import type {SelectionProps} from './components/ListFilters';
 import {OrderDetail} from './orders/OrderDetail';
 import {OrderList, OrderListActions} from './orders/OrderList';
-import {ReturnDetail} from './returns/ReturnDetail';
+import {SupplierReturnDetail} from './returns/SupplierReturnDetail';
 import {ReturnList, ReturnListActions} from './returns/ReturnList';
 import {SpecialOrderDetail} from './specialOrders/SpecialOrderDetail';
 import {SpecialOrderList, SpecialOrderListActions} from './specialOrders/SpecialOrderList';
@@ -44,7 +44,7 @@ const TABS: Record<OrderingTab, TabContent> = {
   returns: {
     Actions: ReturnListActions,
     List: ReturnList,
-    Detail: ReturnDetail,
+    Detail: SupplierReturnDetail,
     placeholder: {icon: 'package-up', title: 'Choose a return', message: 'Its titles and credit appear here.'},
   },
   suppliers: {

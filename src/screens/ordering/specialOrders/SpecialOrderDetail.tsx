@@ -113,7 +113,7 @@ function SpecialOrderView({order}: {order: SpecialOrder}) {
             )}
           </Text>
           <Money variant="title" amount={qty * title.priceMinor} />
-          <Badge {...badge} />
+          {!isCopyMissing(order) && <Badge {...badge} />}
         </View>
       </View>
       {isCopyMissing(order) && (

@@ -128,7 +128,7 @@ function ReturnView({supplierReturn}: {supplierReturn: SupplierReturn}) {
   );
 }
 
-export function ReturnDetail({id}: {id: string}) {
+export function SupplierReturnDetail({id}: {id: string}) {
   const returnQuery = useGetSupplierReturnQuery({id});
   return <QueryView query={returnQuery}>{supplierReturn => <ReturnView supplierReturn={supplierReturn} />}</QueryView>;
 }
