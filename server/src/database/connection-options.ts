@@ -16,6 +16,7 @@ export function createConnectionOptions(databaseUrl: string) {
     uuidExtension: 'pgcrypto' as const,
     installExtensions: false,
     connectTimeoutMS: 10_000,
-    extra: {types: typeParsers},
+    // JIT compilation takes longer than the queries that trigger it.
+    extra: {types: typeParsers, options: '-c jit=off'},
   };
 }

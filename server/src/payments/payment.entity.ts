@@ -29,6 +29,7 @@ export const CLIENT_ID_CONSTRAINT = 'UQ_087219ebf2a6b056fc42d16f821';
 @Entity()
 @Unique(CLIENT_ID_CONSTRAINT, ['shopId', 'clientId'])
 @Index(['shopId', 'at'])
+@Index(['returnId'], {where: "return_id IS NOT NULL AND status <> 'succeeded'"})
 @Index(['shopId', 'tillId'], {where: "status = 'pending'"})
 @CheckOneOf('tender', TENDERS)
 @CheckOneOf('status', PAYMENT_STATUSES)

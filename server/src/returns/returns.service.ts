@@ -23,9 +23,13 @@ import {buildReturnLines} from './return-rules.js';
 import {Return} from './return.entity.js';
 import type {CreateReturnBody, ListReturnsQuery, ReturnDetail} from './returns.schemas.js';
 
-const UNFINISHED_CONDITION = `saleReturn.total + (
-  SELECT coalesce(sum(amount), 0) FROM payment WHERE return_id = saleReturn.id AND status = 'succeeded'
-) > 0`;
+/** Only a pending or failed refund leaves money due, and an index lists those few. */
+const UNFINISHED_CONDITION = `saleReturn.id IN (
+  SELECT unsettled.return_id FROM payment unsettled JOIN return ON return.id = unsettled.return_id
+  WHERE unsettled.return_id IS NOT NULL AND unsettled.status <> 'succeeded' AND return.total + (
+    SELECT coalesce(sum(amount), 0) FROM payment WHERE return_id = unsettled.return_id AND status = 'succeeded'
+  ) > 0
+)`;
 
 @Injectable()
 export class ReturnsService {

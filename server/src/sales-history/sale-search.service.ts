@@ -2,16 +2,19 @@ import {Injectable} from '@nestjs/common';
 import {And, Between, DataSource, LessThan, MoreThanOrEqual, Not, type SelectQueryBuilder} from 'typeorm';
 import {getDayStart, getNextDayStart} from '../common/local-dates.js';
 import {encodeCursor, loadPage, type Page, type PageQuery} from '../common/pagination.js';
+import {Customer} from '../customers/customer.entity.js';
 import {getLookupCodes} from '../domain/barcodes.js';
 import {parseReceiptCode, type ReceiptReference} from '../domain/receipt-search.js';
 import {getSearchTerms} from '../domain/search.js';
+import {SaleLine} from '../sales/sale-line.entity.js';
 import {Sale} from '../sales/sale.entity.js';
 import type {Shop} from '../shops/shop.entity.js';
 import {buildTextQuery, SEARCH_VECTOR} from '../titles/title-search.service.js';
+import {Title} from '../titles/title.entity.js';
 import type {ListSalesQuery} from './sales-history.schemas.js';
 
-/** Up to this many matching titles are passed as ids, for which the planner has exact statistics. */
-const MAX_LISTED_TITLE_COUNT = 500;
+/** With more matching lines than this, scanning the newest sales fills a page sooner than listing every match. */
+const MAX_LISTED_LINE_COUNT = 5000;
 const TITLE_CONDITION = `title.shop_id = :shopId AND (${SEARCH_VECTOR} @@ CAST(:textQuery AS tsquery)
   OR title.isbn = ANY(:codes) OR title.barcode = ANY(:codes))`;
 
@@ -78,31 +81,38 @@ export class SaleSearchService {
     const textQuery = /^\d{1,9}$/.test(q) ? `'${q}'` : buildTextQuery(terms.map(term => [term]));
     const parameters = {shopId, textQuery, codes: getLookupCodes(q)};
 
-    const [titleIds, customerIds] = await Promise.all([
-      this.findIds('title', TITLE_CONDITION, parameters),
-      this.findIds('customer', `shop_id = :shopId AND ${SEARCH_VECTOR} @@ CAST(:textQuery AS tsquery)`, parameters),
-    ]);
+    const [saleIds, customerIds] = await Promise.all([this.findSaleIds(parameters), this.findCustomerIds(parameters)]);
     const lineCondition =
-      titleIds.length > MAX_LISTED_TITLE_COUNT
-        ? `EXISTS (SELECT FROM title WHERE title.id = line.title_id AND ${TITLE_CONDITION})`
-        : 'line.title_id = ANY(:titleIds)';
+      saleIds.length > MAX_LISTED_LINE_COUNT
+        ? `EXISTS (SELECT FROM sale_line line JOIN title ON title.id = line.title_id
+                   WHERE line.sale_id = sale.id AND ${TITLE_CONDITION})`
+        : 'sale.id = ANY(:saleIds)';
     const conditions = [
-      titleIds.length > 0 && `EXISTS (SELECT FROM sale_line line WHERE line.sale_id = sale.id AND ${lineCondition})`,
+      saleIds.length > 0 && lineCondition,
       customerIds.length > 0 && 'sale.customer_id = ANY(:customerIds)',
     ].filter(condition => condition !== false);
     const pages = conditions.map(condition =>
-      loadSalePage(builder.clone().andWhere(condition, {...parameters, titleIds, customerIds}), pageQuery),
+      loadSalePage(builder.clone().andWhere(condition, {...parameters, saleIds, customerIds}), pageQuery),
     );
     return mergePages(await Promise.all(pages), pageQuery.limit);
   }
 
-  private async findIds(table: 'title' | 'customer', condition: string, parameters: object): Promise<string[]> {
+  private async findSaleIds(parameters: object): Promise<string[]> {
     const rows = await this.dataSource
-      .createQueryBuilder()
+      .createQueryBuilder(SaleLine, 'line')
+      .select('line.saleId', 'id')
+      .innerJoin(Title, 'title', 'title.id = line.title_id')
+      .where(TITLE_CONDITION, parameters)
+      .limit(MAX_LISTED_LINE_COUNT + 1)
+      .getRawMany<{id: string}>();
+    return rows.map(row => row.id);
+  }
+
+  private async findCustomerIds(parameters: object): Promise<string[]> {
+    const rows = await this.dataSource
+      .createQueryBuilder(Customer, 'customer')
       .select('id')
-      .from(table, table)
-      .where(condition, parameters)
-      .limit(table === 'title' ? MAX_LISTED_TITLE_COUNT + 1 : undefined)
+      .where(`shop_id = :shopId AND ${SEARCH_VECTOR} @@ CAST(:textQuery AS tsquery)`, parameters)
       .getRawMany<{id: string}>();
     return rows.map(row => row.id);
   }

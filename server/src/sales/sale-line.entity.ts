@@ -17,6 +17,7 @@ import {Sale} from './sale.entity.js';
 /** Keeps the title text, price, cost and tax rate of the moment of sale. */
 @Entity()
 @Index(['saleId'], {where: 'unit_price <> list_price'})
+@Index(['titleId', 'saleId'])
 @Unique(['saleId', 'lineIndex'])
 @Check('qty > 0 AND returned_qty BETWEEN 0 AND qty')
 @Check('discount_pct BETWEEN 0 AND 100')
@@ -35,7 +36,6 @@ export class SaleLine {
   lineIndex: number;
 
   /** Null for a charge that is not a title, such as shipping. */
-  @Index()
   @Column('uuid', {nullable: true})
   @ForeignKey(() => Title)
   titleId: string | null;

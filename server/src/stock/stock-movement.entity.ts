@@ -6,6 +6,7 @@ import {Title} from '../titles/title.entity.js';
 
 /** Append-only. A title's `onHand` is the sum of `qty`, and its `reserved` the sum of `reservedQty`. */
 @Entity()
+@Index(['at'])
 @Index(['titleId', 'at', 'id'])
 @Index(['titleId', 'refId'], {unique: true, where: "reason = 'adjust'"})
 @CheckOneOf('reason', MOVEMENT_REASONS)

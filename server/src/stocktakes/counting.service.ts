@@ -59,10 +59,10 @@ export class CountingService {
       `SELECT count(line.counted_qty) AS "countedTitleCount", coalesce(sum(line.counted_qty), 0) AS "countedCopyCount",
               count(*) FILTER (WHERE line.counted_qty IS NULL AND title.on_hand <> 0) AS "uncountedTitleCount"
        FROM stocktake
-       JOIN title ON title.shop_id = stocktake.shop_id AND ${IS_IN_SCOPE_SQL}
+       JOIN title ON title.shop_id = $2 AND ${IS_IN_SCOPE_SQL}
        LEFT JOIN stocktake_line line ON line.stocktake_id = $1 AND line.title_id = title.id
        WHERE stocktake.id = $1`,
-      [id],
+      [id, shop.id],
     );
     return progress;
   }

@@ -18,12 +18,12 @@ async function lockTitlesInScope(manager: EntityManager, stocktakeId: string): P
   );
 }
 
-async function storeExpectedStock(manager: EntityManager, stocktakeId: string): Promise<void> {
+async function storeExpectedStock(manager: EntityManager, {id, shopId}: Stocktake): Promise<void> {
   await manager.query(
     `INSERT INTO stocktake_line (stocktake_id, title_id, expected_qty, cost_minor)
      SELECT $1, title_id, expected_qty, cost_minor FROM (${LIVE_LINES_SQL}) live
      ON CONFLICT (stocktake_id, title_id) DO UPDATE SET expected_qty = excluded.expected_qty, cost_minor = excluded.cost_minor`,
-    [stocktakeId],
+    [id, shopId],
   );
 }
 
@@ -57,7 +57,7 @@ export class PostingService implements OnModuleInit {
 
       await lockTitlesInScope(manager, id);
       const closedAt = new Date();
-      await storeExpectedStock(manager, id);
+      await storeExpectedStock(manager, stocktake);
       if (zeroesUncounted) await zeroUncountedLines(manager, stocktake, closedAt);
       const changes = await manager.query<StockChange[]>(
         `SELECT title_id AS "titleId", counted_qty - expected_qty AS qty

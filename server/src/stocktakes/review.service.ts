@@ -7,8 +7,9 @@ import {LIVE_LINES_SQL} from './stocktake-queries.js';
 import {Stocktake} from './stocktake.entity.js';
 import type {ReviewLine, ReviewQuery, ReviewSummary} from './stocktakes.schemas.js';
 
-const POSTED_LINES_SQL =
-  'SELECT title_id, cost_minor, counted_qty, expected_qty FROM stocktake_line WHERE stocktake_id = $1';
+const POSTED_LINES_SQL = `
+  SELECT title_id, cost_minor, counted_qty, expected_qty
+  FROM stocktake JOIN stocktake_line ON stocktake_id = stocktake.id WHERE stocktake.id = $1 AND shop_id = $2`;
 
 type SummaryRow = ReviewSummary['titleCounts'] & Omit<ReviewSummary, 'titleCounts'>;
 
@@ -27,7 +28,7 @@ export class ReviewService {
               coalesce(sum(value) FILTER (WHERE review_group = 'difference' AND value > 0), 0) AS "surplusValue",
               coalesce(-sum(value) FILTER (WHERE review_group = 'uncounted'), 0) AS "uncountedValue"
        FROM review`,
-      [id],
+      [id, actor.shop.id],
     );
     return {titleCounts, missingValue, surplusValue, uncountedValue};
   }
@@ -38,22 +39,23 @@ export class ReviewService {
     return loadOffsetPage(query, (limit, offset) =>
       this.dataSource.query<ReviewLine[]>(
         `${reviewCte}
-         SELECT title.id, title.title, title.author, title.location, counted_qty AS "countedQty",
-           expected_qty AS "expectedQty", difference_qty AS "differenceQty", value AS "differenceValue"
+         SELECT title.id, title.title, title.author, title.location, title.cover_id AS "coverId",
+           counted_qty AS "countedQty", expected_qty AS "expectedQty", difference_qty AS "differenceQty",
+           value AS "differenceValue"
          FROM review JOIN title ON title.id = review.title_id
-         WHERE review_group = $2
+         WHERE review_group = $3
          ORDER BY abs(value) DESC, title.sort_title, title.id
-         LIMIT $3 OFFSET $4`,
-        [id, query.group, limit, offset],
+         LIMIT $4 OFFSET $5`,
+        [id, actor.shop.id, query.group, limit, offset],
       ),
     );
   }
 
-  /** Returns a WITH clause that defines `review` for stocktake $1. Throws a 404 unless `id` is the actor's shop's. */
+  /** Returns a WITH clause that defines `review` for stocktake $1 of shop $2. Throws a 404 for another shop's `id`. */
   private async buildReviewCte({shop}: Actor, id: string): Promise<string> {
     const {status} = await loadRecord(this.dataSource.manager, Stocktake, shop.id, id);
     return `
-      WITH compared AS MATERIALIZED (${status === 'posted' ? POSTED_LINES_SQL : LIVE_LINES_SQL}), review AS (
+      WITH compared AS (${status === 'posted' ? POSTED_LINES_SQL : LIVE_LINES_SQL}), review AS (
         SELECT compared.*, difference_qty, difference_qty::bigint * cost_minor AS value,
                CASE WHEN expected_qty IS NULL THEN 'elsewhere' WHEN counted_qty IS NULL THEN 'uncounted'
                     WHEN difference_qty = 0 THEN 'match' ELSE 'difference' END AS review_group

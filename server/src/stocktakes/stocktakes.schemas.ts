@@ -56,11 +56,15 @@ export const progressSchema = z
 export type Progress = z.infer<typeof progressSchema>;
 
 /** `id` is the title's. */
-const titleFields = {id: z.string(), title: z.string(), author: z.string(), location: z.string()};
+const titleFields = {
+  id: z.string(),
+  title: z.string(),
+  author: z.string(),
+  location: z.string(),
+  coverId: z.string().nullable(),
+};
 
-const countedTitleSchema = z
-  .object({...titleFields, coverId: z.string().nullable(), countedQty: z.number()})
-  .meta({id: 'CountedTitle'});
+const countedTitleSchema = z.object({...titleFields, countedQty: z.number()}).meta({id: 'CountedTitle'});
 export type CountedTitle = z.infer<typeof countedTitleSchema>;
 export const countedTitlePageSchema = createPageSchema(countedTitleSchema).meta({id: 'CountedTitlePage'});
 

@@ -1,5 +1,6 @@
 import {Body, Controller, Get, Patch, Post, Query} from '@nestjs/common';
 import {CurrentActor, type Actor} from '../auth/actor.js';
+import {RejectChangedRepeat} from '../client-requests/reject-changed-repeat.js';
 import {Endpoint, IdParam} from '../common/endpoint.decorator.js';
 import {
   createSupplierSchema,
@@ -30,6 +31,7 @@ export class SuppliersController {
   }
 
   @Post()
+  @RejectChangedRepeat()
   @Endpoint({
     summary: 'Create a supplier',
     access: 'suppliers:write',

@@ -86,7 +86,7 @@ export class TitleSearchService {
     if (term.length < MIN_CORRECTABLE_LENGTH || /\d/.test(term)) return [term];
     const rows = await this.dataSource.query<{word: string}[]>(
       `SELECT word FROM search_word
-       WHERE shop_id = $1 AND (left(word, 1) = left($2, 1) OR right(word, 2) = right($2, 2))
+       WHERE shop_id = $1 AND (starts_with(word, left($2, 1)) OR right(word, 2) = right($2, 2))
          AND abs(length(word) - length($2)) <= 1 AND levenshtein_less_equal(word, $2, $3) <= $3
        ORDER BY levenshtein(word, $2), word LIMIT 8`,
       [shopId, term, term.length > MIN_CORRECTABLE_LENGTH ? 2 : 1],

@@ -3292,6 +3292,7 @@ export type ReviewLine = {
   title: string;
   author: string;
   location: string;
+  coverId: string | null;
   countedQty: number | null;
   expectedQty: number | null;
   differenceQty: number;
