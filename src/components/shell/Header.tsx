@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useLayout} from '../../hooks/useLayout';
 import {Button} from '../Button';
 import {Text} from '../Text';
 
@@ -11,8 +12,9 @@ interface HeaderProps {
 
 /** `children` move to a second row when they and the whole title do not fit in one. */
 export function Header({title, onBack, children}: HeaderProps) {
+  const {isPhone} = useLayout();
   return (
-    <View className="min-h-12 flex-row flex-wrap content-center items-center justify-end gap-2.5">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center justify-end gap-1.5">
       <View className="shrink grow flex-row items-center gap-2.5">
         {onBack ? (
           <Button
@@ -26,11 +28,13 @@ export function Header({title, onBack, children}: HeaderProps) {
         ) : (
           <View className="h-5 w-1 rounded-full bg-focus" />
         )}
-        <Text role="heading" variant="title" numberOfLines={2} className="shrink">
+        <Text role="heading" variant={isPhone ? 'heading' : 'title'} numberOfLines={2} className="shrink">
           {title}
         </Text>
       </View>
-      <View className="shrink flex-row flex-wrap items-center justify-end gap-2">{children}</View>
+      <View className={`shrink flex-row flex-wrap items-center justify-end ${isPhone ? 'gap-1.5' : 'gap-2'}`}>
+        {children}
+      </View>
     </View>
   );
 }
