@@ -1,5 +1,6 @@
 import {captureScreen, doubleTextSize, test} from './support';
 
+// `owner` creates the shop, without which any address may sign in.
 test('sign-in errors', async ({device, owner: _owner}) => {
   await device.openApp();
   await device.pressButton(/^Server: /);

@@ -100,6 +100,16 @@ describe('Web orders', () => {
     expect(server.getBodies('POST /web-orders/order-1/shipped')).toEqual([{tracking: 'QM 4471'}]);
   });
 
+  it('asks before it discards a typed cancellation message', async () => {
+    await openOrder({status: 'paid'});
+    await pressButton('Cancel order');
+    await fillField('Message to the shopper (optional)', 'The copy is damaged.');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('puts a reservation in the basket at its own price without a stock warning', async () => {
     await openOrder({status: 'ready', paymentMethod: 'till', paymentRef: null});
 
