@@ -12,6 +12,17 @@ import {CatalogueProgress} from './CatalogueProgress';
 import {NoTitlesState} from './NoTitlesState';
 import {QuickKeys} from './QuickKeys';
 
+interface ResultRowProps {
+  title: CatalogueTitle;
+  queuedQty: number;
+  onSelect: (title: CatalogueTitle) => void;
+}
+
+/** Memoised, because every sale on any till changes the catalogue. */
+const ResultRow = memo(function ResultRow({title, queuedQty, onSelect}: ResultRowProps) {
+  return <TitleRow title={{...title, onHand: title.onHand - queuedQty}} onPress={() => onSelect(title)} />;
+});
+
 interface TitleResultsProps {
   results: ReturnType<typeof useTillTitles>;
   onSelect: (title: CatalogueTitle) => void;
@@ -37,12 +48,7 @@ export const TitleResults = memo(function TitleResults({results, onSelect}: Titl
         </View>
       }
       ListEmptyComponent={<NoTitlesState query={query} />}
-      renderRow={title => (
-        <TitleRow
-          title={{...title, onHand: title.onHand - (queuedCopies.get(title.id) ?? 0)}}
-          onPress={() => onSelect(title)}
-        />
-      )}
+      renderRow={title => <ResultRow title={title} queuedQty={queuedCopies.get(title.id) ?? 0} onSelect={onSelect} />}
     />
   );
 });
