@@ -8,6 +8,11 @@ typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A `date` is a day in the shop's time zone, not an instant in the server's.
 typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 
+/** JIT compilation takes longer than the queries that trigger it. Poolers refuse this setting as a startup option. */
+async function disableJit(client: pg.ClientBase): Promise<void> {
+  await client.query('SET jit = off');
+}
+
 export function createConnectionOptions(databaseUrl: string) {
   return {
     type: 'postgres' as const,
@@ -16,7 +21,6 @@ export function createConnectionOptions(databaseUrl: string) {
     uuidExtension: 'pgcrypto' as const,
     installExtensions: false,
     connectTimeoutMS: 10_000,
-    // JIT compilation takes longer than the queries that trigger it.
-    extra: {types: typeParsers, options: '-c jit=off'},
+    extra: {types: typeParsers, onConnect: disableJit},
   };
 }
