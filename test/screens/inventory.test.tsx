@@ -109,6 +109,16 @@ describe('Inventory', () => {
     expect(await screen.findByRole('heading', {name: 'Middlemarch'})).toBeOnTheScreen();
   });
 
+  it('selects the Archived filter for a scanned archived title', async () => {
+    const {server} = await renderSignedInApp({titles: [buildTitle(), buildTitle({isbn: ISBN, archived: true})]});
+    await openSection('Inventory');
+
+    await scanCode(ISBN);
+
+    const findLastListRequest = () => server.requests.findLast(request => request.route === 'GET /titles');
+    await waitFor(() => expect(findLastListRequest().query.get('filter')).toBe('archived'));
+  });
+
   it('offers to create a title from an unknown scanned ISBN', async () => {
     await openInventory();
     await scanCode(ISBN);

@@ -52,12 +52,14 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
   const filterOptions = FILTER_OPTIONS.filter(
     ({value}) => !OPTIONAL_FILTERS.includes(value) || value === filter || counts?.[value],
   );
-  const searchedIsbn = filter === 'all' ? normalizeIsbn(debouncedQuery) : null;
+  const findByCode = (code: string) => catalogue.getSnapshot().index.findByCode(code);
+  const unknownIsbn = findByCode(debouncedQuery) ? null : normalizeIsbn(debouncedQuery);
 
   function showScannedTitle(code: string) {
+    const title = findByCode(code);
     setQuery(code);
-    setFilter('all');
-    selectTitle(catalogue.getSnapshot().index.findByCode(code)?.id);
+    setFilter(title?.archived ? 'archived' : 'all');
+    if (!isPickingForWeb) selectTitle(title?.id);
   }
 
   const emptyState =
@@ -74,12 +76,12 @@ export function InventoryScreen({navigation, route}: RouteProps<'Inventory'>) {
         icon="book-search-outline"
         tone="neutral"
         title="No matches"
-        message={searchedIsbn ? 'That ISBN isn’t in your inventory.' : 'Try another search or filter.'}>
-        {searchedIsbn && (
+        message={unknownIsbn ? 'That ISBN isn’t in your inventory.' : 'Try another search or filter.'}>
+        {unknownIsbn && (
           <Button
             icon="plus"
             label="Create title"
-            onPress={() => navigation.navigate('AddTitle', {code: searchedIsbn})}
+            onPress={() => navigation.navigate('AddTitle', {code: unknownIsbn})}
           />
         )}
       </EmptyState>

@@ -35,19 +35,21 @@ export function TitleForm({isNew, defaultValues, onSubmit}: TitleFormProps) {
     <FormPage form={formStatus} submitLabel="Save title">
       {isNew && <ReferenceFill form={form} />}
       <FormSection title="The book">
-        <FormTextField
-          control={control}
-          name="isbn"
-          kind="code"
-          keyboardType="numbers-and-punctuation"
-          label="ISBN"
-          hint="Leave blank if it isn’t a book."
-        />
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="isbn"
+            kind="code"
+            keyboardType="numbers-and-punctuation"
+            label="ISBN"
+            hint="Leave blank if it isn’t a book."
+          />
+          <FormSelectField control={control} name="format" label="Format" options={FORMAT_OPTIONS} />
+        </FieldRow>
         <FormTextField control={control} name="title" kind="name" label="Title" />
         <FieldRow>
           <FormTextField control={control} name="author" kind="name" label="Author" />
           <FormTextField control={control} name="publisher" kind="name" label="Publisher" />
-          <FormSelectField control={control} name="format" label="Format" options={FORMAT_OPTIONS} />
         </FieldRow>
       </FormSection>
       <FormSection title="Price">
