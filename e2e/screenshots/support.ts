@@ -34,10 +34,7 @@ export async function saveSharedFile(device, buttonName, fileName) {
 /** The `maxFontSizeMultiplier` that `Text` gives its large sizes, which a browser ignores. */
 const MAX_FONT_SCALES = {20: 1.6, 24: 1.4, 32: 1.4, 64: 1.15};
 
-/**
- * Approximates a system font scale of 200%. A browser ignores `adjustsFontSizeToFit` and reports a `fontScale` of 1,
- * so it truncates text that a device shrinks or moves to a single column.
- */
+/** Approximates a system font scale of 200%. A browser ignores `adjustsFontSizeToFit`, so it truncates text that a device shrinks. */
 export function doubleTextSize({page}) {
   const rules = Object.entries(tailwindConfig.theme.fontSize).map(([name, value]) => {
     const [fontSize, lineHeight = '0.625em'] = [value].flat();
@@ -46,7 +43,7 @@ export function doubleTextSize({page}) {
   });
   const navigationRule =
     ':is([role=navigation], [aria-label^="Signed in"]) div.text-12 {font-size: 13.8px !important; line-height: 18px !important}';
-  return page.addStyleTag({content: [...rules, navigationRule].join('\n')});
+  return page.addStyleTag({content: ['body {--font-scale: 2}', ...rules, navigationRule].join('\n')});
 }
 
 /** Holds GET requests to `url`. The returned function fails them, and all later ones, with status 500. */
