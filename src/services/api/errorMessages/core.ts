@@ -24,7 +24,7 @@ export const coreMessages: ErrorMessages = {
   TITLE_UNTRACKED: 'Stock isn’t counted for this item.',
   PRICE_CHANGED: ({details, formatAmount}) => `${String(details.title)} now costs ${formatAmount(details.priceMinor)}.`,
   CLIENT_ID_IN_USE: 'That has already been recorded. Go back and check before you try again.',
-  CLIENT_ID_REUSED: 'Your first try was saved after all, without these changes. Go back and check it.',
+  CLIENT_ID_REUSED: 'An earlier try got through, so these changes weren’t saved. Go back and check what was recorded.',
   OVERPAYMENT: 'That is more than is left to pay.',
   TOTAL_TOO_LARGE: 'This sale is too large. Split it into smaller ones.',
 };
