@@ -17,5 +17,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
   maxWorkers: 2,
+  // A worker keeps each file's copy of the app. With a large heap, it takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 120_000,
 };
