@@ -40,6 +40,9 @@ test('importing titles', async ({device, owner, server}) => {
   await captureScreen(device, 'import-preview-updated');
   await device.pressButton('Refused 2');
   await captureScreen(device, 'import-preview-refused');
+  await device.pressButton('Start again');
+  await captureScreen(device, 'import-start-again');
+  await device.pressButton('Close');
 
   await server.dataSource.query("UPDATE import_job SET status = 'failed'");
   await device.pressButton('Back');
@@ -47,9 +50,30 @@ test('importing titles', async ({device, owner, server}) => {
   await device.pressButton(/^Import titles/);
   await device.getButton('Carry on').waitFor();
   await captureScreen(device, 'import-interrupted');
+  await device.pressButton('Stop importing');
+  await captureScreen(device, 'import-stop');
+  await device.pressButton('Close');
   await device.pressButton('Carry on');
   await device.getText('5 titles imported').waitFor();
   await captureScreen(device, 'import-result');
+});
+
+test('an import in progress', async ({device, owner, server}) => {
+  await device.signIn(owner);
+  await device.openSection('Inventory');
+  await device.pressButton('Tools');
+  await device.pressButton(/^Import titles/);
+  await pickFile(device, 'Choose a file', 'spring-stock.csv', STOCK_LIST);
+  await device.pressButton('Preview');
+  await device.getText('Canvas tote bag').waitFor();
+
+  // A real import of five rows ends before it can be captured, and this lock holds it at its first write.
+  await server.dataSource.transaction(async manager => {
+    await manager.query('LOCK TABLE title IN SHARE MODE');
+    await device.pressButton(/^Import \d/);
+    await device.getText('Importing titles').waitFor();
+    await captureScreen(device, 'import-running');
+  });
 });
 
 test('settings, exports and ONIX', async ({device, owner}) => {

@@ -26,6 +26,19 @@ test('purchase orders', async ({device, demoOwner}) => {
   await device.pressButton('Start again');
   await captureScreen(device, 'ordering-receive-clear');
   await device.pressButton('Keep counting');
+  await device.pressButton(/^One more/);
+  await device.pressButton(/^One more/);
+  await device.pressButton('Book in');
+  await device.getButton('Book in all').waitFor();
+  await captureScreen(device, 'ordering-receive-excess');
+  await device.pressButton('Check again');
+  await device.pressButton(/^Quantity of/);
+  await captureScreen(device, 'ordering-line-qty');
+  await device.pressKeypad('1');
+  await device.pressButton('Done');
+  await device.pressButton(/^Cost of/);
+  await captureScreen(device, 'ordering-line-cost');
+  await device.pressButton('Close');
   await device.pressButton('Book in');
   await device.getButton('Done').waitFor();
   await captureScreen(device, 'ordering-received');
@@ -112,12 +125,18 @@ test('a draft return, a copy put aside and a delivery without an order', async (
   await device.pressButton('Send back');
   await captureScreen(device, 'supplier-return-ship');
   await device.pressButton('Close');
+  await device.pressButton('Cancel return');
+  await captureScreen(device, 'supplier-return-cancel');
+  await device.pressButton('Keep return');
 
   await device.pressButton(/^Special orders/);
   await device.pressButton(/^Middlemarch/);
   await device.pressButton('Put aside from stock');
   await device.getButton('Add to basket').waitFor();
   await captureScreen(device, 'special-order-ready');
+  await device.pressButton('Cancel order');
+  await captureScreen(device, 'special-order-cancel');
+  await device.pressButton('Keep order');
 
   await device.pressButton('Orders');
   await device.pressButton('Book in');

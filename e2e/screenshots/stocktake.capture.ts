@@ -20,6 +20,9 @@ test('stocktake', async ({device, demoOwner}) => {
   await device.pressButton('Post stocktake');
   await captureScreen(device, 'stocktake-post');
   await device.pressButton('Close');
+  await device.pressButton('Discard');
+  await captureScreen(device, 'stocktake-discard');
+  await device.pressButton('Keep it');
   await device.pressButton('Back');
   await device.pressButton('Stop camera');
   await device.page.context().setOffline(true);
@@ -57,6 +60,9 @@ test('a review with a 180-character title: loading, failed, at 200% text and pos
   await device.pressButton(/^Whole shop/);
   await device.pressButton(/^The Life/);
   await captureScreen(device, 'stocktake-count-long');
+  await device.pressButton(/^Quantity of/);
+  await captureScreen(device, 'stocktake-recount');
+  await device.pressButton('Close');
   const failRequests = await holdRequests(device.page, `${server.url}/stocktakes/${id}/review`);
   await device.pressButton('Review');
   await captureScreen(device, 'stocktake-review-loading');
