@@ -33,6 +33,17 @@ describe('Ordering', () => {
     expect(screen.getByLabelText('Quantity of Middlemarch: 0')).toBeOnTheScreen();
   });
 
+  it('shows that a customer is waiting for a title of a reopened draft', async () => {
+    const server = await renderOrdering(buildSentOrder(title, {status: 'draft'}));
+    const items = [buildDemand(title, {specialOrderQty: 1})];
+    server.setResponse('POST /order-suggestions/lookup', {items, remainingCount: 0});
+    await pressButton(/Order 1/);
+
+    await pressButton('Edit');
+
+    expect(await screen.findByText('1 for a customer')).toBeOnTheScreen();
+  });
+
   it.each([
     {action: 'close', label: 'Close short', confirmLabel: 'Close order', expectedMessage: 'Order 1 closed'},
     {action: 'cancel', label: 'Cancel order', confirmLabel: 'Cancel order', expectedMessage: 'Order 1 cancelled'},

@@ -30,6 +30,7 @@ import {listRequestLines, type DraftLine} from '../lineEditor/draftLines';
 import {LineEditor} from '../lineEditor/LineEditor';
 import {useDraftLines, type Draft} from '../lineEditor/useDraftLines';
 import {SuggestButton} from './SuggestButton';
+import {useSavedLineDemand} from './useSavedLineDemand';
 
 const formSchema = z.object({supplierId: supplierIdSchema, note: createTextSchema(LIMITS.noteLength)});
 
@@ -80,6 +81,7 @@ function OrderForm({order, defaultSupplierId = '', onSaved}: OrderFormProps) {
     (order?.lines ?? []).map(({title, qtyOrdered, unitCost}) => ({id: title.id, title, qty: qtyOrdered, unitCost})),
     order?.id,
   );
+  const savedLineDemand = useSavedLineDemand(order);
   const form = useAppForm({
     schema: formSchema,
     defaultValues: {supplierId: order?.supplierId ?? defaultSupplierId, note: order?.note ?? ''},
@@ -105,7 +107,7 @@ function OrderForm({order, defaultSupplierId = '', onSaved}: OrderFormProps) {
       draft={draft}
       form={form}
       supplier={supplier}
-      describeLine={describeLine}
+      describeLine={line => describeLine({demand: savedLineDemand.get(line.id), ...line})}
       emptyMessage="Search, scan, or let auto-suggest add what is running low and what customers are waiting for."
       submitLabel="Save order"
       tools={
