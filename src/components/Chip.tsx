@@ -49,7 +49,7 @@ interface ChipGroupProps<Value> {
 /** A single choice, such as a list's filter, in one row that scrolls sideways. */
 export function ChipGroup<Value>({options, value, onChange}: ChipGroupProps<Value>) {
   return (
-    <ScrollingRow>
+    <ScrollingRow selectedIndex={options.findIndex(option => option.value === value)}>
       {options.map((option, optionIndex) => (
         <Chip
           key={optionIndex}

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useErrorMessage} from '../hooks/useErrorMessage';
+import {useOfflineReason} from '../hooks/useOfflineReason';
 import type {PagedQuery} from '../services/api/createPagedQuery';
 import {Banner} from './Banner';
 import {Button} from './Button';
@@ -18,6 +19,7 @@ interface PagedListProps<Item> {
 /** A server list with its loading, error and empty states, pull to refresh and paging. */
 export function PagedList<Item extends {id: string}>({query, renderRow, emptyState}: PagedListProps<Item>) {
   const getErrorMessage = useErrorMessage();
+  const isOffline = Boolean(useOfflineReason());
   const [isRefreshing, setIsRefreshing] = useState(false);
   const error = query.isFetching ? undefined : query.error;
 
@@ -37,7 +39,8 @@ export function PagedList<Item extends {id: string}>({query, renderRow, emptySta
   }
   return (
     <>
-      {error ? (
+      {/* Offline, the screen's own banner says the same. */}
+      {error && !isOffline ? (
         <Banner
           tone="warning"
           message={getErrorMessage(error)}

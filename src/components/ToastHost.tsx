@@ -16,7 +16,8 @@ export function ToastHost() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
   const insets = useSafeAreaInsets();
-  const {isWide} = useLayout();
+  const {isWide, isPhone} = useLayout();
+  const narrowPositionClass = isPhone ? 'left-4' : 'left-4 items-center';
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -33,12 +34,12 @@ export function ToastHost() {
   return (
     <View
       pointerEvents="none"
-      className={`absolute right-4 ${isWide ? 'left-28 items-start' : 'left-4 items-center'}`}
+      className={`absolute right-4 ${isWide ? 'left-28 items-start' : narrowPositionClass}`}
       style={isWide ? {bottom: insets.bottom + 24} : {top: insets.top + 16}}>
       <Animated.View entering={FadeIn.duration(160)}>
         <ThemeScope
           scheme="dark"
-          className="max-w-[480px] flex-row items-center gap-2.5 rounded-control border border-border bg-surface px-4 py-3">
+          className="max-w-[480px] flex-row items-center gap-2.5 rounded-control border border-textSecondary bg-surfaceElevated px-4 py-3">
           <Icon name={toast.tone === 'success' ? 'check-circle' : 'alert-circle'} color={toast.tone} />
           <Text role="status" variant="bodyMedium" className="shrink">
             {toast.message}

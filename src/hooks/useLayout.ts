@@ -19,6 +19,7 @@ export function useLayout() {
   return {
     isPhone,
     isWide,
+    hasLargeText,
     isSingleColumn: width < TABLET_MIN_WIDTH && hasLargeText,
     isRowStacked: !isWide && hasLargeText,
     paddingClass: isPhone ? 'px-4' : 'px-6',

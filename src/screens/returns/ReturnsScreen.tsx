@@ -67,7 +67,10 @@ export function ReturnsScreen({navigation, route}: RouteProps<'Returns'>) {
       <ChipGroup
         options={[
           {value: 'all' as const, label: 'All'},
-          {value: 'unfinished' as const, label: `Still to refund ${unfinishedCount}`},
+          {
+            value: 'unfinished' as const,
+            label: unfinishedCount > 0 ? `Still to refund ${unfinishedCount}` : 'Still to refund',
+          },
         ]}
         value={filter}
         onChange={setFilter}

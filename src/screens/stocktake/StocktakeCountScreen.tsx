@@ -13,7 +13,7 @@ import {Screen} from '../../components/shell/Screen';
 import {Text} from '../../components/Text';
 import {TitlePickerSheet} from '../../components/TitlePickerSheet';
 import {useShopSync} from '../../context/ShopSyncContext';
-import {countAdded} from '../../features/stocktake/stocktakeSlice';
+import {applyCounts, countAdded} from '../../features/stocktake/stocktakeSlice';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import type {RouteProps} from '../../navigation/types';
@@ -34,7 +34,8 @@ function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route'][
   const {catalogue} = useShopSync();
   const hasSendFailed = useAppSelector(state => state.stocktake.hasSendFailed);
   const countedTitlesQuery = useCountedTitlePages({id: stocktakeId});
-  const {length: pendingCount} = usePendingCounts(stocktakeId);
+  const pendingCounts = usePendingCounts(stocktakeId);
+  const unsentCounts = hasSendFailed ? pendingCounts : [];
   const [currentTitle, setCurrentTitle] = useState<CurrentTitle>();
   const [scanError, setScanError] = useState<string>();
   const [isCameraOn, setIsCameraOn] = useState(false);
@@ -102,11 +103,11 @@ function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route'][
             message="Each scan adds one. For a pile, scan once and tap the number."
           />
         )}
-        {hasSendFailed && pendingCount > 0 && (
+        {unsentCounts.length > 0 && (
           <Banner
             tone="warning"
             icon="cloud-upload-outline"
-            message={`${formatCount(pendingCount, 'scan')} saved on this device. Stay in Stocktake to send.`}
+            message={`${formatCount(unsentCounts.length, 'scan')} saved on this device. Stay in Stocktake to send.`}
           />
         )}
       </ScrollView>
@@ -129,7 +130,12 @@ function Counter({stocktakeId, location}: RouteProps<'StocktakeCount'>['route'][
               leading={<BookCover book={title} width={32} />}
               trailing={
                 <Text variant="heading" isTabular>
-                  {formatNumber(title.countedQty)}
+                  {formatNumber(
+                    applyCounts(
+                      title.countedQty,
+                      unsentCounts.filter(count => count.titleId === title.id),
+                    ),
+                  )}
                 </Text>
               }
               isSelected={title.id === currentTitle?.id}

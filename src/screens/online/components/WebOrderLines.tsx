@@ -7,12 +7,14 @@ import {DetailRow} from '../../../components/DetailRow';
 import {Money} from '../../../components/Money';
 import {Text} from '../../../components/Text';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayout} from '../../../hooks/useLayout';
 import type {WebOrder, WebOrderLine} from '../../../services/api';
 
 function LineRow({line, isReserved}: {line: WebOrderLine; isReserved: boolean}) {
+  const {hasLargeText} = useLayout();
   const isShort = isReserved && isReservedStockMissing(line);
   return (
-    <View role="listitem" className="flex-row gap-3 border-b border-border py-3">
+    <View role="listitem" className={`flex-row gap-3 border-b border-border py-3 ${hasLargeText ? 'flex-wrap' : ''}`}>
       <BookCover book={line} />
       <View className="flex-1 gap-0.5">
         <Text variant="bookTitle" numberOfLines={3}>
@@ -28,7 +30,7 @@ function LineRow({line, isReserved}: {line: WebOrderLine; isReserved: boolean}) 
           {isShort && <Badge tone="danger" label="Copy missing" />}
         </View>
       </View>
-      <View className="items-end gap-0.5">
+      <View className={hasLargeText ? 'w-full flex-row-reverse gap-3' : 'items-end gap-0.5'}>
         <Money amount={line.qty * line.unitPrice} />
         <Text variant={line.qty > 1 ? 'strong' : 'body'} color={line.qty > 1 ? 'warning' : 'textSecondary'} isTabular>
           × {line.qty}

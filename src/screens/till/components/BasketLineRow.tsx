@@ -13,6 +13,7 @@ import {lineChanged, type BasketLine} from '../../../features/basket/basketSlice
 import {requestBasketChange} from '../../../features/basket/basketThunks';
 import {useCatalogue} from '../../../hooks/useCatalogue';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useLayout} from '../../../hooks/useLayout';
 import {useAppDispatch} from '../../../hooks/useStore';
 
 const DISCOUNT_PRESETS = [0, 10, 20, 50];
@@ -20,6 +21,7 @@ const DISCOUNT_PRESETS = [0, 10, 20, 50];
 export const BasketLineRow = memo(function BasketLineRow({line}: {line: BasketLine}) {
   const dispatch = useAppDispatch();
   const {formatMoney} = useFormatters();
+  const {hasLargeText} = useLayout();
   const {saleQueue} = useShopSync();
   const title = useCatalogue().index.findById(line.titleId);
   const [openSheet, setOpenSheet] = useState<'qty' | 'discount' | null>(null);
@@ -44,8 +46,8 @@ export const BasketLineRow = memo(function BasketLineRow({line}: {line: BasketLi
     <View role="listitem" className="flex-row gap-3 border-b border-border py-3">
       <BookCover book={title ?? line} />
       <View className="flex-1 gap-2">
-        {/* The total moves under a title that needs the whole width, so that large text breaks no word. */}
-        <View className="flex-row flex-wrap justify-end gap-x-3">
+        {/* Under large text the total may move below the title, so that no word breaks. */}
+        <View className={`flex-row justify-end gap-x-3 ${hasLargeText ? 'flex-wrap' : ''}`}>
           <Text variant="bookTitle" numberOfLines={2} className="shrink grow">
             {line.title}
           </Text>
