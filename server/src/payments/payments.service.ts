@@ -3,6 +3,7 @@ import {Any, DataSource, LessThan, MoreThan, Not, type EntityManager} from 'type
 import {ClientIdInUseError, ConflictError, NotFoundError} from '../common/errors.js';
 import {loadPage, type Page} from '../common/pagination.js';
 import {isConstraintViolation} from '../database/database-errors.js';
+import {insertRows} from '../database/insert-rows.js';
 import {sumBy} from '../domain/money.js';
 import {buildPayment, type PaymentDraft, type PaymentSource} from './build-payment.js';
 import {CLIENT_ID_CONSTRAINT, Payment} from './payment.entity.js';
@@ -40,7 +41,7 @@ export class PaymentsService {
 
   async recordPayments(manager: EntityManager, source: PaymentSource, drafts: PaymentDraft[]): Promise<Payment[]> {
     const payments = drafts.map(draft => buildPayment(source, draft));
-    await manager.insert(Payment, payments).catch((error: unknown) => {
+    await insertRows(manager, Payment, payments).catch((error: unknown) => {
       throw isConstraintViolation(error, CLIENT_ID_CONSTRAINT) ? new ClientIdInUseError() : error;
     });
     for (const payment of payments) {

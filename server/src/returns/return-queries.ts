@@ -21,11 +21,20 @@ function buildReturnDetail({sale, staff, approver, lines, ...fields}: Return, pa
 
 /** Finds returns, newest first, as `returnSchema` describes them. */
 export async function findReturns(manager: EntityManager, where: FindOptionsWhere<Return>): Promise<ReturnDetail[]> {
-  const returns = await manager.find(Return, {
-    where,
-    relations: {lines: {saleLine: true}, sale: {customer: true}, staff: true, approver: true},
-    order: {number: 'DESC', lines: {saleLine: {lineIndex: 'ASC'}}},
-  });
+  const returns = await manager
+    .createQueryBuilder(Return, 'saleReturn')
+    .innerJoinAndSelect('saleReturn.lines', 'line')
+    .innerJoin('line.saleLine', 'saleLine')
+    .innerJoin('saleReturn.sale', 'sale')
+    .leftJoin('sale.customer', 'customer')
+    .innerJoin('saleReturn.staff', 'staff')
+    .leftJoin('saleReturn.approver', 'approver')
+    .addSelect(['saleLine.title', 'saleLine.taxRatePct', 'sale.receiptNo', 'sale.customerId'])
+    .addSelect(['customer.name', 'staff.name', 'approver.name'])
+    .where(where)
+    .orderBy({'saleReturn.number': 'DESC', 'saleLine.lineIndex': 'ASC'})
+    .getMany();
+  if (returns.length === 0) return [];
   const payments = await manager.find(Payment, {
     where: {returnId: Any(returns.map(({id}) => id))},
     order: {sequenceNo: 'ASC'},

@@ -3,6 +3,7 @@ import {DataSource, type EntityManager} from 'typeorm';
 import type {Actor} from '../auth/actor.js';
 import {BadRequestError} from '../common/errors.js';
 import {createIdempotently} from '../common/idempotency.js';
+import {insertRows} from '../database/insert-rows.js';
 import {LIMITS} from '../domain/limits.js';
 import {sumBy} from '../domain/money.js';
 import {calculateLineTotal, calculateTotals} from '../domain/pricing.js';
@@ -88,8 +89,8 @@ export class SalesService {
       payments: [],
     };
 
-    await manager.insert(Sale, sale);
-    await manager.insert(SaleLine, lines);
+    await insertRows(manager, Sale, [sale]);
+    await insertRows(manager, SaleLine, lines);
     sale.payments = await this.payments.recordPayments(
       manager,
       {shopId: shop.id, saleId: id, staffId: seller.id, tillId: body.tillId, at: sale.createdAt},

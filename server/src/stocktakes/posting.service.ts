@@ -79,6 +79,13 @@ export class PostingService implements OnModuleInit {
    */
   private async offsetLateSale(manager: EntityManager, source: MovementSource, changes: StockChange[]): Promise<void> {
     if (source.reason !== 'sale' || !source.at) return;
+    // Every sale comes here, and this takes a fraction of the time that the update takes to plan.
+    const laterStocktakes = await manager.query<unknown[]>(
+      'SELECT FROM stocktake WHERE shop_id = $1 AND closed_at > $2',
+      [source.shopId, source.at],
+    );
+    if (laterStocktakes.length === 0) return;
+
     const [offsets] = await manager.query<[StockChange[], number]>(
       `WITH sold AS (
          SELECT title_id, sum(qty) AS qty FROM unnest($3::uuid[], $4::int[]) AS change (title_id, qty) GROUP BY 1
