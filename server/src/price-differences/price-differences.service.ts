@@ -16,7 +16,8 @@ export class PriceDifferencesService {
       .createQueryBuilder(Sale, 'sale')
       .where({shopId: shop.id, status: 'paid'})
       .andWhere('sale.createdAt > now() - make_interval(days => :dayCount)', {dayCount: PRICE_DIFFERENCE_DAY_COUNT})
-      .andWhere('EXISTS (SELECT FROM sale_line WHERE sale_id = sale.id AND unit_price <> list_price)');
+      // Such lines are rare, which the planner cannot know. With EXISTS it would probe every recent sale.
+      .andWhere('sale.id = ANY(ARRAY(SELECT sale_id FROM sale_line WHERE unit_price <> list_price))');
     const page = await loadPage(builder, query, {keys: ['createdAt', 'id'], direction: 'DESC'});
 
     const lines = await this.dataSource
